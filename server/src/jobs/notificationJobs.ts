@@ -1,0 +1,3 @@
+import type { Job } from './defineJob.ts';
+
+export const notificationJobs: Job[] = [];

@@ -1,0 +1,50 @@
+import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { companies } from '../db/tables/companies.ts';
+import { ApiError, createNotFoundError } from '../lib/errors.ts';
+import type { Context } from './context.ts';
+
+/** A literal id, a column or a placeholder. */
+type IdExpression = string | SQLWrapper;
+
+/**
+ * True unless either company blocks the other. Pass the caller's company first: the subquery then
+ * runs once per statement.
+ */
+export function isCompanyUnblocked(
+  ownCompanyId: IdExpression,
+  otherCompanyId: IdExpression,
+): SQL<boolean> {
+  return sql`${otherCompanyId} NOT IN (
+    SELECT blocked_company_id FROM company_blocks WHERE company_blocks.company_id = ${ownCompanyId}
+    UNION ALL
+    SELECT company_blocks.company_id FROM company_blocks WHERE blocked_company_id = ${ownCompanyId}
+  )`;
+}
+
+/** True for the `companies` rows that `ownCompanyId` can find and contact: active and unblocked. */
+export function isCompanyReachable(ownCompanyId: IdExpression): SQL<boolean> {
+  return sql`(${companies.status} = 'active' AND ${isCompanyUnblocked(ownCompanyId, companies.id)})`;
+}
+
+/** True unless `userId` blocks `otherUserId`. A NULL `otherUserId` (a deleted user) is unblocked. */
+export function isUserUnblocked(userId: IdExpression, otherUserId: IdExpression): SQL<boolean> {
+  return sql`NOT EXISTS (
+    SELECT FROM user_blocks WHERE user_blocks.user_id = ${userId} AND blocked_user_id = ${otherUserId}
+  )`;
+}
+
+/** Throws a 404 for a missing company, and a 409 for one that is archived, suspended or blocked. */
+export async function assertCompanyReachable(
+  context: Context,
+  ownCompanyId: string,
+  companyId: string,
+): Promise<void> {
+  const [company] = await context.database
+    .select({ isReachable: isCompanyReachable(ownCompanyId) })
+    .from(companies)
+    .where(eq(companies.id, companyId));
+  if (!company) throw createNotFoundError('company', companyId);
+  if (!company.isReachable) {
+    throw new ApiError(409, 'company_unavailable', `company ${companyId} cannot be contacted`);
+  }
+}

@@ -1,0 +1,3 @@
+import type { ClientEvent } from './defineEvent.ts';
+
+export const clientEvents: ClientEvent[] = [];

@@ -6,6 +6,7 @@ export function createDevConfig(overrides: NodeJS.ProcessEnv): Config {
   return readConfig({
     DATABASE_URL: databaseUrl,
     WEB_URL: 'http://localhost:8081',
+    API_URL: 'http://localhost:4000',
     SMTP_URL: 'smtp://127.0.0.1:2525',
     MAIL_FROM: 'Firmkin <hello@firmkin.example>',
     TERMS_URL: 'https://firmkin.example/terms',

@@ -8,13 +8,13 @@ const databaseEnvironmentSchema = z.object({
 
 const environmentSchema = databaseEnvironmentSchema.extend({
   WEB_URL: httpUrlSchema,
+  API_URL: httpUrlSchema,
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().includes('@'),
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
   TRUST_PROXY: z.coerce.number().int().min(0).default(0),
   LOG_LEVEL: z.enum(['silent', 'fatal', 'error', 'warn', 'info', 'debug', 'trace']).default('info'),
-  API_URL: httpUrlSchema.optional(),
   TERMS_URL: httpUrlSchema.optional(),
   PRIVACY_URL: httpUrlSchema.optional(),
   SUPPORT_EMAIL: z.email().optional(),
@@ -31,7 +31,7 @@ export interface Config {
   trustedProxyCount: number;
   logLevel: string;
   /** The server's public address, without a trailing slash. */
-  apiUrl: string | null;
+  apiUrl: string;
   termsUrl: string | null;
   privacyUrl: string | null;
   supportEmail: string | null;
@@ -70,7 +70,7 @@ export function readConfig(environment: NodeJS.ProcessEnv): Config {
     port: variables.PORT,
     trustedProxyCount: variables.TRUST_PROXY,
     logLevel: variables.LOG_LEVEL,
-    apiUrl: variables.API_URL ? removeTrailingSlash(variables.API_URL) : null,
+    apiUrl: removeTrailingSlash(variables.API_URL),
     termsUrl: variables.TERMS_URL ?? null,
     privacyUrl: variables.PRIVACY_URL ?? null,
     supportEmail: variables.SUPPORT_EMAIL ?? null,

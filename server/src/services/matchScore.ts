@@ -1,0 +1,52 @@
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { companies, type tagKind } from '../db/tables/companies.ts';
+
+// The terms of the match score. Each compares a `companies` row with an `ownCompany` row.
+
+export const ownCompany = alias(companies, 'own_company');
+
+export const SAME_INDUSTRY_POINTS = sql`20`;
+export const SAME_CITY_POINTS = sql`10`;
+
+export const isSameIndustry = sql<boolean>`(${companies.industry} = ${ownCompany.industry})`;
+
+export const isSameCity = sql<boolean>`(
+  ${companies.country} = ${ownCompany.country}
+  AND ${companies.normalizedCity} = ${ownCompany.normalizedCity}
+)`;
+
+function selectMatchRatio(matchCount: SQLWrapper, needs: SQLWrapper, offerings: SQLWrapper): SQL {
+  return sql`${matchCount}::float / greatest(1, least(cardinality(${needs}), cardinality(${offerings})))`;
+}
+
+/** Up to 40 points for the needs of either company that the other one offers. */
+export function selectTagPoints(customerTagCount: SQLWrapper, supplierTagCount: SQLWrapper): SQL {
+  const customerRatio = selectMatchRatio(customerTagCount, companies.needs, ownCompany.offerings);
+  const supplierRatio = selectMatchRatio(supplierTagCount, ownCompany.needs, companies.offerings);
+  return sql`round(40 * least(1, ${customerRatio} + ${supplierRatio}))::int`;
+}
+
+export function selectSharedConnectionPoints(sharedConnectionCount: SQLWrapper): SQL {
+  return sql`least(30, 10 * ${sharedConnectionCount})::int`;
+}
+
+/** True for the `company_tags` rows of `kind` that `ownCompanyId` lists under the opposite kind. */
+export function isMatchingTag(
+  ownCompanyId: string | SQLWrapper,
+  kind: (typeof tagKind.enumValues)[number],
+): SQL {
+  const kindLiteral = kind === 'need' ? sql`'need'` : sql`'offering'`;
+  return sql`(company_tags.kind = ${kindLiteral} AND company_tags.normalized_tag = ANY(ARRAY(
+    SELECT own_tags.normalized_tag FROM company_tags AS own_tags
+    WHERE own_tags.company_id = ${ownCompanyId} AND own_tags.kind <> ${kindLiteral}
+  )))`;
+}
+
+/** The connections of `ownCompanyId` that can be shared ones: neither archived nor suspended. */
+export function selectActiveConnectionIds(ownCompanyId: string | SQLWrapper): SQL {
+  return sql`
+    SELECT connected_company.id FROM connections AS own_connections
+    JOIN companies AS connected_company ON connected_company.id = own_connections.connected_company_id
+    WHERE own_connections.company_id = ${ownCompanyId} AND connected_company.status = 'active'`;
+}

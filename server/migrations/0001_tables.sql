@@ -381,6 +381,7 @@ CREATE INDEX "companies_name_prefix_index" ON "companies" USING btree ("normaliz
 CREATE INDEX "companies_industry_index" ON "companies" USING btree ("industry","id");--> statement-breakpoint
 CREATE INDEX "companies_city_index" ON "companies" USING btree ("country","normalized_city","id");--> statement-breakpoint
 CREATE INDEX "company_tags_tag_index" ON "company_tags" USING btree ("normalized_tag" text_pattern_ops,"kind","company_id");--> statement-breakpoint
+CREATE INDEX "company_tags_trigram_index" ON "company_tags" USING gin ("normalized_tag" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "images_uploader_index" ON "images" USING btree ("uploader_user_id");--> statement-breakpoint
 CREATE INDEX "lead_notes_lead_index" ON "lead_notes" USING btree ("lead_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "leads_company_index" ON "leads" USING btree ("owner_company_id","company_id");--> statement-breakpoint

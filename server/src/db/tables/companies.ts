@@ -81,5 +81,6 @@ export const companyTags = pgTable(
       table.kind,
       table.companyId,
     ),
+    index('company_tags_trigram_index').using('gin', table.normalizedTag.op('gin_trgm_ops')),
   ],
 );

@@ -1,0 +1,83 @@
+import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { getOnlyRow } from '../db/client.ts';
+import { users } from '../db/tables/accounts.ts';
+import { memberships } from '../db/tables/memberships.ts';
+import { ApiError } from '../lib/errors.ts';
+import { createPage, type Page } from '../lib/pagination.ts';
+import type {
+  Membership,
+  MembershipsQuery,
+  UpdateMembershipRequest,
+} from '../schemas/memberships.ts';
+import type { Member } from './access.ts';
+import { userColumns } from './accounts.ts';
+import { emitCompanyChange, emitUserChange } from './changeEvents.ts';
+import { runInTransaction, type Context } from './context.ts';
+import {
+  assertNotLastAdmin,
+  deleteSentInvitations,
+  lockManagedMembership,
+} from './membershipRules.ts';
+import { refreshVerifiedDomain } from './verifiedDomains.ts';
+
+function selectMemberships(
+  context: Context,
+  condition: SQL | undefined,
+  limit: number,
+): Promise<Membership[]> {
+  return context.database
+    .select({ ...getTableColumns(memberships), user: userColumns })
+    .from(memberships)
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .where(condition)
+    .orderBy(memberships.createdAt, memberships.id)
+    .limit(limit);
+}
+
+export async function getMembership(context: Context, membershipId: string): Promise<Membership> {
+  return getOnlyRow(await selectMemberships(context, eq(memberships.id, membershipId), 1));
+}
+
+/** Lists the members or the join requests of the caller's company, oldest first. */
+export async function listMemberships(
+  context: Context,
+  caller: Member,
+  { status, limit, cursor }: MembershipsQuery,
+): Promise<Page<Membership>> {
+  const condition = and(
+    eq(memberships.companyId, caller.companyId),
+    eq(memberships.status, status),
+    cursor && sql`(${memberships.createdAt}, ${memberships.id}) > ${cursor}`,
+  );
+  const rows = await selectMemberships(context, condition, limit + 1);
+  return createPage(rows, limit, ({ createdAt, id }) => [createdAt, id]);
+}
+
+export async function updateMembership(
+  context: Context,
+  caller: Member,
+  membershipId: string,
+  request: UpdateMembershipRequest,
+): Promise<Membership> {
+  return runInTransaction(context, async (context) => {
+    const membership = await lockManagedMembership(context, caller, membershipId);
+    if (membership.status !== 'active') {
+      const detail = `membership status must be active; received ${membership.status}`;
+      throw new ApiError(409, 'membership_not_active', detail);
+    }
+
+    const { role, isDecisionMaker } = { ...membership, ...request };
+    if (role === 'member') {
+      await assertNotLastAdmin(context, membership);
+      await deleteSentInvitations(context, membershipId);
+    }
+    await context.database
+      .update(memberships)
+      .set({ role, isDecisionMaker })
+      .where(eq(memberships.id, membershipId));
+    await refreshVerifiedDomain(context, caller.companyId);
+    emitUserChange(context, [membership.userId], ['account']);
+    await emitCompanyChange(context, [caller.companyId], ['memberships', 'companies']);
+    return getMembership(context, membershipId);
+  });
+}

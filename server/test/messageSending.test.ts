@@ -82,15 +82,23 @@ describe('delivery', () => {
 });
 
 describe('client ids', () => {
-  test('a resend after a lost acknowledgement stores and emits nothing new', async () => {
+  test('a resend after a lost acknowledgement stores nothing new', async () => {
     const { ana, ben, conversationId } = await createCompanyPair();
-    const events = await recordEvents(ben, 'message:new');
     const { message } = await sendMessage(ana, ben);
 
     const resend = await sendMessage(ana, ben, { clientId: message.clientId });
 
     expect(resend).toEqual({ ok: true, message });
     expect(await listItems(ben, `/conversations/${conversationId}/messages`)).toEqual([message]);
+  });
+
+  test('a resend reaches a member who missed the first broadcast', async () => {
+    const { ana, ben } = await createCompanyPair();
+    const { message } = await sendMessage(ana, ben);
+    const events = await recordEvents(ben, 'message:new');
+
+    await sendMessage(ana, ben, { clientId: message.clientId });
+
     expect(await events.getPayloads()).toEqual([message]);
   });
 

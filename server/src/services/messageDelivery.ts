@@ -42,13 +42,13 @@ function listParticipants(
     );
 }
 
-/** Emits `message:new` to the active members of both companies and notifies the other company. */
-export async function deliverMessage(
+/** Emits `message:new` to the active members of both companies, and returns those members. */
+export async function broadcastMessage(
   context: Context,
   sender: Member,
   otherCompanyId: string,
   message: Message,
-): Promise<void> {
+): Promise<Participant[]> {
   const participants = await listParticipants(context, sender, otherCompanyId);
   const [viewers, blockers] = partition(participants, ({ isSenderVisible }) => isSenderVisible);
   context.realtime.emitToUsers(getUserIds(viewers), 'message:new', message);
@@ -58,8 +58,20 @@ export async function deliverMessage(
     redactMessage({ ...message, hiddenReason: 'sender_blocked' }),
   );
   if (message.meetingAt) emitUserChange(context, getUserIds(participants), ['meetings']);
+  return participants;
+}
+
+/** Broadcasts a new message and notifies the other company. Call it in the sending transaction. */
+export async function deliverMessage(
+  context: Context,
+  sender: Member,
+  otherCompanyId: string,
+  message: Message,
+): Promise<void> {
+  const participants = await broadcastMessage(context, sender, otherCompanyId, message);
 
   if (message.meetingAt || message.recipientUserId) {
+    const viewers = participants.filter(({ isSenderVisible }) => isSenderVisible);
     const recipients = viewers.filter(({ userId, companyId }) =>
       message.recipientUserId ? userId === message.recipientUserId : companyId === otherCompanyId,
     );

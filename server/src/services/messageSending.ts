@@ -11,7 +11,7 @@ import { runInTransaction, type Context } from './context.ts';
 import { getOtherCompanyId } from './conversationAccess.ts';
 import { allocateSequence } from './conversationSequence.ts';
 import { markMeetingRescheduled } from './meetingAnswers.ts';
-import { deliverMessage } from './messageDelivery.ts';
+import { broadcastMessage, deliverMessage } from './messageDelivery.ts';
 import { findMessage } from './messageViews.ts';
 import { assertCompanyReachable } from './reachability.ts';
 
@@ -28,7 +28,11 @@ export async function sendMessage(
 
   return runInTransaction(context, async (context) => {
     const storedMessage = await findStoredMessage(context, caller, request);
-    if (storedMessage) return storedMessage;
+    if (storedMessage) {
+      // The process that stored it can have died before its broadcast. Clients drop a repeat.
+      await broadcastMessage(context, caller, otherCompanyId, storedMessage);
+      return storedMessage;
+    }
 
     const { replacedMeetingId, recipientUserId } = request;
     await assertCompanyReachable(context, caller.companyId, otherCompanyId);

@@ -373,6 +373,7 @@ CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> sta
 CREATE INDEX "articles_feed_index" ON "articles" USING btree ("company_id","published_at","id") WHERE status = 'published';--> statement-breakpoint
 CREATE INDEX "articles_company_index" ON "articles" USING btree ("company_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "articles_author_index" ON "articles" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "articles_cover_index" ON "articles" USING btree ("cover_image_id") WHERE cover_image_id IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "comments_article_index" ON "comments" USING btree ("article_id","created_at","id") WHERE NOT deleted;--> statement-breakpoint
 CREATE INDEX "comments_user_index" ON "comments" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "likes_user_index" ON "likes" USING btree ("user_id");--> statement-breakpoint

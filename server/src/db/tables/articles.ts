@@ -43,6 +43,9 @@ export const articles = pgTable(
       .where(sql`status = 'published'`),
     index('articles_company_index').on(table.companyId, table.updatedAt, table.id),
     index('articles_author_index').on(table.authorId),
+    index('articles_cover_index')
+      .on(table.coverImageId)
+      .where(sql`cover_image_id IS NOT NULL`),
   ],
 );
 

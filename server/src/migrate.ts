@@ -1,5 +1,10 @@
-import { readDatabaseUrl } from './config.ts';
+import { ConfigError, readDatabaseUrl } from './config.ts';
 import { migrateDatabase } from './db/migrations.ts';
 
-await migrateDatabase(readDatabaseUrl(process.env));
-console.log('The database is up to date.');
+try {
+  await migrateDatabase(readDatabaseUrl(process.env));
+  console.log('The database is up to date.');
+} catch (error) {
+  console.error(error instanceof ConfigError ? error.message : error);
+  process.exitCode = 1;
+}

@@ -1,11 +1,14 @@
-import { createPool } from './db/client.ts';
-import { startJobRunner } from './jobs/runner.ts';
+import { createDatabase, createPool } from './db/client.ts';
+import { JOB_CONCURRENCY, startJobRunner } from './jobs/runner.ts';
 import { createLogger } from './lib/logger.ts';
 import { createSmtpMailer } from './lib/mailer.ts';
-import { systemClock } from './lib/time.ts';
-import { createServer, type ServerDependencies } from './server.ts';
+import { MINUTE_MS, systemClock } from './lib/time.ts';
+import { createServer, type Server, type ServerDependencies } from './server.ts';
 import type { Context } from './services/context.ts';
 import { createSocketAdapter } from './socket/adapter.ts';
+
+const REQUEST_POOL_SIZE = 10;
+const JOB_STATEMENT_TIMEOUT_MS = 5 * MINUTE_MS;
 
 type RuntimeOptions = Pick<ServerDependencies, 'config' | 'pushSender' | 'additionalCorsOrigins'>;
 
@@ -19,18 +22,26 @@ export interface Runtime {
 export async function startRuntime(options: RuntimeOptions): Promise<Runtime> {
   const { config } = options;
   const logger = createLogger(config.logLevel);
-  const pool = createPool(config.databaseUrl, logger);
+  const pool = createPool(config.databaseUrl, logger, { max: REQUEST_POOL_SIZE });
+  // Jobs never take a request's connection. The queue needs two: one listens and one polls.
+  const jobPool = createPool(config.databaseUrl, logger, {
+    max: JOB_CONCURRENCY + 2,
+    statementTimeoutMs: JOB_STATEMENT_TIMEOUT_MS,
+  });
   // One connection listens and one publishes, which keeps events in order.
   const adapterPool = createPool(config.databaseUrl, logger, { max: 2 });
-  const server = createServer({
+  const server: Server = createServer({
     ...options,
     logger,
     pool,
     clock: systemClock,
     mailer: createSmtpMailer(config.smtpUrl, config.mailFrom),
-    socketAdapter: createSocketAdapter(adapterPool, logger),
+    socketAdapter: createSocketAdapter(adapterPool, logger, () => server.resetSockets()),
   });
-  const jobRunner = await startJobRunner(server.context, pool);
+  const jobRunner = await startJobRunner(
+    { ...server.context, database: createDatabase(jobPool) },
+    jobPool,
+  );
   const port = await server.start();
   logger.info({ port }, 'server started');
 
@@ -38,8 +49,10 @@ export async function startRuntime(options: RuntimeOptions): Promise<Runtime> {
     context: server.context,
     port,
     async stop() {
+      logger.info('server stopping');
       await Promise.all([server.stop(), jobRunner.stop()]);
-      await Promise.all([pool.end(), adapterPool.end()]);
+      await Promise.all([pool.end(), jobPool.end(), adapterPool.end()]);
+      logger.info('server stopped');
     },
   };
 }

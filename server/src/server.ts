@@ -6,10 +6,14 @@ import { Server as SocketServer, type ServerOptions } from 'socket.io';
 import { createDatabase } from './db/client.ts';
 import { createApp } from './http/app.ts';
 import { MAX_JSON_BODY_BYTES } from './http/errorHandler.ts';
+import { createDrain } from './lib/drain.ts';
 import { createRateLimiter } from './lib/rateLimiter.ts';
 import type { Context } from './services/context.ts';
 import { acceptConnections } from './socket/connections.ts';
 import { createRealtime } from './socket/realtime.ts';
+
+/** Above the 60 s of common load balancers, so that they never reuse a closed connection. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
 export interface ServerDependencies extends Pick<
   Context,
@@ -26,7 +30,9 @@ export interface Server {
   context: Context;
   /** Returns the port. */
   start(): Promise<number>;
-  /** Closes the sockets and waits for running requests. The caller ends the pool. */
+  /** Drops this process's socket connections. Clients reconnect, authenticate and catch up. */
+  resetSockets(): void;
+  /** Finishes running requests and events, then closes every connection. The caller ends the pool. */
   stop(): Promise<void>;
 }
 
@@ -46,8 +52,17 @@ export function createServer(dependencies: ServerDependencies): Server {
     realtime: createRealtime(socketServer),
   };
   const corsOrigins = [new URL(context.config.webUrl).origin, ...additionalCorsOrigins];
-  const httpServer = createHttpServer(createApp(context, corsOrigins));
-  acceptConnections(socketServer, context);
+  const app = createApp(context, corsOrigins);
+  const drain = createDrain();
+  const httpServer = createHttpServer(
+    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    (request, response) => {
+      if (drain.isDraining) response.setHeader('Connection', 'close');
+      response.once('close', drain.startOperation());
+      app(request, response);
+    },
+  );
+  acceptConnections(socketServer, context, drain);
   socketServer.attach(httpServer);
 
   return {
@@ -56,6 +71,14 @@ export function createServer(dependencies: ServerDependencies): Server {
       await once(httpServer.listen(context.config.port, context.config.host), 'listening');
       return (httpServer.address() as AddressInfo).port;
     },
-    stop: () => socketServer.close(),
+    resetSockets() {
+      for (const socket of socketServer.sockets.sockets.values()) socket.conn.close();
+    },
+    async stop() {
+      httpServer.close();
+      await drain.waitUntilIdle();
+      httpServer.closeAllConnections();
+      await socketServer.close();
+    },
   };
 }

@@ -8,16 +8,55 @@ export type Database = PgDatabase<NodePgQueryResultHKT>;
 
 const CONNECTION_TIMEOUT_MS = 5000;
 const STATEMENT_TIMEOUT_MS = 10_000;
+/** How much longer than the statement timeout to wait for a server that has stopped answering. */
+const RESPONSE_GRACE_MS = 2000;
+/** Frees the locks of a process that lost its connection in the middle of a transaction. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
+/** Long, because a connection's prepared statements end with it. */
+const IDLE_CONNECTION_TIMEOUT_MS = 600_000;
+
+interface PoolOptions extends pg.PoolConfig {
+  /** 0 disables the timeout. */
+  statementTimeoutMs?: number;
+}
+
+/**
+ * Frees the pool slot of a client whose connection ends while it is checked out. Drizzle (when
+ * BEGIN fails) and the Socket.IO adapter (for its listening client) never release such a client.
+ */
+function releaseEndedClients(pool: pg.Pool): void {
+  const checkedOutClients = new WeakSet<pg.PoolClient>();
+  pool.on('acquire', (client) => checkedOutClients.add(client));
+  pool.on('release', (_error, client) => checkedOutClients.delete(client));
+
+  function releaseIfCheckedOut(client: pg.PoolClient): void {
+    if (!checkedOutClients.has(client)) return;
+    client.release(true);
+    // A second release throws, which would hide the connection error from the client's holder.
+    client.release = () => undefined;
+  }
+  // Deferred, so that a holder who handles the failure releases the client first.
+  pool.on('connect', (client) =>
+    client.once('end', () => setImmediate(releaseIfCheckedOut, client)),
+  );
+}
 
 export function createPool(
   databaseUrl: string,
   logger: Logger,
-  options: pg.PoolConfig = {},
+  { statementTimeoutMs = STATEMENT_TIMEOUT_MS, ...options }: PoolOptions = {},
 ): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    statement_timeout: STATEMENT_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
+    statement_timeout: statementTimeoutMs,
+    query_timeout: statementTimeoutMs && statementTimeoutMs + RESPONSE_GRACE_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
+    // JIT compilation takes longer than any of the application's queries.
+    options: '-c jit=off',
     ...options,
   });
   // An `error` event without a listener ends the process. The pool forwards only the events of
@@ -26,6 +65,7 @@ export function createPool(
     client.on('error', (error) => logger.warn({ err: error }, 'database connection failed'));
   });
   pool.on('error', () => undefined);
+  releaseEndedClients(pool);
   return pool;
 }
 

@@ -13,7 +13,7 @@ export async function migrateDatabase(databaseUrl: string): Promise<void> {
   const pool = createPool(databaseUrl, createLogger('warn'), {
     max: 1,
     idleTimeoutMillis: 0,
-    statement_timeout: false,
+    statementTimeoutMs: 0,
   });
   try {
     await pool.query("SELECT pg_advisory_lock(hashtext('firmkin_migrations'))");

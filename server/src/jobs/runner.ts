@@ -11,7 +11,16 @@ import type { Context } from '../services/context.ts';
 import type { Job } from './defineJob.ts';
 import { jobs } from './index.ts';
 
-const JOB_CONCURRENCY = 4;
+export const JOB_CONCURRENCY = 4;
+
+/** By default the runner stops for good when one worker fails, as in a long database outage. */
+const replaceFailedWorkerPlugin: GraphileConfig.Plugin = {
+  name: 'ReplaceFailedWorker',
+  version: '1.0.0',
+  worker: {
+    middleware: { poolWorkerPrematureExit: (_next, event) => event.replaceWithNewWorker() },
+  },
+};
 
 function createTask(context: Context, job: Job): Task {
   return async (payload) => {
@@ -40,6 +49,7 @@ export function startJobRunner(context: Context, pool: pg.Pool): Promise<Runner>
   );
   return run({
     ...createRunnerOptions(context, pool),
+    preset: { plugins: [replaceFailedWorkerPlugin] },
     concurrency: JOB_CONCURRENCY,
     parsedCronItems: parseCronItems(cronItems),
   });

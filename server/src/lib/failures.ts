@@ -2,10 +2,11 @@ import type { Logger } from 'pino';
 import { ApiError } from './errors.ts';
 
 // SQLSTATE classes 08 (connection) and 57 (shutdown, statement timeout), and Node's socket errors.
-const UNAVAILABLE_CODE_PATTERN = /^(08|57|53300|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN)/;
+const UNAVAILABLE_CODE_PATTERN =
+  /^(08|57|53300|ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN)/;
 // `pg` raises these without a code.
 const UNAVAILABLE_MESSAGE_PATTERN =
-  /^(Connection terminated|timeout exceeded|Client has encountered)/;
+  /^(Connection terminated|timeout exceeded|Client has encountered|Query read timeout)/;
 
 function isDatabaseUnavailable(error: unknown): boolean {
   if (!(error instanceof Error)) return false;

@@ -1,4 +1,6 @@
 import type { Server, Socket } from 'socket.io';
+import type { Drain } from '../lib/drain.ts';
+import { ApiError } from '../lib/errors.ts';
 import { toApiError } from '../lib/failures.ts';
 import { authorizeCaller } from '../services/access.ts';
 import type { Context } from '../services/context.ts';
@@ -14,11 +16,13 @@ function getHandshakeToken(socket: Socket): string | undefined {
 /** Returns the acknowledgement. The session and membership are checked again for each event. */
 async function serveEvent(
   context: Context,
+  drain: Drain,
   socket: Socket,
   event: ClientEvent,
   payload: unknown,
 ): Promise<object> {
   try {
+    if (drain.isDraining) throw new ApiError(503, 'service_unavailable', 'the server is stopping');
     const caller = await authorizeCaller(context, getHandshakeToken(socket), 'member');
     return { ok: true, ...(await event.serve({ context, caller, payload, socket })) };
   } catch (error) {
@@ -32,7 +36,7 @@ async function admitSocket(context: Context, socket: Socket): Promise<void> {
   await socket.join([getUserRoom(caller.userId), getSessionRoom(caller.sessionId)]);
 }
 
-export function acceptConnections(socketServer: Server, context: Context): void {
+export function acceptConnections(socketServer: Server, context: Context, drain: Drain): void {
   socketServer.use((socket, next) => {
     admitSocket(context, socket).then(
       () => next(),
@@ -44,10 +48,12 @@ export function acceptConnections(socketServer: Server, context: Context): void 
   socketServer.on('connection', (socket) => {
     for (const event of clientEvents) {
       socket.on(event.name, async (...args: unknown[]) => {
-        const acknowledgement = await serveEvent(context, socket, event, args[0]);
+        const finishOperation = drain.startOperation();
+        const acknowledgement = await serveEvent(context, drain, socket, event, args[0]);
         const acknowledge = args.at(-1);
         if (typeof acknowledge === 'function')
           (acknowledge as (value: object) => void)(acknowledgement);
+        finishOperation();
       });
     }
   });

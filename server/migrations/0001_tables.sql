@@ -11,6 +11,8 @@ CREATE TYPE "public"."membership_end_reason" AS ENUM('rejected', 'withdrawn', 'l
 CREATE TYPE "public"."membership_role" AS ENUM('admin', 'member');--> statement-breakpoint
 CREATE TYPE "public"."membership_status" AS ENUM('pending', 'active', 'removed');--> statement-breakpoint
 CREATE TYPE "public"."meeting_status" AS ENUM('proposed', 'accepted', 'declined', 'rescheduled', 'cancelled');--> statement-breakpoint
+CREATE TYPE "public"."notification_category" AS ENUM('messages', 'meetings', 'links', 'team', 'comments', 'leads');--> statement-breakpoint
+CREATE TYPE "public"."notification_channel" AS ENUM('in_app', 'push', 'email');--> statement-breakpoint
 CREATE TYPE "public"."notification_type" AS ENUM('link_requested', 'link_accepted', 'introduction_requested', 'introduction_accepted', 'introduction_declined', 'join_requested', 'join_approved', 'join_rejected', 'leads_unassigned', 'message_addressed', 'meeting_proposed', 'meeting_accepted', 'meeting_declined', 'meeting_cancelled', 'article_commented', 'lead_follow_up_due');--> statement-breakpoint
 CREATE TYPE "public"."push_platform" AS ENUM('ios', 'android');--> statement-breakpoint
 CREATE TYPE "public"."report_reason" AS ENUM('spam', 'impersonation', 'harassment', 'illegal_content', 'other');--> statement-breakpoint
@@ -249,6 +251,13 @@ CREATE TABLE "messages" (
 	"sent_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "notification_opt_outs" (
+	"user_id" uuid NOT NULL,
+	"category" "notification_category" NOT NULL,
+	"channel" "notification_channel" NOT NULL,
+	CONSTRAINT "notification_opt_outs_user_id_category_channel_pk" PRIMARY KEY("user_id","category","channel")
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -265,6 +274,12 @@ CREATE TABLE "push_tokens" (
 	"token" text PRIMARY KEY NOT NULL,
 	"session_id" uuid NOT NULL,
 	"platform" "push_platform" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "unread_emails" (
+	"unsubscribe_token_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "presence_pings" (
@@ -353,11 +368,13 @@ ALTER TABLE "messages" ADD CONSTRAINT "messages_conversation_id_conversations_id
 ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_user_id_users_id_fk" FOREIGN KEY ("sender_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_company_id_companies_id_fk" FOREIGN KEY ("sender_company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_recipient_user_id_users_id_fk" FOREIGN KEY ("recipient_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notification_opt_outs" ADD CONSTRAINT "notification_opt_outs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_actor_company_id_companies_id_fk" FOREIGN KEY ("actor_company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_actor_user_id_users_id_fk" FOREIGN KEY ("actor_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "unread_emails" ADD CONSTRAINT "unread_emails_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "presence_pings" ADD CONSTRAINT "presence_pings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "presence_pings" ADD CONSTRAINT "presence_pings_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profile_views" ADD CONSTRAINT "profile_views_viewed_company_id_companies_id_fk" FOREIGN KEY ("viewed_company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -407,8 +424,10 @@ CREATE UNIQUE INDEX "messages_client_id_index" ON "messages" USING btree ("sende
 CREATE INDEX "messages_recipient_index" ON "messages" USING btree ("recipient_user_id") WHERE recipient_user_id IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "messages_meeting_index" ON "messages" USING btree ("conversation_id","meeting_at") WHERE meeting_at IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "notifications_user_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id","created_at") WHERE read_at IS NULL;--> statement-breakpoint
 CREATE INDEX "notifications_actor_user_index" ON "notifications" USING btree ("actor_user_id");--> statement-breakpoint
 CREATE INDEX "push_tokens_session_index" ON "push_tokens" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "unread_emails_user_index" ON "unread_emails" USING btree ("user_id","sent_at");--> statement-breakpoint
 CREATE INDEX "presence_pings_lat_index" ON "presence_pings" USING btree ("lat");--> statement-breakpoint
 CREATE INDEX "profile_views_viewed_index" ON "profile_views" USING btree ("viewed_company_id","viewed_at");--> statement-breakpoint
 CREATE INDEX "profile_views_user_index" ON "profile_views" USING btree ("viewer_user_id");--> statement-breakpoint

@@ -1,6 +1,13 @@
 import { defineRoute, type Route } from '../http/defineRoute.ts';
-import { accountSchema } from '../schemas/accounts.ts';
-import { getAccount } from '../services/accounts.ts';
+import { clearSessionCookie } from '../http/sessionCookie.ts';
+import {
+  accountSchema,
+  deleteAccountRequestSchema,
+  supportLinksSchema,
+  updateProfileRequestSchema,
+} from '../schemas/accounts.ts';
+import { deleteAccount } from '../services/accountDeletion.ts';
+import { getAccount, updateProfile } from '../services/accounts.ts';
 
 export const accountRoutes: Route[] = [
   defineRoute(
@@ -13,5 +20,46 @@ export const accountRoutes: Route[] = [
       response: accountSchema,
     },
     ({ context, caller }) => getAccount(context, caller.userId),
+  ),
+  defineRoute(
+    {
+      method: 'patch',
+      path: '/me',
+      operationId: 'updateProfile',
+      summary: "Change the caller's name or title",
+      access: 'user',
+      body: updateProfileRequestSchema,
+      response: accountSchema,
+    },
+    ({ context, caller, body }) => updateProfile(context, caller, body),
+  ),
+  defineRoute(
+    {
+      method: 'delete',
+      path: '/me',
+      operationId: 'deleteAccount',
+      summary: "Delete the caller's account",
+      access: 'user',
+      body: deleteAccountRequestSchema,
+      errors: { incorrect_password: 403, successor_required: 409, rate_limited: 429 },
+    },
+    async ({ context, caller, body, response }) => {
+      await deleteAccount(context, caller, body);
+      clearSessionCookie(context.config, response);
+    },
+  ),
+  defineRoute(
+    {
+      method: 'get',
+      path: '/support-links',
+      operationId: 'getSupportLinks',
+      summary: "Get the operator's terms, privacy policy and support address",
+      access: 'public',
+      response: supportLinksSchema,
+    },
+    ({ context }) => {
+      const { termsUrl, privacyUrl, supportEmail } = context.config;
+      return Promise.resolve({ termsUrl, privacyUrl, supportEmail });
+    },
   ),
 ];

@@ -1,7 +1,13 @@
 import { defineRoute, type Route } from '../http/defineRoute.ts';
 import { clearSessionCookie, readSessionCookie, setSessionCookie } from '../http/sessionCookie.ts';
-import { sessionSchema, signInRequestSchema, signUpRequestSchema } from '../schemas/accounts.ts';
+import {
+  sessionSchema,
+  signInRequestSchema,
+  signUpRequestSchema,
+  verifyEmailRequestSchema,
+} from '../schemas/accounts.ts';
 import { restoreSession, signIn, signOut, signUp } from '../services/authentication.ts';
+import { resendVerificationEmail, verifyEmail } from '../services/emailVerification.ts';
 
 export const authenticationRoutes: Route[] = [
   defineRoute(
@@ -64,5 +70,29 @@ export const authenticationRoutes: Route[] = [
       await signOut(context, caller);
       clearSessionCookie(context.config, response);
     },
+  ),
+  defineRoute(
+    {
+      method: 'post',
+      path: '/auth/verify',
+      operationId: 'verifyEmail',
+      summary: "Verify the caller's email address with the token that was sent to it",
+      access: 'user',
+      body: verifyEmailRequestSchema,
+      errors: { invalid_token: 410 },
+    },
+    ({ context, caller, body }) => verifyEmail(context, caller, body.token),
+  ),
+  defineRoute(
+    {
+      method: 'post',
+      path: '/auth/verify/resend',
+      operationId: 'resendVerificationEmail',
+      summary: 'Send another verification email',
+      access: 'user',
+      status: 202,
+      errors: { rate_limited: 429 },
+    },
+    ({ context, caller }) => resendVerificationEmail(context, caller),
   ),
 ];

@@ -4,6 +4,7 @@ import {
   createSingleLineSchema,
   emailSchema,
   idOutputSchema,
+  idSchema,
   storableStringSchema,
   timestampSchema,
 } from './primitives.ts';
@@ -22,6 +23,45 @@ export const signInRequestSchema = z
   .object({ email: emailSchema, password: currentPasswordSchema })
   .meta({ id: 'SignInRequest' });
 export type SignInRequest = z.infer<typeof signInRequestSchema>;
+
+export const emailTokenSchema = storableStringSchema.min(1).max(200);
+
+export const verifyEmailRequestSchema = z
+  .object({ token: emailTokenSchema })
+  .meta({ id: 'VerifyEmailRequest' });
+
+export const passwordResetRequestSchema = z
+  .object({ email: emailSchema })
+  .meta({ id: 'PasswordResetRequest' });
+
+export const confirmPasswordResetRequestSchema = z
+  .object({ token: emailTokenSchema, password: newPasswordSchema })
+  .meta({ id: 'ConfirmPasswordResetRequest' });
+export type ConfirmPasswordResetRequest = z.infer<typeof confirmPasswordResetRequestSchema>;
+
+export const changePasswordRequestSchema = z
+  .object({ currentPassword: currentPasswordSchema, newPassword: newPasswordSchema })
+  .meta({ id: 'ChangePasswordRequest' });
+export type ChangePasswordRequest = z.infer<typeof changePasswordRequestSchema>;
+
+export const updateProfileRequestSchema = z
+  .object({ displayName: displayNameSchema, title: createSingleLineSchema(0, 80) })
+  .partial()
+  .meta({ id: 'UpdateProfileRequest' });
+export type UpdateProfileRequest = z.infer<typeof updateProfileRequestSchema>;
+
+export const deleteAccountRequestSchema = z
+  .object({ password: currentPasswordSchema, successorMembershipId: idSchema.optional() })
+  .meta({ id: 'DeleteAccountRequest' });
+export type DeleteAccountRequest = z.infer<typeof deleteAccountRequestSchema>;
+
+export const supportLinksSchema = z
+  .object({
+    termsUrl: z.string().nullable(),
+    privacyUrl: z.string().nullable(),
+    supportEmail: z.string().nullable(),
+  })
+  .meta({ id: 'SupportLinks' });
 
 const userSchema = userSummarySchema
   .extend({ email: z.string(), isEmailVerified: z.boolean(), createdAt: timestampSchema })

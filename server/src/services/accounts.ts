@@ -3,7 +3,9 @@ import { users } from '../db/tables/accounts.ts';
 import { companies } from '../db/tables/companies.ts';
 import { memberships } from '../db/tables/memberships.ts';
 import { createNotFoundError } from '../lib/errors.ts';
-import type { Account, User } from '../schemas/accounts.ts';
+import type { Account, UpdateProfileRequest, User } from '../schemas/accounts.ts';
+import type { SignedInUser } from './access.ts';
+import { emitCompanyChange, emitUserChange } from './changeEvents.ts';
 import type { Context } from './context.ts';
 import { companySummaryColumns, userSummaryColumns } from './summaries.ts';
 
@@ -33,4 +35,21 @@ export async function getAccount(context: Context, userId: string): Promise<Acco
   return latestMembership?.status === 'removed'
     ? { user, membership: null, endedMembership: latestMembership }
     : { user, membership: latestMembership, endedMembership: null };
+}
+
+export async function updateProfile(
+  context: Context,
+  { userId, companyId }: SignedInUser,
+  request: UpdateProfileRequest,
+): Promise<Account> {
+  await context.database
+    .update(users)
+    .set({
+      displayName: request.displayName ?? users.displayName,
+      title: request.title ?? users.title,
+    })
+    .where(eq(users.id, userId));
+  emitUserChange(context, [userId], ['account']);
+  if (companyId) await emitCompanyChange(context, [companyId], ['companies', 'memberships']);
+  return getAccount(context, userId);
 }

@@ -10,6 +10,7 @@ import type { Session, SignInRequest, SignUpRequest } from '../schemas/accounts.
 import { authorizeCaller, type SignedInUser } from './access.ts';
 import { getUser, userColumns } from './accounts.ts';
 import { runInTransaction, type Context } from './context.ts';
+import { enqueueVerificationEmail } from './emailVerification.ts';
 import { createSession, revokeSessions } from './sessions.ts';
 
 /** High because every visitor of a trade fair can share one IP address. */
@@ -22,6 +23,18 @@ const FAILED_SIGN_IN_LIMIT: RateLimit = {
 
 /** Verified for unknown emails, so that the response time does not reveal which emails exist. */
 const getDummyPasswordHash = once(() => hashPassword(generateToken()));
+
+function getSignInLimitKey(email: string, ipAddress: string): string {
+  return `${email} ${ipAddress}`;
+}
+
+export function resetFailedSignIns(
+  context: Context,
+  email: string,
+  ipAddress: string,
+): Promise<void> {
+  return context.rateLimiter.reset(FAILED_SIGN_IN_LIMIT, getSignInLimitKey(email, ipAddress));
+}
 
 export async function signUp(
   context: Context,
@@ -39,6 +52,7 @@ export async function signUp(
       .onConflictDoNothing({ target: users.email })
       .returning(userColumns);
     if (!user) throw new ApiError(409, 'email_taken', 'email belongs to an existing account');
+    await enqueueVerificationEmail(context, user.id);
     return { token: await createSession(context, user.id), user };
   });
 }
@@ -49,8 +63,10 @@ export async function signIn(
   ipAddress: string,
 ): Promise<Session> {
   // Counted before the check and reset on success, so that parallel attempts cannot exceed the limit.
-  const limitKey = `${request.email} ${ipAddress}`;
-  await context.rateLimiter.consume(FAILED_SIGN_IN_LIMIT, limitKey);
+  await context.rateLimiter.consume(
+    FAILED_SIGN_IN_LIMIT,
+    getSignInLimitKey(request.email, ipAddress),
+  );
 
   const [account] = await context.database
     .select({ user: userColumns, passwordHash: users.passwordHash, suspendedAt: users.suspendedAt })
@@ -64,7 +80,7 @@ export async function signIn(
   if (account.suspendedAt)
     throw new ApiError(403, 'account_suspended', `user ${account.user.id} is suspended`);
 
-  await context.rateLimiter.reset(FAILED_SIGN_IN_LIMIT, limitKey);
+  await resetFailedSignIns(context, request.email, ipAddress);
   return { token: await createSession(context, account.user.id), user: account.user };
 }
 

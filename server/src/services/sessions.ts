@@ -1,10 +1,10 @@
-import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, lt, sql, type SQL } from 'drizzle-orm';
 import { definePreparedQuery } from '../db/client.ts';
 import { sessions, users } from '../db/tables/accounts.ts';
 import { companies } from '../db/tables/companies.ts';
 import { memberships } from '../db/tables/memberships.ts';
 import { generateToken, hashToken } from '../lib/secrets.ts';
-import { DAY_MS, HOUR_MS } from '../lib/time.ts';
+import { addMilliseconds, DAY_MS, HOUR_MS } from '../lib/time.ts';
 import type { Context } from './context.ts';
 
 export const SESSION_IDLE_TIMEOUT_MS = 30 * DAY_MS;
@@ -73,6 +73,13 @@ export async function findActiveSession(
       .where(eq(sessions.id, session.sessionId));
   }
   return session;
+}
+
+/** True for the `sessions` rows that `findActiveSession` refuses at `now` because of their age. */
+export function isSessionExpired(now: Date): SQL {
+  const isIdle = lt(sessions.lastUsedAt, addMilliseconds(now, -SESSION_IDLE_TIMEOUT_MS));
+  const isTooOld = lt(sessions.createdAt, addMilliseconds(now, -SESSION_LIFETIME_MS));
+  return sql`(${isIdle} OR ${isTooOld})`;
 }
 
 /** Deletes the sessions that match `condition`, with their push tokens, and closes their sockets. */

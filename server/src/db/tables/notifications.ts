@@ -1,4 +1,5 @@
-import { index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { index, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../columns.ts';
 import { sessions, users } from './accounts.ts';
 import { companies } from './companies.ts';
@@ -29,6 +30,8 @@ export const notificationType = pgEnum('notification_type', [
   'lead_follow_up_due',
 ]);
 
+export type NotificationType = (typeof notificationType.enumValues)[number];
+
 export const notifications = pgTable(
   'notifications',
   {
@@ -49,8 +52,50 @@ export const notifications = pgTable(
   },
   (table) => [
     index('notifications_user_index').on(table.userId, table.createdAt, table.id),
+    index('notifications_unread_index')
+      .on(table.userId, table.createdAt)
+      .where(sql`read_at IS NULL`),
     index('notifications_actor_user_index').on(table.actorUserId),
   ],
+);
+
+export const notificationCategory = pgEnum('notification_category', [
+  'messages',
+  'meetings',
+  'links',
+  'team',
+  'comments',
+  'leads',
+]);
+export type NotificationCategory = (typeof notificationCategory.enumValues)[number];
+
+export const notificationChannel = pgEnum('notification_channel', ['in_app', 'push', 'email']);
+export type NotificationChannel = (typeof notificationChannel.enumValues)[number];
+
+/** Every channel of a category is enabled unless it has a row here. */
+export const notificationOptOuts = pgTable(
+  'notification_opt_outs',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    category: notificationCategory().notNull(),
+    channel: notificationChannel().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.category, table.channel] })],
+);
+
+/** One row for each email about unread items. The latest one starts the hourly limit. */
+export const unreadEmails = pgTable(
+  'unread_emails',
+  {
+    unsubscribeTokenHash: text().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    sentAt: instant().notNull(),
+  },
+  (table) => [index('unread_emails_user_index').on(table.userId, table.sentAt)],
 );
 
 export const pushPlatform = pgEnum('push_platform', ['ios', 'android']);

@@ -1,0 +1,79 @@
+import { and, count, eq, gt, inArray, isNull, or, sql } from 'drizzle-orm';
+import { companies } from '../db/tables/companies.ts';
+import { conversations, messages } from '../db/tables/messages.ts';
+import { notifications } from '../db/tables/notifications.ts';
+import type { Context } from './context.ts';
+import { isChannelEnabled } from './notificationPreferences.ts';
+import { isUnread, loadNotifications } from './notificationQueries.ts';
+import { EMAILED_TYPES } from './notificationTypes.ts';
+import { isCompanyReachable } from './reachability.ts';
+import { isMessageUnread } from './unreadMessages.ts';
+
+const MAX_NOTIFICATION_COUNT = 1000;
+
+interface Reader {
+  userId: string;
+  companyId: string;
+}
+
+/** A notification, or the unread messages of one conversation. It quotes no message or note. */
+export interface UnreadItem {
+  title: string;
+  path: string;
+  createdAt: Date;
+}
+
+/** Meeting proposals are left out, because each has a notification in the meetings category. */
+async function loadUnreadConversations(
+  context: Context,
+  reader: Reader,
+  since: Date,
+): Promise<UnreadItem[]> {
+  const { userId, companyId } = reader;
+  const rows = await context.database
+    .select({
+      conversationId: conversations.id,
+      companyName: companies.name,
+      messageCount: count(),
+      createdAt: sql`min(${messages.sentAt})`.mapWith(messages.sentAt),
+    })
+    .from(conversations)
+    .innerJoin(messages, isMessageUnread(reader, conversations.id))
+    .innerJoin(companies, eq(companies.id, messages.senderCompanyId))
+    .where(
+      and(
+        or(eq(conversations.companyAId, companyId), eq(conversations.companyBId, companyId)),
+        gt(conversations.lastMessageAt, since),
+        gt(messages.sentAt, since),
+        isNull(messages.meetingAt),
+        isCompanyReachable(companyId),
+        isChannelEnabled(userId, 'messages', 'email'),
+      ),
+    )
+    .groupBy(conversations.id, companies.name);
+
+  return rows.map(({ conversationId, companyName, messageCount, createdAt }) => ({
+    title: `${companyName} sent you ${messageCount === 1 ? 'a message' : `${messageCount} messages`}`,
+    path: `/messages/${conversationId}`,
+    createdAt,
+  }));
+}
+
+/** Loads what arrived after `since`, is still unread and may be emailed to `reader`, oldest first. */
+export async function loadUnreadItems(
+  context: Context,
+  reader: Reader,
+  since: Date,
+): Promise<UnreadItem[]> {
+  const conditions = [
+    eq(notifications.userId, reader.userId),
+    gt(notifications.createdAt, since),
+    inArray(notifications.type, EMAILED_TYPES),
+    isUnread,
+  ];
+  const items = [
+    ...(await loadNotifications(context, 'email', conditions, MAX_NOTIFICATION_COUNT)),
+    ...(await loadUnreadConversations(context, reader, since)),
+  ];
+  return items.sort((first, second) => first.createdAt.getTime() - second.createdAt.getTime());
+}

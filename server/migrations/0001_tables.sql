@@ -396,6 +396,8 @@ CREATE INDEX "comments_user_index" ON "comments" USING btree ("user_id");--> sta
 CREATE INDEX "likes_user_index" ON "likes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "companies_name_trigram_index" ON "companies" USING gin ("normalized_name" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "companies_name_prefix_index" ON "companies" USING btree ("normalized_name" text_pattern_ops);--> statement-breakpoint
+CREATE INDEX "companies_logo_index" ON "companies" USING btree ("logo_image_id") WHERE logo_image_id IS NOT NULL;--> statement-breakpoint
+CREATE INDEX "companies_suspended_index" ON "companies" USING btree ("id") WHERE status = 'suspended';--> statement-breakpoint
 CREATE INDEX "companies_industry_index" ON "companies" USING btree ("industry","id");--> statement-breakpoint
 CREATE INDEX "companies_city_index" ON "companies" USING btree ("country","normalized_city","id");--> statement-breakpoint
 CREATE INDEX "company_tags_tag_index" ON "company_tags" USING btree ("normalized_tag" text_pattern_ops,"kind","company_id");--> statement-breakpoint

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { char, index, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../columns.ts';
 import { images } from './images.ts';
@@ -56,6 +57,12 @@ export const companies = pgTable(
   (table) => [
     index('companies_name_trigram_index').using('gin', table.normalizedName.op('gin_trgm_ops')),
     index('companies_name_prefix_index').on(table.normalizedName.op('text_pattern_ops')),
+    index('companies_logo_index')
+      .on(table.logoImageId)
+      .where(sql`logo_image_id IS NOT NULL`),
+    index('companies_suspended_index')
+      .on(table.id)
+      .where(sql`status = 'suspended'`),
     index('companies_industry_index').on(table.industry, table.id),
     index('companies_city_index').on(table.country, table.normalizedCity, table.id),
   ],

@@ -434,6 +434,7 @@ CREATE INDEX "presence_pings_lat_index" ON "presence_pings" USING btree ("lat");
 CREATE INDEX "profile_views_viewed_index" ON "profile_views" USING btree ("viewed_company_id","viewed_at");--> statement-breakpoint
 CREATE INDEX "profile_views_user_index" ON "profile_views" USING btree ("viewer_user_id");--> statement-breakpoint
 CREATE INDEX "company_blocks_blocked_index" ON "company_blocks" USING btree ("blocked_company_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "reports_open_index" ON "reports" USING btree ("reporter_user_id","subject_id") WHERE resolved_at IS NULL;--> statement-breakpoint
 CREATE INDEX "user_blocks_blocked_index" ON "user_blocks" USING btree ("blocked_user_id");--> statement-breakpoint
 CREATE VIEW "public"."connections" AS (
   SELECT requester_company_id AS company_id, target_company_id AS connected_company_id, id AS link_id

@@ -25,9 +25,11 @@ export const createLinkRequestSchema = z
   .meta({ id: 'CreateLinkRequest' });
 export type CreateLinkRequest = z.infer<typeof createLinkRequestSchema>;
 
-export const directionSchema = z.enum(['incoming', 'outgoing']).meta({ id: 'RequestDirection' });
+const directionSchema = z.enum(['incoming', 'outgoing']).meta({ id: 'RequestDirection' });
 
-export const requestListQuerySchema = timePageQuerySchema.extend({ direction: directionSchema });
+export const requestListQuerySchema = timePageQuerySchema.extend({
+  direction: directionSchema.default('incoming'),
+});
 export type RequestListQuery = z.infer<typeof requestListQuerySchema>;
 
 export const linkSchema = z

@@ -1,4 +1,5 @@
-import { index, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { index, pgEnum, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../columns.ts';
 import { users } from './accounts.ts';
 import { companies } from './companies.ts';
@@ -61,4 +62,6 @@ export const reports = pgTable('reports', {
   details: text().notNull(),
   createdAt: instant().notNull(),
   resolvedAt: instant(),
-});
+}, (table) => [
+  uniqueIndex('reports_open_index').on(table.reporterUserId, table.subjectId).where(sql`resolved_at IS NULL`),
+]);

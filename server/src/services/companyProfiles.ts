@@ -1,0 +1,73 @@
+import { and, eq, exists, ne, sql } from 'drizzle-orm';
+import { definePreparedQuery } from '../db/client.ts';
+import { companies } from '../db/tables/companies.ts';
+import { companyBlocks } from '../db/tables/safety.ts';
+import { createNotFoundError } from '../lib/errors.ts';
+import type { CompanyProfile, ProfileMember } from '../schemas/companyProfiles.ts';
+import type { Member } from './access.ts';
+import type { Context } from './context.ts';
+import { loadLinkState } from './linkStatus.ts';
+import { loadMatches } from './matchReasons.ts';
+import { isCompanyReachable } from './reachability.ts';
+import { companySummaryColumns } from './summaries.ts';
+
+const MAX_LISTED_MEMBER_COUNT = 100;
+
+const companyIdPlaceholder = sql.placeholder('companyId');
+const ownCompanyIdPlaceholder = sql.placeholder('ownCompanyId');
+
+const listedMembers = sql<ProfileMember[]>`(
+  SELECT coalesce(json_agg(member), '[]') FROM (
+    SELECT users.id, display_name AS "displayName", title, is_decision_maker AS "isDecisionMaker"
+    FROM memberships JOIN users ON users.id = memberships.user_id
+    WHERE memberships.company_id = ${companyIdPlaceholder}
+      AND memberships.status = 'active' AND users.suspended_at IS NULL
+    ORDER BY is_decision_maker DESC, display_name, users.id
+    LIMIT ${sql.raw(String(MAX_LISTED_MEMBER_COUNT))}
+  ) AS member
+)`;
+
+const getProfileQuery = definePreparedQuery((database) => {
+  const ownBlock = database
+    .select()
+    .from(companyBlocks)
+    .where(
+      and(
+        eq(companyBlocks.companyId, ownCompanyIdPlaceholder),
+        eq(companyBlocks.blockedCompanyId, companyIdPlaceholder),
+      ),
+    );
+  return database
+    .select({
+      ...companySummaryColumns,
+      description: companies.description,
+      offerings: companies.offerings,
+      needs: companies.needs,
+      createdAt: companies.createdAt,
+      members: listedMembers,
+      isReachable: isCompanyReachable(ownCompanyIdPlaceholder),
+      isBlocked: exists(ownBlock).mapWith(Boolean),
+    })
+    .from(companies)
+    .where(and(eq(companies.id, companyIdPlaceholder), ne(companies.status, 'suspended')))
+    .prepare('get_company_profile');
+});
+
+/** An archived or blocked company stays readable, without its members. A suspended one is a 404. */
+export async function getCompanyProfile(
+  context: Context,
+  caller: Member,
+  companyId: string,
+): Promise<CompanyProfile> {
+  const ownCompanyId = caller.companyId;
+  const [[company], linkState, matches] = await Promise.all([
+    getProfileQuery(context.database).execute({ ownCompanyId, companyId }),
+    loadLinkState(context, ownCompanyId, companyId),
+    loadMatches(context, ownCompanyId, companyId === ownCompanyId ? [] : [companyId]),
+  ]);
+  if (!company) throw createNotFoundError('company', companyId);
+
+  return company.isReachable
+    ? { ...company, ...linkState, match: matches.get(companyId) ?? null }
+    : { ...company, ...linkState, match: null, members: [] };
+}

@@ -1,0 +1,201 @@
+import { execFile } from 'node:child_process';
+import { once } from 'node:events';
+import { promisify } from 'node:util';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { io } from 'socket.io-client';
+import { createCompany, createMember, createUser } from '../dev/factories.ts';
+import { findCommand } from '../src/operator/commandLine.ts';
+import { startRuntime } from '../src/runtime.ts';
+import { createCommentedArticle, createCompanies } from './support/links.ts';
+import { createMessagingHelpers } from './support/messaging.ts';
+import { startTestServer } from './support/testServer.ts';
+
+const server = await startTestServer();
+const { context, createClient } = server;
+const { sendMessage, listItems } = createMessagingHelpers(server);
+
+const runCommand = (name, ...args) => findCommand(name, args).run(context, args);
+const getAccount = async (user) => (await createClient(user).get('/me')).body;
+const signIn = ({ email, password }) =>
+  createClient().post('/auth/login').send({ email, password });
+
+async function createReportedCompany(details = '') {
+  const reporter = await createUser(context);
+  const company = await createCompany(context, { name: 'Nordwell Pumps Official' });
+  await createClient(reporter)
+    .post('/reports')
+    .send({ subjectType: 'company', subjectId: company.id, reason: 'impersonation', details });
+  return company;
+}
+
+describe('reports', () => {
+  test('shows the reported content', async () => {
+    await createReportedCompany();
+
+    expect(await runCommand('reports')).toContain('Nordwell Pumps Official');
+  });
+
+  test("escapes terminal control characters in users' text", async () => {
+    await createReportedCompany('\u001b[2JCleared');
+
+    expect(await runCommand('reports')).toContain('\\x1B[2JCleared');
+  });
+
+  test('omits a resolved report', async () => {
+    await createReportedCompany();
+    const [, reportId] = (await runCommand('reports')).match(/id: '(.+)'/);
+
+    await runCommand('resolve', reportId);
+
+    expect(await runCommand('reports')).toBe('No open reports.');
+  });
+
+  test('omits the reports about a company once it is suspended', async () => {
+    const company = await createReportedCompany();
+
+    await runCommand('suspend-company', company.id);
+
+    expect(await runCommand('reports')).toBe('No open reports.');
+  });
+});
+
+describe('remove', () => {
+  test('takes an article away from its readers', async () => {
+    const [author, reader] = await createCompanies(context, 2);
+    const { article } = await createCommentedArticle(context, author, reader.admin);
+
+    await runCommand('remove', 'article', article.id);
+
+    expect(await listItems(reader.admin, `/companies/${author.id}/articles`)).toEqual([]);
+  });
+
+  test('takes a comment off its article', async () => {
+    const [author, reader] = await createCompanies(context, 2);
+    const { article, comment } = await createCommentedArticle(context, author, reader.admin);
+
+    await runCommand('remove', 'comment', comment.id);
+
+    expect(await listItems(author.admin, `/articles/${article.id}/comments`)).toEqual([]);
+  });
+
+  test('erases the text of a message and keeps its sequence', async () => {
+    const [sender, receiver] = await createCompanies(context, 2);
+    const { message } = await sendMessage(sender.admin, receiver.admin);
+
+    await runCommand('remove', 'message', message.id);
+
+    const path = `/conversations/${message.conversationId}/messages`;
+    expect(await listItems(receiver.admin, path)).toMatchObject([
+      { sequence: 1, text: '', hiddenReason: 'removed' },
+    ]);
+  });
+
+  test('names an invalid argument', async () => {
+    await expect(runCommand('remove', 'comment', '42')).rejects.toThrow(/^id: /);
+  });
+});
+
+describe('suspensions', () => {
+  test('a suspended user cannot sign in', async () => {
+    const user = await createUser(context);
+
+    await runCommand('suspend-user', user.email.toUpperCase());
+
+    expect((await signIn(user)).body.code).toBe('account_suspended');
+  });
+
+  test('a restored user can sign in', async () => {
+    const user = await createUser(context);
+    await runCommand('suspend-user', user.userId);
+
+    await runCommand('restore-user', user.userId);
+
+    expect((await signIn(user)).status).toBe(200);
+  });
+
+  test('the members of a suspended company cannot act for it', async () => {
+    const company = await createCompany(context);
+
+    await runCommand('suspend-company', company.id);
+
+    const response = await createClient(company.admin).get('/connections');
+    expect(response.body.code).toBe('company_suspended');
+  });
+
+  test('the members of a restored company can act for it', async () => {
+    const company = await createCompany(context, { status: 'suspended' });
+
+    await runCommand('restore-company', company.id);
+
+    expect((await createClient(company.admin).get('/connections')).status).toBe(200);
+  });
+});
+
+describe('appoint-admin', () => {
+  test.each(['active', 'pending', 'removed'] as const)(
+    'makes a user whose membership is %s an active admin',
+    async (status) => {
+      const company = await createCompany(context);
+      const user = await createMember(context, company.id, { status });
+
+      await runCommand('appoint-admin', company.id, user.email);
+
+      expect((await getAccount(user)).membership).toMatchObject({ role: 'admin', status: 'active' });
+    },
+  );
+
+  test('reactivates an archived company', async () => {
+    const company = await createCompany(context, { status: 'archived' });
+    const user = await createUser(context);
+
+    await runCommand('appoint-admin', company.id, user.email);
+
+    expect((await getAccount(user)).membership.company.status).toBe('active');
+  });
+
+  test('refuses a member of another company', async () => {
+    const [company, other] = await createCompanies(context, 2);
+
+    const appointment = runCommand('appoint-admin', company.id, other.admin.email);
+
+    await expect(appointment).rejects.toThrow('membership of another company');
+  });
+});
+
+describe('the operator process', { timeout: 60_000 }, () => {
+  function runProcess(...args) {
+    const { databaseUrl, webUrl, apiUrl, smtpUrl, mailFrom } = context.config;
+    const env = {
+      DATABASE_URL: databaseUrl,
+      WEB_URL: webUrl,
+      API_URL: apiUrl,
+      SMTP_URL: smtpUrl,
+      MAIL_FROM: mailFrom,
+    };
+    const nodeArgs = ['--import', 'tsx', 'src/operator/main.ts', ...args];
+    return promisify(execFile)(process.execPath, nodeArgs, { env });
+  }
+
+  test('prints the usage for an unknown command', async () => {
+    await expect(runProcess('unknown')).rejects.toMatchObject({
+      code: 2,
+      stderr: expect.stringContaining('appoint-admin <companyId> <user>'),
+    });
+  });
+
+  test('closes the socket that a suspended user has open on a server process', async () => {
+    const runtime = await startRuntime({ config: context.config, pushSender: null });
+    onTestFinished(() => runtime.stop());
+    const user = await createUser(context);
+    const socket = io(`http://127.0.0.1:${runtime.port}`, {
+      transports: ['websocket'],
+      auth: { token: user.token },
+    });
+    await once(socket, 'connect');
+    const disconnection = once(socket, 'disconnect');
+
+    await runProcess('suspend-user', user.email);
+
+    expect((await disconnection)[0]).toBe('io server disconnect');
+  });
+});

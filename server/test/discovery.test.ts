@@ -1,0 +1,210 @@
+import { describe, expect, test } from 'vitest';
+import { DEFAULT_VENUE } from '../dev/demoPresence.ts';
+import { createCompany, createMember } from '../dev/factories.ts';
+import { getDestination } from '../dev/geodesy.ts';
+import { createPing } from '../dev/pingFactory.ts';
+import { presencePings } from '../src/db/tables/presence.ts';
+import { companyBlocks, userBlocks } from '../src/db/tables/safety.ts';
+import { snapToGrid } from '../src/lib/geography.ts';
+import { startTestServer } from './support/testServer.ts';
+
+const { context, createClient } = await startTestServer();
+
+const origin = snapToGrid(DEFAULT_VENUE);
+
+const search = (user, path, query = {}, { lat, lng } = origin) =>
+  createClient(user).get(path).query(query).set('Geo-Position', `${lat};${lng}`);
+
+async function createNearbyCompany(
+  distanceKm,
+  { ageMinutes = 1, ...values } = {},
+  adminValues = {},
+) {
+  const company = await createCompany(context, values, adminValues);
+  await createPing(context, company.admin, getDestination(origin, distanceKm), ageMinutes);
+  return company;
+}
+
+describe.each(['/discovery', '/discovery/people'])('GET %s', (path) => {
+  const listDistances = async (user, query?, position?) => {
+    const response = await search(user, path, query, position).expect(200);
+    return response.body.items.map(({ distanceKm }) => distanceKm);
+  };
+
+  test.each([
+    [1, [0, 0.8, 1]],
+    [5, [0, 0.8, 1, 1.1]],
+    [25, [0, 0.8, 1, 1.1, 24]],
+  ])('lists the pings within %d km, nearest first', async (radius, expectedDistances) => {
+    const { admin } = await createCompany(context);
+    for (const distanceKm of [26, 1.1, 0, 24, 0.8, 1]) await createNearbyCompany(distanceKm);
+
+    expect(await listDistances(admin, { radius })).toEqual(expectedDistances);
+  });
+
+  test('ignores a ping that is older than 30 minutes', async () => {
+    const { admin } = await createCompany(context);
+    await createNearbyCompany(0.2, { ageMinutes: 29 });
+    await createNearbyCompany(0.4, { ageMinutes: 31 });
+
+    expect(await listDistances(admin)).toEqual([0.2]);
+  });
+
+  test("excludes the caller's company", async () => {
+    const company = await createNearbyCompany(0.2);
+
+    expect(await listDistances(await createMember(context, company.id))).toEqual([]);
+  });
+
+  test.each(['archived', 'suspended'])('excludes a company that is %s', async (status) => {
+    const { admin } = await createCompany(context);
+    await createNearbyCompany(0.2, { status });
+
+    expect(await listDistances(admin)).toEqual([]);
+  });
+
+  test('hides two companies from each other when one blocks the other', async () => {
+    const [blocker, blocked] = [await createNearbyCompany(0), await createNearbyCompany(0)];
+    await context.database
+      .insert(companyBlocks)
+      .values({ companyId: blocker.id, blockedCompanyId: blocked.id, createdAt: new Date() });
+
+    expect(await listDistances(blocker.admin)).toEqual([]);
+    expect(await listDistances(blocked.admin)).toEqual([]);
+  });
+
+  test('hides two people from each other when one blocks the other', async () => {
+    const [{ admin: blocker }, { admin: blocked }] = [
+      await createNearbyCompany(0),
+      await createNearbyCompany(0),
+    ];
+    await context.database
+      .insert(userBlocks)
+      .values({ userId: blocker.userId, blockedUserId: blocked.userId, createdAt: new Date() });
+
+    expect(await listDistances(blocker)).toEqual([]);
+    expect(await listDistances(blocked)).toEqual([]);
+  });
+
+  test('pages through equal distances without a gap or a duplicate', async () => {
+    const { admin } = await createCompany(context);
+    for (const distanceKm of [0.3, 0.3, 0.3, 0.7]) await createNearbyCompany(distanceKm);
+
+    const { body: firstPage } = await search(admin, path, { limit: 2 });
+    const { body: lastPage } = await search(admin, path, {
+      limit: 2,
+      cursor: firstPage.nextCursor,
+    });
+
+    const companyIds = [...firstPage.items, ...lastPage.items].map(({ company }) => company.id);
+    expect(new Set(companyIds).size).toBe(4);
+    expect(lastPage.nextCursor).toBeNull();
+  });
+
+  test('carries the match reasons', async () => {
+    const { admin } = await createCompany(context, { offerings: ['Pumps'] });
+    await createNearbyCompany(0.2, { needs: ['pumps'] });
+
+    const response = await search(admin, path);
+
+    expect(response.body.items).toMatchObject([{ reasons: { customerTags: ['pumps'] } }]);
+  });
+
+  test('returns neither coordinates nor an email address', async () => {
+    const { admin } = await createCompany(context);
+    await createNearbyCompany(0.2);
+
+    const response = await search(admin, path);
+
+    expect(response.body.items).toHaveLength(1);
+    expect(response.text).not.toMatch(/"lat"|"lng"|@/);
+  });
+
+  test('does not store the position of the header', async () => {
+    const { admin } = await createCompany(context);
+
+    await search(admin, path).expect(200);
+
+    expect(await context.database.$count(presencePings)).toBe(0);
+  });
+
+  test("searches around the caller's ping without the header", async () => {
+    const { admin } = await createNearbyCompany(3);
+    await createNearbyCompany(3.5);
+
+    const response = await createClient(admin).get(path);
+
+    expect(response.body.items).toMatchObject([{ distanceKm: 0.5 }]);
+  });
+
+  test('refuses a caller with neither the header nor a fresh ping', async () => {
+    const { admin } = await createNearbyCompany(0, { ageMinutes: 31 });
+
+    const response = await createClient(admin).get(path);
+
+    expect(response.body).toMatchObject({ status: 409, code: 'position_required' });
+  });
+
+  test('names the accepted radii when it refuses another', async () => {
+    const { admin } = await createCompany(context);
+
+    const response = await search(admin, path, { radius: 7 });
+
+    expect(response.body.detail).toBe('radius: must be 1, 5 or 25; received 7');
+  });
+
+  test.each(['52.3', ';', '52,3;9,8', '91;0', 'NaN;0'])(
+    'refuses the header value %s',
+    async (value) => {
+      const { admin } = await createCompany(context);
+
+      const response = await createClient(admin).get(path).set('Geo-Position', value);
+
+      expect(response.status).toBe(400);
+      expect(response.body.errors[0].field).toMatch(/^geo-position/);
+    },
+  );
+});
+
+test('a company has the distance of its nearest member and the count of those in range', async () => {
+  const { admin } = await createCompany(context);
+  const company = await createNearbyCompany(0.9);
+  await createPing(context, await createMember(context, company.id), getDestination(origin, 0.4));
+  await createPing(context, await createMember(context, company.id), getDestination(origin, 2));
+
+  const response = await search(admin, '/discovery', { radius: 1 });
+
+  expect(response.body.items).toMatchObject([{ distanceKm: 0.4, memberCount: 2 }]);
+});
+
+test('the counts in range include later pages', async () => {
+  const { admin } = await createCompany(context);
+  await createNearbyCompany(0.1);
+  const company = await createNearbyCompany(0.2);
+  await createPing(context, await createMember(context, company.id), getDestination(origin, 0.3));
+
+  const response = await search(admin, '/discovery', { limit: 1 });
+
+  expect(response.body).toMatchObject({ companyCount: 2, personCount: 3 });
+});
+
+test('a person has a name, a title, a company and the decision-maker flag', async () => {
+  const { admin } = await createCompany(context);
+  const user = { displayName: 'Clara Nowak', title: 'Buyer' };
+  await createNearbyCompany(0.2, { name: 'Brauwerk' }, { ...user, isDecisionMaker: true });
+
+  const response = await search(admin, '/discovery/people');
+
+  expect(response.body.items).toMatchObject([
+    { user, company: { name: 'Brauwerk' }, isDecisionMaker: true },
+  ]);
+});
+
+test('the 121st query within a minute is refused', async () => {
+  const { admin } = await createCompany(context);
+  for (let count = 0; count < 120; count++) await search(admin, '/discovery').expect(200);
+
+  const response = await search(admin, '/discovery/people');
+
+  expect(response.body).toMatchObject({ status: 429, code: 'rate_limited' });
+});

@@ -4,6 +4,7 @@ CREATE TYPE "public"."company_status" AS ENUM('active', 'archived', 'suspended')
 CREATE TYPE "public"."industry" AS ENUM('agriculture', 'automotive', 'chemicals', 'construction', 'consulting', 'education', 'electronics', 'energy', 'finance', 'food_and_beverage', 'healthcare', 'hospitality', 'legal', 'logistics', 'manufacturing', 'marketing', 'media', 'real_estate', 'retail', 'software', 'telecommunications', 'textiles', 'other');--> statement-breakpoint
 CREATE TYPE "public"."size_band" AS ENUM('1-10', '11-50', '51-200', '201-1000', '1000+');--> statement-breakpoint
 CREATE TYPE "public"."tag_kind" AS ENUM('offering', 'need');--> statement-breakpoint
+CREATE TYPE "public"."lead_event_type" AS ENUM('saved', 'stage_changed');--> statement-breakpoint
 CREATE TYPE "public"."lead_stage" AS ENUM('new', 'contacted', 'meeting', 'won', 'lost');--> statement-breakpoint
 CREATE TYPE "public"."introduction_status" AS ENUM('pending', 'accepted', 'declined', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."link_status" AS ENUM('pending', 'accepted', 'declined', 'cancelled', 'unlinked');--> statement-breakpoint
@@ -138,6 +139,15 @@ CREATE TABLE "socket_io_attachments" (
 	"payload" "bytea"
 );
 --> statement-breakpoint
+CREATE TABLE "lead_events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"lead_id" uuid NOT NULL,
+	"type" "lead_event_type" NOT NULL,
+	"stage" "lead_stage" NOT NULL,
+	"actor_user_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "lead_notes" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"lead_id" uuid NOT NULL,
@@ -151,9 +161,11 @@ CREATE TABLE "leads" (
 	"owner_company_id" uuid NOT NULL,
 	"company_id" uuid,
 	"company_name" text NOT NULL,
+	"normalized_company_name" text,
 	"stage" "lead_stage" NOT NULL,
 	"owner_user_id" uuid,
 	"follow_up_on" date,
+	"follow_up_utc_offset_minutes" integer DEFAULT 0 NOT NULL,
 	"follow_up_notified_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL
@@ -340,6 +352,8 @@ ALTER TABLE "companies" ADD CONSTRAINT "companies_logo_image_id_images_id_fk" FO
 ALTER TABLE "company_tags" ADD CONSTRAINT "company_tags_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "image_variants" ADD CONSTRAINT "image_variants_image_id_images_id_fk" FOREIGN KEY ("image_id") REFERENCES "public"."images"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "images" ADD CONSTRAINT "images_uploader_user_id_users_id_fk" FOREIGN KEY ("uploader_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lead_events" ADD CONSTRAINT "lead_events_lead_id_leads_id_fk" FOREIGN KEY ("lead_id") REFERENCES "public"."leads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lead_events" ADD CONSTRAINT "lead_events_actor_user_id_users_id_fk" FOREIGN KEY ("actor_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lead_notes" ADD CONSTRAINT "lead_notes_lead_id_leads_id_fk" FOREIGN KEY ("lead_id") REFERENCES "public"."leads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lead_notes" ADD CONSTRAINT "lead_notes_author_user_id_users_id_fk" FOREIGN KEY ("author_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leads" ADD CONSTRAINT "leads_owner_company_id_companies_id_fk" FOREIGN KEY ("owner_company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -403,8 +417,13 @@ CREATE INDEX "companies_city_index" ON "companies" USING btree ("country","norma
 CREATE INDEX "company_tags_tag_index" ON "company_tags" USING btree ("normalized_tag" text_pattern_ops,"kind","company_id");--> statement-breakpoint
 CREATE INDEX "company_tags_trigram_index" ON "company_tags" USING gin ("normalized_tag" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "images_uploader_index" ON "images" USING btree ("uploader_user_id");--> statement-breakpoint
+CREATE INDEX "lead_events_lead_index" ON "lead_events" USING btree ("lead_id","created_at");--> statement-breakpoint
+CREATE INDEX "lead_events_actor_index" ON "lead_events" USING btree ("actor_user_id");--> statement-breakpoint
 CREATE INDEX "lead_notes_lead_index" ON "lead_notes" USING btree ("lead_id","created_at");--> statement-breakpoint
+CREATE INDEX "lead_notes_author_index" ON "lead_notes" USING btree ("author_user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "leads_company_index" ON "leads" USING btree ("owner_company_id","company_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "leads_company_name_index" ON "leads" USING btree ("owner_company_id","normalized_company_name");--> statement-breakpoint
+CREATE INDEX "leads_follow_up_index" ON "leads" USING btree ("follow_up_on") WHERE follow_up_on IS NOT NULL AND follow_up_notified_at IS NULL;--> statement-breakpoint
 CREATE INDEX "leads_stage_index" ON "leads" USING btree ("owner_company_id","stage","updated_at","id");--> statement-breakpoint
 CREATE INDEX "leads_owner_user_index" ON "leads" USING btree ("owner_user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "introductions_pending_index" ON "introductions" USING btree ("requester_company_id","introducer_company_id","target_company_id") WHERE status = 'pending';--> statement-breakpoint

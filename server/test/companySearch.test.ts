@@ -1,7 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { createCompany, createUser } from '../dev/factories.ts';
-import { companyBlocks } from '../src/db/tables/safety.ts';
-import { listAllItems } from './support/matching.ts';
+import { insertBlock, listAllItems } from './support/matching.ts';
 import { startTestServer } from './support/testServer.ts';
 
 const { context, createClient } = await startTestServer();
@@ -116,9 +115,7 @@ describe('company search', () => {
   test('hides a company that blocks the caller', async () => {
     const own = await createCompany(context);
     const other = await createCompany(context, { name: 'Nordwell Pumps' });
-    await context.database
-      .insert(companyBlocks)
-      .values({ companyId: other.id, blockedCompanyId: own.id, createdAt: new Date() });
+    await insertBlock(context, other, own);
 
     expect(await searchNames({ query: 'nordwell' }, own.admin)).toEqual([]);
   });

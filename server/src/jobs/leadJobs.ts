@@ -1,3 +1,6 @@
+import { notifyDueFollowUps } from '../services/leadFollowUps.ts';
 import type { Job } from './defineJob.ts';
 
-export const leadJobs: Job[] = [];
+export const leadJobs: Job[] = [
+  { name: 'notify_due_follow_ups', schedule: '*/15 * * * *', run: notifyDueFollowUps },
+];

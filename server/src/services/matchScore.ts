@@ -50,3 +50,12 @@ export function selectActiveConnectionIds(ownCompanyId: string | SQLWrapper): SQ
     JOIN companies AS connected_company ON connected_company.id = own_connections.connected_company_id
     WHERE own_connections.company_id = ${ownCompanyId} AND connected_company.status = 'active'`;
 }
+
+/** One row for each company that has a shared connection with `ownCompanyId`, and for that one. */
+export function selectSharedConnectionCounts(ownCompanyId: string): SQL {
+  return sql`
+    SELECT connected_company_id AS company_id, count(*)::int AS shared_connection_count
+    FROM connections
+    WHERE connections.company_id = ANY(ARRAY(${selectActiveConnectionIds(ownCompanyId)}))
+    GROUP BY connected_company_id`;
+}

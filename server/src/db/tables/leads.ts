@@ -1,4 +1,14 @@
-import { date, index, pgEnum, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import {
+  date,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instant } from '../columns.ts';
 import { users } from './accounts.ts';
 import { companies } from './companies.ts';
@@ -16,15 +26,23 @@ export const leads = pgTable(
     /** Null for a company that is not on Firmkin. */
     companyId: uuid().references(() => companies.id),
     companyName: text().notNull(),
+    /** Set only while `companyId` is null, to keep one record per name. */
+    normalizedCompanyName: text(),
     stage: leadStage().notNull(),
     ownerUserId: uuid().references(() => users.id, { onDelete: 'set null' }),
     followUpOn: date(),
+    /** The offset from UTC, on that date, of the user who set `followUpOn`. */
+    followUpUtcOffsetMinutes: integer().notNull().default(0),
     followUpNotifiedAt: instant(),
     createdAt: instant().notNull(),
     updatedAt: instant().notNull(),
   },
   (table) => [
     uniqueIndex('leads_company_index').on(table.ownerCompanyId, table.companyId),
+    uniqueIndex('leads_company_name_index').on(table.ownerCompanyId, table.normalizedCompanyName),
+    index('leads_follow_up_index')
+      .on(table.followUpOn)
+      .where(sql`follow_up_on IS NOT NULL AND follow_up_notified_at IS NULL`),
     index('leads_stage_index').on(table.ownerCompanyId, table.stage, table.updatedAt, table.id),
     index('leads_owner_user_index').on(table.ownerUserId),
   ],
@@ -41,5 +59,29 @@ export const leadNotes = pgTable(
     body: text().notNull(),
     createdAt: instant().notNull(),
   },
-  (table) => [index('lead_notes_lead_index').on(table.leadId, table.createdAt)],
+  (table) => [
+    index('lead_notes_lead_index').on(table.leadId, table.createdAt),
+    index('lead_notes_author_index').on(table.authorUserId),
+  ],
+);
+
+export const leadEventType = pgEnum('lead_event_type', ['saved', 'stage_changed']);
+
+export const leadEvents = pgTable(
+  'lead_events',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    leadId: uuid()
+      .notNull()
+      .references(() => leads.id, { onDelete: 'cascade' }),
+    type: leadEventType().notNull(),
+    /** The lead's stage after the event. */
+    stage: leadStage().notNull(),
+    actorUserId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    index('lead_events_lead_index').on(table.leadId, table.createdAt),
+    index('lead_events_actor_index').on(table.actorUserId),
+  ],
 );

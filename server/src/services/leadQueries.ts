@@ -1,0 +1,79 @@
+import { and, count, desc, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import { users } from '../db/tables/accounts.ts';
+import { companies } from '../db/tables/companies.ts';
+import { leadNotes, leads } from '../db/tables/leads.ts';
+import { createNotFoundError } from '../lib/errors.ts';
+import { createPage, type Page } from '../lib/pagination.ts';
+import type { Lead, LeadListQuery, LeadPage, SavedCompany } from '../schemas/leads.ts';
+import type { Member } from './access.ts';
+import type { Context } from './context.ts';
+import { companySummaryColumns, userSummaryColumns } from './summaries.ts';
+
+/** Every read of a lead goes through this function, which restricts it to the caller's company. */
+export async function findLeads(
+  context: Context,
+  caller: Member,
+  condition?: SQL,
+  limit?: number,
+): Promise<Lead[]> {
+  const query = context.database
+    .select({
+      id: leads.id,
+      company: companySummaryColumns,
+      companyName: sql<string>`coalesce(${companies.name}, ${leads.companyName})`,
+      stage: leads.stage,
+      owner: userSummaryColumns,
+      followUpOn: leads.followUpOn,
+      noteCount: context.database.$count(leadNotes, eq(leadNotes.leadId, leads.id)),
+      createdAt: leads.createdAt,
+      updatedAt: leads.updatedAt,
+    })
+    .from(leads)
+    .leftJoin(companies, eq(companies.id, leads.companyId))
+    .leftJoin(users, eq(users.id, leads.ownerUserId))
+    .where(and(eq(leads.ownerCompanyId, caller.companyId), condition))
+    .orderBy(desc(leads.updatedAt), desc(leads.id));
+  return await (limit === undefined ? query : query.limit(limit));
+}
+
+export async function getLead(context: Context, caller: Member, leadId: string): Promise<Lead> {
+  const [lead] = await findLeads(context, caller, eq(leads.id, leadId));
+  if (!lead) throw createNotFoundError('lead', leadId);
+  return lead;
+}
+
+export async function listLeads(
+  context: Context,
+  caller: Member,
+  { stage, owner, limit, cursor }: LeadListQuery,
+): Promise<LeadPage> {
+  const hasOwner = {
+    anyone: undefined,
+    me: eq(leads.ownerUserId, caller.userId),
+    nobody: isNull(leads.ownerUserId),
+  }[owner];
+  const condition = and(
+    hasOwner,
+    stage && eq(leads.stage, stage),
+    cursor && sql`(${leads.updatedAt}, ${leads.id}) < (${cursor[0]}, ${cursor[1]})`,
+  );
+  const rows = await findLeads(context, caller, condition, limit + 1);
+  const stageCounts = await context.database
+    .select({ stage: leads.stage, leadCount: count() })
+    .from(leads)
+    .where(and(eq(leads.ownerCompanyId, caller.companyId), hasOwner))
+    .groupBy(leads.stage)
+    .orderBy(leads.stage);
+  return { ...createPage(rows, limit, (lead) => [lead.updatedAt, lead.id]), stageCounts };
+}
+
+export async function listSavedCompanies(
+  context: Context,
+  caller: Member,
+): Promise<Page<SavedCompany>> {
+  const items = await context.database
+    .select({ companyId: sql<string>`${leads.companyId}`, leadId: leads.id })
+    .from(leads)
+    .where(and(eq(leads.ownerCompanyId, caller.companyId), isNotNull(leads.companyId)));
+  return { items, nextCursor: null };
+}

@@ -1,0 +1,154 @@
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { getOnlyRow } from '../db/client.ts';
+import { companies } from '../db/tables/companies.ts';
+import { suggestionDismissals } from '../db/tables/links.ts';
+import type { SuggestionFilter, SuggestionPage } from '../schemas/suggestions.ts';
+import type { CompanySummary } from '../schemas/summaries.ts';
+import type { Member } from './access.ts';
+import { emitCompanyChange } from './changeEvents.ts';
+import type { Context } from './context.ts';
+import { getLinkState, loadLinkStates } from './linkStatus.ts';
+import { loadMatches } from './matchReasons.ts';
+import {
+  isMatchingTag,
+  isSameCity,
+  isSameIndustry,
+  SAME_CITY_POINTS,
+  SAME_INDUSTRY_POINTS,
+  selectSharedConnectionCounts,
+  selectSharedConnectionPoints,
+  selectTagPoints,
+} from './matchScore.ts';
+import { assertCompanyReachable, isCompanyReachable } from './reachability.ts';
+import { companySummaryColumns } from './summaries.ts';
+
+const MAX_SUGGESTION_COUNT = 50;
+const MIN_SUGGESTION_SCORE = 10;
+
+/** One row per company and term of the score. Each term reads an index, never every company. */
+function selectScoreTerms(ownCompanyId: string): SQL {
+  const joinOwnCompany = sql`JOIN companies AS own_company ON own_company.id = ${ownCompanyId}`;
+  return sql`
+    SELECT company_id, ${selectTagPoints(sql`customer_tag_count`, sql`supplier_tag_count`)} AS points
+    FROM (
+      SELECT company_id,
+        count(*) FILTER (WHERE kind = 'need') AS customer_tag_count,
+        count(*) FILTER (WHERE kind = 'offering') AS supplier_tag_count
+      FROM (
+        SELECT company_id, kind FROM company_tags WHERE ${isMatchingTag(ownCompanyId, 'need')}
+        UNION ALL
+        SELECT company_id, kind FROM company_tags WHERE ${isMatchingTag(ownCompanyId, 'offering')}
+      ) AS matching_tags
+      GROUP BY company_id
+    ) AS tag_counts
+    JOIN companies ON companies.id = company_id ${joinOwnCompany}
+    UNION ALL
+    SELECT companies.id, ${SAME_INDUSTRY_POINTS} FROM companies ${joinOwnCompany} WHERE ${isSameIndustry}
+    UNION ALL
+    SELECT company_id, ${selectSharedConnectionPoints(sql`shared_connection_count`)}
+    FROM (${selectSharedConnectionCounts(ownCompanyId)}) AS shared_connection_counts
+    UNION ALL
+    SELECT companies.id, ${SAME_CITY_POINTS} FROM companies ${joinOwnCompany} WHERE ${isSameCity}`;
+}
+
+function selectExcludedIds(ownCompanyId: string): SQL {
+  return sql`
+    SELECT ${ownCompanyId}::uuid
+    UNION ALL
+    SELECT target_company_id FROM links
+    WHERE requester_company_id = ${ownCompanyId} AND links.status IN ('pending', 'accepted')
+    UNION ALL
+    SELECT requester_company_id FROM links
+    WHERE target_company_id = ${ownCompanyId} AND links.status IN ('pending', 'accepted')
+    UNION ALL
+    SELECT dismissed_company_id FROM suggestion_dismissals
+    WHERE suggestion_dismissals.company_id = ${ownCompanyId}`;
+}
+
+function isInFilter(ownCompanyId: string, filter: SuggestionFilter): SQL | undefined {
+  if (filter === 'all') return undefined;
+  const isMatching = isMatchingTag(ownCompanyId, filter === 'customers' ? 'need' : 'offering');
+  return sql`${companies.id} IN (SELECT company_id FROM company_tags WHERE ${isMatching})`;
+}
+
+function rankCompanies(
+  context: Context,
+  ownCompanyId: string,
+  filter: SuggestionFilter,
+): Promise<CompanySummary[]> {
+  // The subquery is sorted, so that the join reads `companies` rows only until the limit.
+  const scores = sql`(
+    SELECT company_id, sum(points) AS score FROM (${selectScoreTerms(ownCompanyId)}) AS terms
+    GROUP BY company_id HAVING sum(points) >= ${MIN_SUGGESTION_SCORE}
+    ORDER BY score DESC, company_id
+  ) AS scores`;
+  return context.database
+    .select(companySummaryColumns)
+    .from(scores)
+    .innerJoin(companies, eq(companies.id, sql`scores.company_id`))
+    .where(
+      and(
+        isCompanyReachable(ownCompanyId),
+        sql`${companies.id} NOT IN (${selectExcludedIds(ownCompanyId)})`,
+        isInFilter(ownCompanyId, filter),
+      ),
+    )
+    .orderBy(desc(sql`scores.score`), sql`scores.company_id`)
+    .limit(MAX_SUGGESTION_COUNT);
+}
+
+export async function listSuggestions(
+  context: Context,
+  caller: Member,
+  filter: SuggestionFilter,
+): Promise<SuggestionPage> {
+  const rankedCompanies = await rankCompanies(context, caller.companyId, filter);
+  const companyIds = rankedCompanies.map(({ id }) => id);
+  const matches = await loadMatches(context, caller.companyId, companyIds);
+  const linkStates = await loadLinkStates(context, caller.companyId, companyIds);
+  const { offerings, needs } = getOnlyRow(
+    await context.database
+      .select({ offerings: companies.offerings, needs: companies.needs })
+      .from(companies)
+      .where(eq(companies.id, caller.companyId)),
+  );
+
+  return {
+    items: rankedCompanies.flatMap((company) => {
+      const match = matches.get(company.id);
+      return match ? { ...match, company, linkState: getLinkState(linkStates, company.id) } : [];
+    }),
+    nextCursor: null,
+    hasOwnOfferings: offerings.length > 0,
+    hasOwnNeeds: needs.length > 0,
+  };
+}
+
+export async function dismissSuggestion(
+  context: Context,
+  { companyId }: Member,
+  dismissedCompanyId: string,
+): Promise<void> {
+  await assertCompanyReachable(context, companyId, dismissedCompanyId);
+  await context.database
+    .insert(suggestionDismissals)
+    .values({ companyId, dismissedCompanyId, dismissedAt: context.clock.now() })
+    .onConflictDoNothing();
+  await emitCompanyChange(context, [companyId], ['companies']);
+}
+
+export async function restoreSuggestion(
+  context: Context,
+  { companyId }: Member,
+  dismissedCompanyId: string,
+): Promise<void> {
+  await context.database
+    .delete(suggestionDismissals)
+    .where(
+      and(
+        eq(suggestionDismissals.companyId, companyId),
+        eq(suggestionDismissals.dismissedCompanyId, dismissedCompanyId),
+      ),
+    );
+  await emitCompanyChange(context, [companyId], ['companies']);
+}

@@ -1,15 +1,4 @@
-import {
-  and,
-  between,
-  eq,
-  gte,
-  isNull,
-  lte,
-  ne,
-  sql,
-  type SQL,
-  type SQLWrapper,
-} from 'drizzle-orm';
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { definePreparedQuery } from '../db/client.ts';
 import { users } from '../db/tables/accounts.ts';
 import { companies } from '../db/tables/companies.ts';
@@ -20,97 +9,91 @@ import { isCompanyUnblocked } from './reachability.ts';
 import { companySummaryColumns, userSummaryColumns } from './summaries.ts';
 
 const originLat = sql`${sql.placeholder('lat')}::float8`;
-const originLng = sql`${sql.placeholder('lng')}::float8`;
 const ownUserId = sql.placeholder('ownUserId');
 const ownCompanyId = sql.placeholder('ownCompanyId');
 
-/** The haversine formula, rounded to 0.1 km. */
-const pingDistanceKm = sql<number>`round(${sql.raw(String(20 * EARTH_RADIUS_KM))}::float8 * asin(least(1, sqrt(
-  sin(radians(${presencePings.lat} - ${originLat}) / 2) ^ 2
-  + cos(radians(${originLat})) * cos(radians(${presencePings.lat}))
-    * sin(radians(${presencePings.lng} - ${originLng}) / 2) ^ 2
-)))) / 10`;
+/** The spherical law of cosines. Its rounding error is about 0.1 m. Each subquery runs once. */
+const centralAngle = sql`acos(least(1,
+  (SELECT sin(radians(${originLat}))) * sin(radians(lat))
+  + (SELECT cos(radians(${originLat}))) * cos(radians(lat)) * cos(radians(lng - ${sql.placeholder('lng')}))
+))`;
 
-/** The fresh pings in the latitude band that the caller may see. A block hides both sides. */
-const isPingCandidate = and(
-  between(presencePings.lat, sql.placeholder('minLat'), sql.placeholder('maxLat')),
-  gte(presencePings.updatedAt, sql`${sql.placeholder('pingCutoff')}`),
-  ne(presencePings.companyId, ownCompanyId),
-  isCompanyUnblocked(ownCompanyId, presencePings.companyId),
-  sql`${presencePings.userId} NOT IN (
-    SELECT blocked_user_id FROM user_blocks WHERE user_blocks.user_id = ${ownUserId}
-    UNION ALL
-    SELECT user_blocks.user_id FROM user_blocks WHERE blocked_user_id = ${ownUserId}
-  )`,
-);
+/**
+ * The fresh pings in the latitude band that the caller may see; a block hides both sides.
+ * `OFFSET 0` prevents inlining, which would compute the distance once for each use of it.
+ */
+const visiblePings = sql`(
+  SELECT user_id, company_id, round(${centralAngle} * ${EARTH_RADIUS_KM} * 10) / 10 AS distance_km
+  FROM presence_pings
+  WHERE lat BETWEEN ${sql.placeholder('minLat')} AND ${sql.placeholder('maxLat')}
+    AND updated_at >= ${sql.placeholder('pingCutoff')}
+    AND company_id <> ${ownCompanyId}
+    AND ${isCompanyUnblocked(ownCompanyId, presencePings.companyId)}
+    AND user_id NOT IN (
+      SELECT blocked_user_id FROM user_blocks WHERE user_blocks.user_id = ${ownUserId}
+      UNION ALL
+      SELECT user_blocks.user_id FROM user_blocks WHERE blocked_user_id = ${ownUserId}
+    )
+  OFFSET 0
+) AS visible_pings`;
 
-const isPingInRange = and(isPingCandidate, lte(pingDistanceKm, sql.placeholder('radiusKm')));
+const isInRange = sql`distance_km <= ${sql.placeholder('radiusKm')}`;
+const distanceKm = sql<number>`page.distance_km`;
 
-function isAfterCursor(distanceKm: SQLWrapper, id: SQLWrapper): SQL {
-  return sql`(${distanceKm}, ${id}) > (${sql.placeholder('cursorDistanceKm')}, ${sql.placeholder('cursorId')})`;
+/** Ends a query with the page after the cursor, so that only those rows are joined. */
+function selectPage(idColumn: SQL): SQL {
+  return sql`
+    (distance_km, ${idColumn}) > (${sql.placeholder('cursorDistanceKm')}, ${sql.placeholder('cursorId')})
+    ORDER BY distance_km, ${idColumn} LIMIT ${sql.placeholder('rowLimit')}`;
 }
 
-// Both queries sort the pings first, so that only the rows of one page are joined.
+const companyPage = sql`(
+  WITH nearby AS (
+    SELECT company_id, min(distance_km) AS distance_km, count(*)::int AS member_count
+    FROM ${visiblePings} WHERE ${isInRange} GROUP BY company_id
+  )
+  SELECT *, (SELECT count(*)::int FROM nearby) AS company_count,
+    (SELECT sum(member_count)::int FROM nearby) AS person_count
+  FROM nearby WHERE ${selectPage(sql`company_id`)}
+) AS page`;
 
-export const getNearbyCompaniesQuery = definePreparedQuery((database) => {
-  const nearby = database
-    .select({
-      companyId: presencePings.companyId,
-      distanceKm: sql<number>`min(${pingDistanceKm})`.as('distance_km'),
-      memberCount: sql<number>`count(*)::int`.as('member_count'),
-      companyCount: sql<number>`(count(*) OVER ())::int`.as('company_count'),
-      personCount: sql<number>`(sum(count(*)) OVER ())::int`.as('person_count'),
-    })
-    .from(presencePings)
-    .where(isPingInRange)
-    .groupBy(presencePings.companyId)
-    .orderBy(sql`distance_km`, presencePings.companyId)
-    .as('nearby');
+const personPage = sql`(
+  SELECT * FROM ${visiblePings} WHERE ${isInRange} AND ${selectPage(sql`user_id`)}
+) AS page`;
 
-  return database
+/** Suspension and archiving delete pings. This covers a ping that was in flight at that time. */
+const isPageCompany = and(eq(companies.id, sql`page.company_id`), eq(companies.status, 'active'));
+
+export const getNearbyCompaniesQuery = definePreparedQuery((database) =>
+  database
     .select({
       company: companySummaryColumns,
-      distanceKm: nearby.distanceKm,
-      memberCount: nearby.memberCount,
-      companyCount: nearby.companyCount,
-      personCount: nearby.personCount,
+      distanceKm,
+      memberCount: sql<number>`page.member_count`,
+      companyCount: sql<number>`page.company_count`,
+      personCount: sql<number>`page.person_count`,
     })
-    .from(nearby)
-    .innerJoin(companies, and(eq(companies.id, nearby.companyId), eq(companies.status, 'active')))
-    .where(isAfterCursor(nearby.distanceKm, nearby.companyId))
-    .orderBy(nearby.distanceKm, nearby.companyId)
-    .limit(sql.placeholder('rowLimit'))
-    .prepare('list_nearby_companies');
-});
+    .from(companies)
+    .innerJoin(companyPage, isPageCompany)
+    .orderBy(distanceKm, companies.id)
+    .prepare('list_nearby_companies'),
+);
 
-export const getNearbyPeopleQuery = definePreparedQuery((database) => {
-  const nearby = database
-    .select({
-      userId: presencePings.userId,
-      companyId: presencePings.companyId,
-      distanceKm: pingDistanceKm.as('distance_km'),
-    })
-    .from(presencePings)
-    .where(isPingInRange)
-    .orderBy(sql`distance_km`, presencePings.userId)
-    .as('nearby');
-
-  return database
+export const getNearbyPeopleQuery = definePreparedQuery((database) =>
+  database
     .select({
       user: userSummaryColumns,
       isDecisionMaker: memberships.isDecisionMaker,
       company: companySummaryColumns,
-      distanceKm: nearby.distanceKm,
+      distanceKm,
     })
-    .from(nearby)
-    .innerJoin(users, and(eq(users.id, nearby.userId), isNull(users.suspendedAt)))
+    .from(companies)
+    .innerJoin(personPage, isPageCompany)
+    .innerJoin(users, and(eq(users.id, sql`page.user_id`), isNull(users.suspendedAt)))
     .innerJoin(
       memberships,
-      and(eq(memberships.userId, nearby.userId), sql`${memberships.status} = 'active'`),
+      and(eq(memberships.userId, users.id), sql`${memberships.status} = 'active'`),
     )
-    .innerJoin(companies, and(eq(companies.id, nearby.companyId), eq(companies.status, 'active')))
-    .where(isAfterCursor(nearby.distanceKm, nearby.userId))
-    .orderBy(nearby.distanceKm, nearby.userId)
-    .limit(sql.placeholder('rowLimit'))
-    .prepare('list_nearby_people');
-});
+    .orderBy(distanceKm, users.id)
+    .prepare('list_nearby_people'),
+);

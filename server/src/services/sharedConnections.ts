@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, ne, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 import { companies } from '../db/tables/companies.ts';
 import { connections } from '../db/tables/links.ts';
@@ -6,40 +6,21 @@ import { createPage, type Page } from '../lib/pagination.ts';
 import type { SharedConnectionCandidate, SharedConnectionQuery } from '../schemas/suggestions.ts';
 import type { CompanySummary } from '../schemas/summaries.ts';
 import type { Member } from './access.ts';
+import { listTopCompanies } from './companyRanking.ts';
 import type { Context } from './context.ts';
 import { getLinkState, loadLinkStates } from './linkStatus.ts';
 import { selectActiveConnectionIds, selectSharedConnectionCounts } from './matchScore.ts';
-import { isCompanyReachable } from './reachability.ts';
 import { companySummaryColumns } from './summaries.ts';
 
 const MAX_NAMED_COMPANY_COUNT = 20;
 
-function rankCandidates(
-  context: Context,
-  ownCompanyId: string,
-  { limit, cursor }: SharedConnectionQuery,
-): Promise<{ company: CompanySummary; sharedConnectionCount: number }[]> {
-  const sharedConnectionCount = sql<number>`counts.shared_connection_count`;
-  const candidateId = sql`counts.company_id`;
-  // The subquery is sorted, so that the join reads `companies` rows only until the limit.
-  const counts = sql`(
-    ${selectSharedConnectionCounts(ownCompanyId)}
-    ORDER BY shared_connection_count DESC, connected_company_id
-  ) AS counts`;
-  return context.database
-    .select({ company: companySummaryColumns, sharedConnectionCount })
-    .from(counts)
-    .innerJoin(companies, eq(companies.id, candidateId))
-    .where(
-      and(
-        ne(companies.id, ownCompanyId),
-        isCompanyReachable(ownCompanyId),
-        sql`${companies.id} NOT IN (${selectActiveConnectionIds(ownCompanyId)})`,
-        cursor && sql`(-${sharedConnectionCount}, ${candidateId}) > (${-cursor[0]}, ${cursor[1]})`,
-      ),
-    )
-    .orderBy(desc(sharedConnectionCount), candidateId)
-    .limit(limit + 1);
+function selectCandidates(ownCompanyId: string, cursor: SharedConnectionQuery['cursor']): SQL {
+  const isAfterCursor = cursor
+    ? sql`(-shared_connection_count, company_id) > (${-cursor[0]}::bigint, ${cursor[1]})`
+    : sql`true`;
+  return sql`
+    SELECT * FROM (${selectSharedConnectionCounts(ownCompanyId)}) AS counts
+    WHERE company_id NOT IN (${selectActiveConnectionIds(ownCompanyId)}) AND ${isAfterCursor}`;
 }
 
 function loadSharedCompanies(
@@ -64,13 +45,15 @@ function loadSharedCompanies(
 export async function listSharedConnections(
   context: Context,
   caller: Member,
-  query: SharedConnectionQuery,
+  { limit, cursor }: SharedConnectionQuery,
 ): Promise<Page<SharedConnectionCandidate>> {
-  const candidates = await rankCandidates(context, caller.companyId, query);
-  const page = createPage(candidates, query.limit, (candidate) => [
-    candidate.sharedConnectionCount,
-    candidate.company.id,
-  ]);
+  const candidates = await listTopCompanies(
+    context,
+    caller.companyId,
+    selectCandidates(caller.companyId, cursor),
+    limit + 1,
+  );
+  const page = createPage(candidates, limit, ({ rankValue, company }) => [rankValue, company.id]);
   const candidateIds = page.items.map(({ company }) => company.id);
   const linkStates = await loadLinkStates(context, caller.companyId, candidateIds);
   const sharedRowsByCandidateId = groupBy(
@@ -78,12 +61,13 @@ export async function listSharedConnections(
     ({ candidateId }) => candidateId,
   );
 
-  const items = page.items.map((candidate) => ({
-    ...candidate,
-    linkState: getLinkState(linkStates, candidate.company.id),
-    sharedCompanies: (sharedRowsByCandidateId[candidate.company.id] ?? [])
+  const items = page.items.map(({ company, rankValue }) => ({
+    company,
+    sharedConnectionCount: rankValue,
+    linkState: getLinkState(linkStates, company.id),
+    sharedCompanies: (sharedRowsByCandidateId[company.id] ?? [])
       .slice(0, MAX_NAMED_COMPANY_COUNT)
-      .map(({ company }) => company),
+      .map((row) => row.company),
   }));
   return { ...page, items };
 }

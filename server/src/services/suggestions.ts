@@ -1,11 +1,11 @@
-import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { getOnlyRow } from '../db/client.ts';
 import { companies } from '../db/tables/companies.ts';
 import { suggestionDismissals } from '../db/tables/links.ts';
 import type { SuggestionFilter, SuggestionPage } from '../schemas/suggestions.ts';
-import type { CompanySummary } from '../schemas/summaries.ts';
 import type { Member } from './access.ts';
 import { emitCompanyChange } from './changeEvents.ts';
+import { listTopCompanies } from './companyRanking.ts';
 import type { Context } from './context.ts';
 import { getLinkState, loadLinkStates } from './linkStatus.ts';
 import { loadMatches } from './matchReasons.ts';
@@ -19,8 +19,7 @@ import {
   selectSharedConnectionPoints,
   selectTagPoints,
 } from './matchScore.ts';
-import { assertCompanyReachable, isCompanyReachable } from './reachability.ts';
-import { companySummaryColumns } from './summaries.ts';
+import { assertCompanyReachable } from './reachability.ts';
 
 const MAX_SUGGESTION_COUNT = 50;
 const MIN_SUGGESTION_SCORE = 10;
@@ -53,8 +52,6 @@ function selectScoreTerms(ownCompanyId: string): SQL {
 
 function selectExcludedIds(ownCompanyId: string): SQL {
   return sql`
-    SELECT ${ownCompanyId}::uuid
-    UNION ALL
     SELECT target_company_id FROM links
     WHERE requester_company_id = ${ownCompanyId} AND links.status IN ('pending', 'accepted')
     UNION ALL
@@ -65,36 +62,19 @@ function selectExcludedIds(ownCompanyId: string): SQL {
     WHERE suggestion_dismissals.company_id = ${ownCompanyId}`;
 }
 
-function isInFilter(ownCompanyId: string, filter: SuggestionFilter): SQL | undefined {
-  if (filter === 'all') return undefined;
+function isInFilter(ownCompanyId: string, filter: SuggestionFilter): SQL {
+  if (filter === 'all') return sql`true`;
   const isMatching = isMatchingTag(ownCompanyId, filter === 'customers' ? 'need' : 'offering');
-  return sql`${companies.id} IN (SELECT company_id FROM company_tags WHERE ${isMatching})`;
+  return sql`company_id IN (SELECT company_id FROM company_tags WHERE ${isMatching})`;
 }
 
-function rankCompanies(
-  context: Context,
-  ownCompanyId: string,
-  filter: SuggestionFilter,
-): Promise<CompanySummary[]> {
-  // The subquery is sorted, so that the join reads `companies` rows only until the limit.
-  const scores = sql`(
-    SELECT company_id, sum(points) AS score FROM (${selectScoreTerms(ownCompanyId)}) AS terms
-    GROUP BY company_id HAVING sum(points) >= ${MIN_SUGGESTION_SCORE}
-    ORDER BY score DESC, company_id
-  ) AS scores`;
-  return context.database
-    .select(companySummaryColumns)
-    .from(scores)
-    .innerJoin(companies, eq(companies.id, sql`scores.company_id`))
-    .where(
-      and(
-        isCompanyReachable(ownCompanyId),
-        sql`${companies.id} NOT IN (${selectExcludedIds(ownCompanyId)})`,
-        isInFilter(ownCompanyId, filter),
-      ),
-    )
-    .orderBy(desc(sql`scores.score`), sql`scores.company_id`)
-    .limit(MAX_SUGGESTION_COUNT);
+function selectScores(ownCompanyId: string, filter: SuggestionFilter): SQL {
+  return sql`
+    SELECT company_id, sum(points)::int FROM (${selectScoreTerms(ownCompanyId)}) AS terms
+    GROUP BY company_id
+    HAVING sum(points) >= ${MIN_SUGGESTION_SCORE}
+      AND company_id NOT IN (${selectExcludedIds(ownCompanyId)})
+      AND ${isInFilter(ownCompanyId, filter)}`;
 }
 
 export async function listSuggestions(
@@ -102,8 +82,13 @@ export async function listSuggestions(
   caller: Member,
   filter: SuggestionFilter,
 ): Promise<SuggestionPage> {
-  const rankedCompanies = await rankCompanies(context, caller.companyId, filter);
-  const companyIds = rankedCompanies.map(({ id }) => id);
+  const rankedCompanies = await listTopCompanies(
+    context,
+    caller.companyId,
+    selectScores(caller.companyId, filter),
+    MAX_SUGGESTION_COUNT,
+  );
+  const companyIds = rankedCompanies.map(({ company }) => company.id);
   const matches = await loadMatches(context, caller.companyId, companyIds);
   const linkStates = await loadLinkStates(context, caller.companyId, companyIds);
   const { offerings, needs } = getOnlyRow(
@@ -114,7 +99,7 @@ export async function listSuggestions(
   );
 
   return {
-    items: rankedCompanies.flatMap((company) => {
+    items: rankedCompanies.flatMap(({ company }) => {
       const match = matches.get(company.id);
       return match ? { ...match, company, linkState: getLinkState(linkStates, company.id) } : [];
     }),

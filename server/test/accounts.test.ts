@@ -35,6 +35,7 @@ test('the support links come from the configuration', async () => {
   const response = await createClient().get('/support-links');
 
   expect(response.body).toEqual({
+    webUrl: 'http://localhost:8081',
     termsUrl: 'https://firmkin.example/terms',
     privacyUrl: 'https://firmkin.example/privacy',
     supportEmail: 'support@firmkin.example',

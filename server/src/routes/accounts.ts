@@ -53,13 +53,13 @@ export const accountRoutes: Route[] = [
       method: 'get',
       path: '/support-links',
       operationId: 'getSupportLinks',
-      summary: "Get the operator's terms, privacy policy and support address",
+      summary: "Get the operator's web app, terms, privacy policy and support address",
       access: 'public',
       response: supportLinksSchema,
     },
     ({ context }) => {
-      const { termsUrl, privacyUrl, supportEmail } = context.config;
-      return Promise.resolve({ termsUrl, privacyUrl, supportEmail });
+      const { webUrl, termsUrl, privacyUrl, supportEmail } = context.config;
+      return Promise.resolve({ webUrl, termsUrl, privacyUrl, supportEmail });
     },
   ),
 ];

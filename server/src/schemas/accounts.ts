@@ -57,6 +57,7 @@ export type DeleteAccountRequest = z.infer<typeof deleteAccountRequestSchema>;
 
 export const supportLinksSchema = z
   .object({
+    webUrl: z.string(),
     termsUrl: z.string().nullable(),
     privacyUrl: z.string().nullable(),
     supportEmail: z.string().nullable(),

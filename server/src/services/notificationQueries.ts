@@ -1,5 +1,6 @@
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
+import { definePreparedQuery } from '../db/client.ts';
 import { users } from '../db/tables/accounts.ts';
 import { companies } from '../db/tables/companies.ts';
 import { messages } from '../db/tables/messages.ts';
@@ -82,51 +83,69 @@ const subjectText = sql<string | null>`left(CASE
   WHEN ${messages.removedAt} IS NULL THEN coalesce(${messages.meetingPlace}, ${messages.text})
 END, ${PREVIEW_LENGTH})`;
 
-/** Loads the deliverable notifications that match `conditions`, newest first, with their text. */
-export async function loadNotifications(
+type NotificationLoader = (
   context: Context,
-  channel: NotificationChannel,
-  conditions: (SQL | undefined)[],
-  limit: number,
-): Promise<(Notification & { userId: string })[]> {
-  const rows = await context.database
-    .select({
-      notification: {
-        id: notifications.id,
-        userId,
-        type,
-        subjectId,
-        createdAt: notifications.createdAt,
-        isUnread,
-      },
-      actorCompany: companySummaryColumns,
-      actorUser: userSummaryColumns,
-      companyName: ownCompanies.name,
-      conversationId: messages.conversationId,
-      subjectName,
-      subjectText,
-    })
-    .from(notifications)
-    .innerJoin(ownCompanies, eq(ownCompanies.id, companyId))
-    .leftJoin(companies, eq(companies.id, actorCompanyId))
-    .leftJoin(users, eq(users.id, actorUserId))
-    .leftJoin(messages, eq(messages.id, subjectId))
-    .where(and(...conditions, isDeliverable(channel)))
-    .orderBy(desc(notifications.createdAt), desc(notifications.id))
-    .limit(limit);
+  placeholderValues: { limit: number } & Record<string, unknown>,
+) => Promise<(Notification & { userId: string })[]>;
 
-  return rows.map(({ notification, actorCompany, actorUser, ...row }) => {
-    const definition = NOTIFICATION_DEFINITIONS[notification.type];
-    const content = definition.describe({
-      subjectId: notification.subjectId,
-      companyName: row.companyName,
-      actorName: actorUser?.displayName ?? 'Deleted user',
-      actorCompanyId: actorCompany?.id ?? '',
-      actorCompanyName: actorCompany?.name ?? '',
-      conversationId: row.conversationId ?? '',
-      subjectName: row.subjectName ?? '',
-      subjectText: row.subjectText ?? '',
+/**
+ * Returns a loader of the notifications that match `conditions` and are deliverable on `channel`,
+ * newest first and with their text. It is prepared, because planning costs more than execution.
+ */
+export function defineNotificationLoader(
+  channel: NotificationChannel,
+  conditions: SQL[],
+): NotificationLoader {
+  const getQuery = definePreparedQuery((database) =>
+    database
+      .select({
+        notification: {
+          id: notifications.id,
+          userId,
+          type,
+          subjectId,
+          createdAt: notifications.createdAt,
+          isUnread,
+        },
+        actorCompany: companySummaryColumns,
+        actorUser: userSummaryColumns,
+        companyName: ownCompanies.name,
+        conversationId: messages.conversationId,
+        subjectName,
+        subjectText,
+      })
+      .from(notifications)
+      .innerJoin(ownCompanies, eq(ownCompanies.id, companyId))
+      .leftJoin(companies, eq(companies.id, actorCompanyId))
+      .leftJoin(users, eq(users.id, actorUserId))
+      .leftJoin(messages, eq(messages.id, subjectId))
+      .where(and(...conditions, isDeliverable(channel)))
+      .orderBy(desc(notifications.createdAt), desc(notifications.id))
+      .limit(sql.placeholder('limit'))
+      .prepare(`load_notifications_${channel}`),
+  );
+
+  return async (context, placeholderValues) => {
+    const rows = await getQuery(context.database).execute(placeholderValues);
+    return rows.map(({ notification, actorCompany, actorUser, ...row }) => {
+      const definition = NOTIFICATION_DEFINITIONS[notification.type];
+      const content = definition.describe({
+        subjectId: notification.subjectId,
+        companyName: row.companyName,
+        actorName: actorUser?.displayName ?? 'Deleted user',
+        actorCompanyId: actorCompany?.id ?? '',
+        actorCompanyName: actorCompany?.name ?? '',
+        conversationId: row.conversationId ?? '',
+        subjectName: row.subjectName ?? '',
+        subjectText: row.subjectText ?? '',
+      });
+      return {
+        ...notification,
+        ...content,
+        category: definition.category,
+        actorCompany,
+        actorUser,
+      };
     });
-    return { ...notification, ...content, category: definition.category, actorCompany, actorUser };
-  });
+  };
 }

@@ -1,4 +1,5 @@
 import { and, eq, isNull, lt, sql } from 'drizzle-orm';
+import { definePreparedQuery } from '../db/client.ts';
 import { notifications, unreadEmails } from '../db/tables/notifications.ts';
 import { createNotFoundError } from '../lib/errors.ts';
 import { createPage, type Page } from '../lib/pagination.ts';
@@ -8,34 +9,50 @@ import type { PageQuery, TimeCursor } from '../schemas/pagination.ts';
 import type { SignedInUser } from './access.ts';
 import { emitUserChange } from './changeEvents.ts';
 import type { Context } from './context.ts';
-import { isDeliverable, isUnread, loadNotifications } from './notificationQueries.ts';
+import { isDeliverable, isUnread, defineNotificationLoader } from './notificationQueries.ts';
 
 /** The badge shows "99+" from here on. */
 const MAX_UNREAD_COUNT = 100;
 const RETENTION_MS = 90 * DAY_MS;
+
+const FIRST_PAGE_CURSOR = ['infinity', '00000000-0000-0000-0000-000000000000'];
+
+const isOwn = eq(notifications.userId, sql.placeholder('userId'));
+
+const loadPageRows = defineNotificationLoader('in_app', [
+  isOwn,
+  sql`(${notifications.createdAt}, ${notifications.id}) < (${sql.placeholder('createdAt')}, ${sql.placeholder('id')})`,
+]);
+
+const getUnreadQuery = definePreparedQuery((database) =>
+  database
+    .select({ id: notifications.id })
+    .from(notifications)
+    .where(and(isOwn, isUnread, isDeliverable('in_app')))
+    .limit(MAX_UNREAD_COUNT)
+    .prepare('list_unread_notifications'),
+);
 
 export async function listNotifications(
   context: Context,
   caller: SignedInUser,
   { limit, cursor }: PageQuery<TimeCursor>,
 ): Promise<Page<Notification>> {
-  const conditions = [
-    eq(notifications.userId, caller.userId),
-    cursor && sql`(${notifications.createdAt}, ${notifications.id}) < (${cursor[0]}, ${cursor[1]})`,
-  ];
-  const rows = await loadNotifications(context, 'in_app', conditions, limit + 1);
-  return createPage(rows, limit, ({ createdAt, id }) => [createdAt, id]);
+  const [createdAt, id] = cursor ?? FIRST_PAGE_CURSOR;
+  const rows = await loadPageRows(context, {
+    userId: caller.userId,
+    createdAt,
+    id,
+    limit: limit + 1,
+  });
+  return createPage(rows, limit, (row) => [row.createdAt, row.id]);
 }
 
 export async function countUnreadNotifications(
   context: Context,
   caller: SignedInUser,
 ): Promise<{ unreadCount: number }> {
-  const rows = await context.database
-    .select({ id: notifications.id })
-    .from(notifications)
-    .where(and(eq(notifications.userId, caller.userId), isUnread, isDeliverable('in_app')))
-    .limit(MAX_UNREAD_COUNT);
+  const rows = await getUnreadQuery(context.database).execute({ userId: caller.userId });
   return { unreadCount: rows.length };
 }
 

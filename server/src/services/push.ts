@@ -8,7 +8,7 @@ import type { RegisterPushTokenRequest } from '../schemas/notifications.ts';
 import type { SignedInUser } from './access.ts';
 import { runInTransaction, type Context } from './context.ts';
 import { isChannelEnabled } from './notificationPreferences.ts';
-import { isUnread, loadNotifications, PREVIEW_LENGTH } from './notificationQueries.ts';
+import { isUnread, defineNotificationLoader, PREVIEW_LENGTH } from './notificationQueries.ts';
 import { isCompanyReachable, isUserUnblocked } from './reachability.ts';
 import { isSessionExpired } from './sessions.ts';
 
@@ -18,6 +18,11 @@ interface Push {
   body: string;
   data: { path: string; notificationId?: string };
 }
+
+const loadUnreadNotifications = defineNotificationLoader('push', [
+  sql`${notifications.id} = ANY(${sql.placeholder('notificationIds')})`,
+  isUnread,
+]);
 
 /** A session has one token. A token that another session registered moves to the caller's. */
 export async function registerPushToken(
@@ -58,8 +63,10 @@ export async function pushNotifications(
   context: Context,
   notificationIds: string[],
 ): Promise<void> {
-  const conditions = [inArray(notifications.id, notificationIds), isUnread];
-  const rows = await loadNotifications(context, 'push', conditions, notificationIds.length);
+  const rows = await loadUnreadNotifications(context, {
+    notificationIds,
+    limit: notificationIds.length,
+  });
   await sendPushes(
     context,
     rows.map(({ id, userId, title, body, path }) => ({

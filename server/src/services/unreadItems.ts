@@ -4,7 +4,7 @@ import { conversations, messages } from '../db/tables/messages.ts';
 import { notifications } from '../db/tables/notifications.ts';
 import type { Context } from './context.ts';
 import { isChannelEnabled } from './notificationPreferences.ts';
-import { isUnread, loadNotifications } from './notificationQueries.ts';
+import { isUnread, defineNotificationLoader } from './notificationQueries.ts';
 import { EMAILED_TYPES } from './notificationTypes.ts';
 import { isCompanyReachable } from './reachability.ts';
 import { isMessageUnread } from './unreadMessages.ts';
@@ -22,6 +22,13 @@ export interface UnreadItem {
   path: string;
   createdAt: Date;
 }
+
+const loadUnreadNotifications = defineNotificationLoader('email', [
+  eq(notifications.userId, sql.placeholder('userId')),
+  gt(notifications.createdAt, sql.placeholder('since')),
+  inArray(notifications.type, EMAILED_TYPES),
+  isUnread,
+]);
 
 /** Meeting proposals are left out, because each has a notification in the meetings category. */
 async function loadUnreadConversations(
@@ -65,14 +72,12 @@ export async function loadUnreadItems(
   reader: Reader,
   since: Date,
 ): Promise<UnreadItem[]> {
-  const conditions = [
-    eq(notifications.userId, reader.userId),
-    gt(notifications.createdAt, since),
-    inArray(notifications.type, EMAILED_TYPES),
-    isUnread,
-  ];
   const items = [
-    ...(await loadNotifications(context, 'email', conditions, MAX_NOTIFICATION_COUNT)),
+    ...(await loadUnreadNotifications(context, {
+      userId: reader.userId,
+      since,
+      limit: MAX_NOTIFICATION_COUNT,
+    })),
     ...(await loadUnreadConversations(context, reader, since)),
   ];
   return items.sort((first, second) => first.createdAt.getTime() - second.createdAt.getTime());

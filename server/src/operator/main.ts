@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { ConfigError, readConfig } from '../config.ts';
 import { createPool } from '../db/client.ts';
 import { ApiError } from '../lib/errors.ts';
@@ -23,7 +24,8 @@ async function runCommand(command: Command, args: string[]): Promise<string> {
     clock: systemClock,
     mailer: createSmtpMailer(config.smtpUrl, config.mailFrom),
     pushSender: null,
-    socketAdapter: createSocketAdapter(adapterPool, logger),
+    // This process has no sockets, so missed events need no handling.
+    socketAdapter: createSocketAdapter(adapterPool, logger, noop),
   });
   const output = await command.run(context, args);
   // The adapter publishes on one connection, so this statement runs after the command's events.

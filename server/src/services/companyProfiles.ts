@@ -6,7 +6,7 @@ import { createNotFoundError } from '../lib/errors.ts';
 import type { CompanyProfile, ProfileMember } from '../schemas/companyProfiles.ts';
 import type { Member } from './access.ts';
 import type { Context } from './context.ts';
-import { loadLinkState } from './linkStatus.ts';
+import { decidingLinkColumns, selectDecidingLink, toLinkState } from './linkStatus.ts';
 import { loadMatches } from './matchReasons.ts';
 import { isCompanyReachable } from './reachability.ts';
 import { companySummaryColumns } from './summaries.ts';
@@ -47,8 +47,10 @@ const getProfileQuery = definePreparedQuery((database) => {
       members: listedMembers,
       isReachable: isCompanyReachable(ownCompanyIdPlaceholder),
       isBlocked: exists(ownBlock).mapWith(Boolean),
+      link: decidingLinkColumns,
     })
     .from(companies)
+    .leftJoinLateral(selectDecidingLink(ownCompanyIdPlaceholder, companyIdPlaceholder), sql`true`)
     .where(and(eq(companies.id, companyIdPlaceholder), ne(companies.status, 'suspended')))
     .prepare('get_company_profile');
 });
@@ -60,13 +62,14 @@ export async function getCompanyProfile(
   companyId: string,
 ): Promise<CompanyProfile> {
   const ownCompanyId = caller.companyId;
-  const [[company], linkState, matches] = await Promise.all([
+  const [[company], matches] = await Promise.all([
     getProfileQuery(context.database).execute({ ownCompanyId, companyId }),
-    loadLinkState(context, ownCompanyId, companyId),
     loadMatches(context, ownCompanyId, companyId === ownCompanyId ? [] : [companyId]),
   ]);
   if (!company) throw createNotFoundError('company', companyId);
 
+  const { link } = company;
+  const linkState = toLinkState({ companyId, link }, ownCompanyId, context.clock.now());
   return company.isReachable
     ? { ...company, ...linkState, match: matches.get(companyId) ?? null }
     : { ...company, ...linkState, match: null, members: [] };

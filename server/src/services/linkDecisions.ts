@@ -58,7 +58,7 @@ export async function activateLink(
     subjectId: link.id,
     companyId: requesterCompanyId,
     recipients: { userIds },
-    actor: acceptedBy ? { userId: acceptedBy, companyId: targetCompanyId } : null,
+    actor: { userId: acceptedBy, companyId: targetCompanyId },
   });
 }
 

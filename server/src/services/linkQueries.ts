@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, notInArray, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { getOnlyRow } from '../db/client.ts';
 import { users } from '../db/tables/accounts.ts';
@@ -90,6 +90,10 @@ export async function listLinkRequests(
 export async function getNetworkCounts(context: Context, caller: Member): Promise<NetworkCounts> {
   const { database } = context;
   const rowCount = { count: sql<number>`count(*)::int` };
+  const suspendedCompanyIds = database
+    .select({ id: companies.id })
+    .from(companies)
+    .where(eq(companies.status, 'suspended'));
 
   function countRequests(direction: RequestListQuery['direction']): SQL<number> {
     return sql`${database
@@ -108,7 +112,11 @@ export async function getNetworkCounts(context: Context, caller: Member): Promis
         incomingIntroductionCount: countIncomingIntroductions(context, caller.companyId),
       })
       .from(connections)
-      .innerJoin(companies, eq(companies.id, connections.connectedCompanyId))
-      .where(and(eq(connections.companyId, caller.companyId), ne(companies.status, 'suspended'))),
+      .where(
+        and(
+          eq(connections.companyId, caller.companyId),
+          notInArray(connections.connectedCompanyId, suspendedCompanyIds),
+        ),
+      ),
   );
 }

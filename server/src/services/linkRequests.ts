@@ -71,7 +71,7 @@ async function insertPendingLink(context: Context, request: LinkRequest): Promis
       subjectId: link.id,
       companyId: request.targetCompanyId,
       recipients: 'admins',
-      actor: request.requestedBy ? { userId: request.requestedBy, companyId: request.requesterCompanyId } : null,
+      actor: { userId: request.requestedBy, companyId: request.requesterCompanyId },
     });
   }
   return link.id;
@@ -90,7 +90,7 @@ async function acceptCrossedRequest(
     subjectId: linkId,
     companyId: request.requesterCompanyId,
     recipients: 'admins',
-    actor: link.requestedBy && { userId: link.requestedBy.id, companyId: request.targetCompanyId },
+    actor: { userId: link.requestedBy?.id ?? null, companyId: request.targetCompanyId },
   });
 }
 

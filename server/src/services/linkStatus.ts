@@ -1,4 +1,4 @@
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { definePreparedQuery } from '../db/client.ts';
 import { links } from '../db/tables/links.ts';
 import { addMilliseconds, DAY_MS } from '../lib/time.ts';
@@ -10,52 +10,56 @@ const DECLINE_COOLDOWN_MS = 30 * DAY_MS;
 const OWN_STATE: LinkState = { linkStatus: 'own', linkId: null, canRequestAt: null };
 const UNLINKED_STATE: LinkState = { linkStatus: 'none', linkId: null, canRequestAt: null };
 
-/** Selects, for each company, the one link that decides the state: the open one, else the latest. */
-const getDecidingLinksQuery = definePreparedQuery((database) => {
-  const ownCompanyId = sql.placeholder('ownCompanyId');
-  const companyId = sql<string>`requested.company_id`;
-  const link = database
-    .select({
-      id: links.id,
-      status: links.status,
-      requesterCompanyId: links.requesterCompanyId,
-      decidedAt: links.decidedAt,
-    })
-    .from(links)
-    .where(
-      sql`${and(
-        eq(links.requesterCompanyId, ownCompanyId),
-        sql`${links.status} IN ('pending', 'accepted', 'unlinked', 'declined')`,
-        eq(links.targetCompanyId, companyId),
-      )} OR ${and(
-        eq(links.targetCompanyId, ownCompanyId),
-        sql`${links.status} IN ('pending', 'accepted', 'unlinked')`,
-        eq(links.requesterCompanyId, companyId),
-      )}`,
-    )
-    .orderBy(desc(sql`${links.status} IN ('pending', 'accepted')`), desc(links.createdAt))
-    .limit(1)
-    .as('link');
+type LinkRowStatus = (typeof links.$inferSelect)['status'];
 
+/** The columns of `selectDecidingLink`, for a query that joins it. */
+export const decidingLinkColumns = {
+  id: sql<string | null>`deciding_link.id`,
+  status: sql<LinkRowStatus | null>`deciding_link.status`,
+  requesterCompanyId: sql<string | null>`deciding_link.requester_company_id`,
+  decidedAt: sql<Date | null>`deciding_link.decided_at`.mapWith(links.decidedAt),
+};
+
+interface DecidingLink {
+  id: string | null;
+  status: LinkRowStatus | null;
+  requesterCompanyId: string | null;
+  decidedAt: Date | null;
+}
+
+/**
+ * A lateral subquery for the one link that decides the state of a pair: the open one, else the
+ * latest that was unlinked or that `companyId` declined.
+ */
+export function selectDecidingLink(ownCompanyId: SQLWrapper, companyId: SQLWrapper): SQL {
+  return sql`(
+    SELECT links.id, links.status, requester_company_id, decided_at FROM links
+    WHERE requester_company_id = ${ownCompanyId} AND target_company_id = ${companyId}
+        AND links.status IN ('pending', 'accepted', 'unlinked', 'declined')
+      OR requester_company_id = ${companyId} AND target_company_id = ${ownCompanyId}
+        AND links.status IN ('pending', 'accepted', 'unlinked')
+    ORDER BY links.status IN ('pending', 'accepted') DESC, links.created_at DESC
+    LIMIT 1
+  ) AS deciding_link`;
+}
+
+const getDecidingLinksQuery = definePreparedQuery((database) => {
+  const companyId = sql<string>`requested.company_id`;
+  // The subquery hides the array's length from the planner, which then reuses one generic plan.
+  const companyIds = sql`(SELECT ${sql.placeholder('companyIds')}::uuid[])`;
   return database
-    .select({
-      companyId,
-      id: link.id,
-      status: link.status,
-      requesterCompanyId: link.requesterCompanyId,
-      decidedAt: link.decidedAt,
-    })
-    .from(sql`unnest(${sql.placeholder('companyIds')}::uuid[]) AS requested (company_id)`)
-    .crossJoinLateral(link)
+    .select({ companyId, link: decidingLinkColumns })
+    .from(sql`unnest(${companyIds}) AS requested (company_id)`)
+    .leftJoinLateral(selectDecidingLink(sql.placeholder('ownCompanyId'), companyId), sql`true`)
     .prepare('select_deciding_links');
 });
 
-type DecidingLink = Pick<
-  typeof links.$inferSelect,
-  'id' | 'status' | 'requesterCompanyId' | 'decidedAt'
->;
-
-function toLinkState(link: DecidingLink, ownCompanyId: string, now: Date): LinkState {
+export function toLinkState(
+  { companyId, link }: { companyId: string; link: DecidingLink },
+  ownCompanyId: string,
+  now: Date,
+): LinkState {
+  if (companyId === ownCompanyId) return OWN_STATE;
   if (link.status === 'accepted')
     return { linkStatus: 'linked', linkId: link.id, canRequestAt: null };
   if (link.status === 'pending') {
@@ -75,13 +79,9 @@ export async function loadLinkStates(
   ownCompanyId: string,
   companyIds: string[],
 ): Promise<Map<string, LinkState>> {
-  const states = new Map(
-    companyIds.map((id) => [id, id === ownCompanyId ? OWN_STATE : UNLINKED_STATE]),
-  );
   const rows = await getDecidingLinksQuery(context.database).execute({ ownCompanyId, companyIds });
   const now = context.clock.now();
-  for (const row of rows) states.set(row.companyId, toLinkState(row, ownCompanyId, now));
-  return states;
+  return new Map(rows.map((row) => [row.companyId, toLinkState(row, ownCompanyId, now)]));
 }
 
 /** Returns the state of a company in the result of `loadLinkStates`. */

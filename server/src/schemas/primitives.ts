@@ -26,7 +26,7 @@ export function createSingleLineSchema(minLength: number, maxLength: number): z.
 
 export const idSchema = z.uuid().toLowerCase();
 
-export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
+export const emailSchema = z.string().trim().toLowerCase().min(1).max(254).check(z.email());
 
 /** An ISO 8601 timestamp, parsed to a Date within the years that PostgreSQL and Date share. */
 export const timestampInputSchema = z.iso

@@ -1,0 +1,5 @@
+import type { CameraService } from '@/platform/camera';
+
+export function createFakeCamera(): CameraService {
+  return {};
+}

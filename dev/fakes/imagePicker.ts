@@ -1,0 +1,5 @@
+import type { ImagePickerService } from '@/platform/imagePicker';
+
+export function createFakeImagePicker(): ImagePickerService {
+  return {};
+}

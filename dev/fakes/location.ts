@@ -1,0 +1,5 @@
+import type { LocationService } from '@/platform/location';
+
+export function createFakeLocation(): LocationService {
+  return {};
+}

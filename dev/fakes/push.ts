@@ -1,0 +1,5 @@
+import type { PushService } from '@/platform/push';
+
+export function createFakePush(): PushService {
+  return {};
+}

@@ -1,0 +1,138 @@
+// Writes a picture of each scene to screenshots/. Usage:
+//   npm run capture:screenshots -- [name pattern] [--sizes=phone,desktop] [--themes=dark,light] [--state=filled]
+import { mkdirSync, readdirSync } from 'node:fs';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+import { chromium, type Browser, type Page } from '@playwright/test';
+import { API_URL, BUILDS, getLaunchOptions, startBrowserServer, storeSession } from '../browser';
+import { requestAs, seedDemoData } from '../testData';
+import type { Scene, SceneUser } from './scene';
+
+const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
+const DEMO_ADMIN_EMAIL = 'admin@nordwell.example';
+const DEMO_PASSWORD = 'trade-fair-2027';
+const ACTION_TIMEOUT_MS = 15_000;
+/** Lets animations and image decoding finish. */
+const SETTLE_TIME_MS = 600;
+
+const SIZES = {
+  small: { build: 'phone', viewport: { width: 320, height: 640 } },
+  phone: { build: 'phone', viewport: { width: 390, height: 844 } },
+  desktop: { build: 'web', viewport: { width: 1440, height: 900 } },
+} as const;
+
+interface Variant {
+  size: keyof typeof SIZES;
+  theme: 'dark' | 'light';
+  /** Any state but `filled` replaces the response to every read except that of the account. */
+  state: string;
+}
+
+async function loadScenes(pattern: RegExp): Promise<Scene[]> {
+  const directory = path.join(__dirname, 'scenes');
+  const modules = await Promise.all(
+    readdirSync(directory).map(
+      (name) => import(path.join(directory, name)) as Promise<{ scenes: Scene[] }>,
+    ),
+  );
+  return modules.flatMap(({ scenes }) => scenes).filter(({ name }) => pattern.test(name));
+}
+
+async function resolveUser({ user = DEMO_ADMIN_EMAIL }: Scene): Promise<SceneUser | null> {
+  if (typeof user !== 'string') return user && user();
+  const session = await requestAs<{ token: string; user: { id: string } }>(
+    { token: '' },
+    'POST',
+    '/auth/login',
+    { email: user, password: DEMO_PASSWORD },
+  );
+  return { userId: session.user.id, token: session.token };
+}
+
+async function interceptReads(page: Page, state: string): Promise<void> {
+  await page.route(`${API_URL}/**`, async (route) => {
+    const request = route.request();
+    if (request.method() !== 'GET' || request.url() === `${API_URL}/me`) return route.continue();
+    if (state === 'offline') return route.abort();
+    if (state === 'error')
+      return route.fulfill({ status: 500, json: { status: 500, code: 'internal_error' } });
+  });
+}
+
+async function captureScene(
+  browser: Browser,
+  scene: Scene,
+  { size, theme, state }: Variant,
+): Promise<void> {
+  const { build, viewport } = SIZES[size];
+  const fileName = `${[scene.name, size, theme, ...(state === 'filled' ? [] : [state])].join('-')}.png`;
+  const context = await browser.newContext({
+    viewport,
+    colorScheme: theme,
+    reducedMotion: 'reduce',
+    timezoneId: 'Europe/Berlin',
+  });
+  context.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  const user = await resolveUser(scene);
+  if (user) await storeSession(context, user);
+  const page = await context.newPage();
+  page.on('pageerror', (error) => console.error(`${fileName}: ${error.message}`));
+
+  try {
+    if (state !== 'filled') await interceptReads(page, state);
+    await scene.prepare?.(page);
+    const scenePath =
+      typeof scene.path === 'string'
+        ? scene.path
+        : await scene.path(user ?? { userId: '', token: '' });
+    await page.goto(BUILDS[build].url + scenePath, {
+      waitUntil: state === 'loading' ? 'load' : 'networkidle',
+    });
+    await page.getByRole('main').first().waitFor();
+    await scene.interact?.(page);
+    await page.waitForTimeout(SETTLE_TIME_MS);
+  } catch (error) {
+    console.error(`${fileName}: ${String(error)}`);
+    process.exitCode = 1;
+  }
+  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
+  await context.close();
+}
+
+async function captureScreenshots(): Promise<void> {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: {
+      sizes: { type: 'string', default: 'phone,desktop' },
+      themes: { type: 'string', default: 'dark,light' },
+      state: { type: 'string', default: 'filled' },
+    },
+  });
+  const sizes = values.sizes.split(',') as Variant['size'][];
+  const themes = values.themes.split(',') as Variant['theme'][];
+  const variants = values.state
+    .split(',')
+    .flatMap((state) => sizes.flatMap((size) => themes.map((theme) => ({ size, theme, state }))));
+  const scenes = await loadScenes(new RegExp(positionals[0] ?? ''));
+
+  mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+  const stopServer = await startBrowserServer([...new Set(sizes.map((size) => SIZES[size].build))]);
+  const browser = await chromium.launch(getLaunchOptions());
+  try {
+    await seedDemoData();
+    for (const scene of scenes) {
+      const sceneVariants = variants.filter(
+        ({ size, state }) =>
+          (!scene.onlyOn || scene.onlyOn === SIZES[size].build) &&
+          (state === 'filled' || !scene.interact),
+      );
+      await Promise.all(sceneVariants.map((variant) => captureScene(browser, scene, variant)));
+    }
+    console.log(`Captured ${scenes.length} scenes in ${OUTPUT_DIRECTORY}`);
+  } finally {
+    await browser.close();
+    await stopServer();
+  }
+}
+
+void captureScreenshots();

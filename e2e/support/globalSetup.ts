@@ -1,0 +1,5 @@
+import { startBrowserServer } from '../../dev/browser';
+
+export default function startServer() {
+  return startBrowserServer(['web']);
+}

@@ -1,0 +1,7 @@
+import type { components } from './generated/schema';
+
+export type Schemas = components['schemas'];
+
+export type CompanySummary = Schemas['CompanySummary'];
+
+export type Resource = Schemas['Resource'];

@@ -1,0 +1,31 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { SPACING } from '@/constants/theme';
+import { useColors } from '@/hooks/useTheme';
+import { useNetworkStore } from '@/store/network';
+import { Icon } from './Icon';
+import { Row } from './Stack';
+import { Text } from './Text';
+
+export function OfflineBanner(): ReactNode {
+  const colors = useColors();
+  const isOffline = useNetworkStore((state) => state.isOffline);
+  if (!isOffline) return null;
+  return (
+    <Row
+      role="status"
+      gap="sm"
+      justify="center"
+      wraps
+      style={{ padding: SPACING.sm, backgroundColor: colors.warningTint }}
+    >
+      <Icon icon={WifiOff} size={16} color="warning" />
+      <Text variant="label" color="warning">
+        Offline
+      </Text>
+      <Text variant="small" color="secondaryText">
+        Showing what was saved
+      </Text>
+    </Row>
+  );
+}

@@ -1,0 +1,92 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { RefreshControl, View } from 'react-native';
+import { SPACING } from '@/constants/theme';
+import type { ApiList } from '@/hooks/useApiQuery';
+import { useRefresh } from '@/hooks/useRefresh';
+import { useColors } from '@/hooks/useTheme';
+import { Button } from './Button';
+import { QueryView } from './QueryView';
+import { useContentStyle } from './ScreenContext';
+import { RowSkeletons } from './Skeleton';
+import { Spinner } from './Spinner';
+
+interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'renderItem'> {
+  list: ApiList<Item, unknown>;
+  renderItem(item: Item, index: number): ReactElement;
+  keyExtractor(item: Item): string;
+  /** Scrolls with the items, and stays in every state. */
+  header?: ReactNode;
+  emptyState: ReactNode;
+  skeleton?: ReactNode;
+}
+
+function ItemGap(): ReactNode {
+  return <View style={{ height: SPACING.md }} />;
+}
+
+/** A virtualized list with infinite scroll, pull to refresh, and its loading, empty and error states. */
+export function PagedList<Item>({
+  list,
+  renderItem,
+  header,
+  emptyState,
+  skeleton = <RowSkeletons />,
+  ...props
+}: PagedListProps<Item>): ReactNode {
+  const { items, query } = list;
+  const colors = useColors();
+  const contentStyle = useContentStyle();
+  const { refresh, isRefreshing } = useRefresh(query.refetch);
+
+  function loadNextPage(): void {
+    if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
+  }
+
+  const footer = query.hasNextPage && (
+    <View style={{ paddingTop: SPACING.lg }}>
+      {query.isFetchingNextPage ? (
+        <Spinner />
+      ) : (
+        <Button
+          label={query.isFetchNextPageError ? 'Couldn’t load more. Try again' : 'Load more'}
+          variant="ghost"
+          onPress={loadNextPage}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <FlashList
+      data={items}
+      renderItem={({ item, index }) => renderItem(item, index)}
+      ItemSeparatorComponent={ItemGap}
+      ListHeaderComponent={
+        header ? <View style={{ gap: SPACING.md, paddingBottom: SPACING.md }}>{header}</View> : null
+      }
+      ListEmptyComponent={
+        <QueryView query={query} skeleton={skeleton}>
+          {() => emptyState}
+        </QueryView>
+      }
+      ListFooterComponent={footer || null}
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={1}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      automaticallyAdjustKeyboardInsets
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing}
+          onRefresh={refresh}
+          tintColor={colors.mutedText}
+          colors={[colors.accentText]}
+          progressBackgroundColor={colors.surfaceRaised}
+        />
+      }
+      contentContainerStyle={contentStyle}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import { Link } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
+  /** Makes it a link to a route of the app. */
+  href?: string;
+  style?: StyleProp<ViewStyle>;
+  /** Added while a pointer is over it or it is pressed. */
+  activeStyle?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+const PRESSED_STYLE: ViewStyle = { opacity: 0.7 };
+
+/** `Link` merges a child's `style` as an object, so the style travels under another name. */
+function StyledPressable({
+  baseStyle,
+  activeStyle,
+  ...props
+}: PressableProps & {
+  baseStyle: StyleProp<ViewStyle>;
+  activeStyle: StyleProp<ViewStyle>;
+}): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      {...props}
+      style={({ pressed, hovered }) => [
+        baseStyle,
+        (hovered || pressed) && activeStyle,
+        pressed && PRESSED_STYLE,
+      ]}
+    />
+  );
+}
+
+/** The base of everything that can be pressed. */
+export function Touchable({
+  href,
+  style,
+  activeStyle,
+  onPress,
+  ...props
+}: TouchableProps): ReactNode {
+  if (!href || props.disabled)
+    return (
+      <StyledPressable {...props} onPress={onPress} baseStyle={style} activeStyle={activeStyle} />
+    );
+  return (
+    <Link
+      href={href}
+      onPress={(event) => onPress?.(event as Parameters<typeof onPress>[0])}
+      asChild
+    >
+      <StyledPressable role="link" {...props} baseStyle={style} activeStyle={activeStyle} />
+    </Link>
+  );
+}

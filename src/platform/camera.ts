@@ -1,0 +1,3 @@
+export type CameraService = object;
+
+export const camera: CameraService = {};

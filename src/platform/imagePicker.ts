@@ -1,0 +1,3 @@
+export type ImagePickerService = object;
+
+export const imagePicker: ImagePickerService = {};

@@ -1,0 +1,3 @@
+export type LocationService = object;
+
+export const location: LocationService = {};

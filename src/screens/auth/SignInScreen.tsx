@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { FIELD_LIMITS } from '@/api/generated/constants';
+import { AuthScreen } from '@/components/auth/AuthScreen';
+import { Button } from '@/components/ui/Button';
+import { EMAIL_INPUT_PROPS, FormTextField } from '@/components/ui/FormTextField';
+import { Notice } from '@/components/ui/Notice';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { useSignIn } from '@/hooks/useSession';
+import { useSessionStore } from '@/store/session';
+
+const LIMITS = FIELD_LIMITS.SignInRequest;
+
+export function SignInScreen(): ReactNode {
+  const hasExpired = useSessionStore((state) => state.endReason === 'expired');
+  const form = useForm({ defaultValues: { email: '', password: '' } });
+  const signIn = useSignIn();
+  const { submit, isSubmitting } = useFormSubmit(form, signIn.runAsync, {
+    invalid_credentials: 'password',
+    account_suspended: 'email',
+  });
+
+  return (
+    <AuthScreen
+      title="Sign in"
+      subtitle="Find customers and partners, company to company."
+      hasGraphic
+    >
+      {hasExpired && (
+        <Notice message="Your sign-in has expired. Sign in to continue where you were." />
+      )}
+      <Column gap="lg">
+        <FormTextField
+          {...EMAIL_INPUT_PROPS}
+          control={form.control}
+          name="email"
+          label="Email"
+          limits={LIMITS.email}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('password')}
+        />
+        <FormTextField
+          control={form.control}
+          name="password"
+          label="Password"
+          limits={LIMITS.password}
+          secureTextEntry
+          autoComplete="current-password"
+          returnKeyType="go"
+          onSubmitEditing={submit}
+        />
+      </Column>
+      <Column gap="sm">
+        <Button label="Sign in" size="large" isLoading={isSubmitting} onPress={submit} />
+        <Button label="Forgot password?" variant="ghost" href="/forgot-password" />
+        <Row justify="center" wraps>
+          <Text variant="small" color="mutedText">
+            New to Firmkin?
+          </Text>
+          <Button label="Create an account" variant="ghost" href="/sign-up" />
+        </Row>
+      </Column>
+    </AuthScreen>
+  );
+}

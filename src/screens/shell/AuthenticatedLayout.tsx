@@ -1,0 +1,72 @@
+import { Redirect, Stack } from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
+import { RedirectAndRemember } from '@/components/navigation/redirects';
+import { ErrorState } from '@/components/ui/EmptyState';
+import { Column, Row } from '@/components/ui/Stack';
+import {
+  AccountContext,
+  MemberContext,
+  useAccountQuery,
+  useCurrentMember,
+  type Account,
+} from '@/hooks/useAccount';
+import { useLayout } from '@/hooks/useLayout';
+import { useSocketConnection } from '@/hooks/useSocketConnection';
+import { useSessionStore } from '@/store/session';
+import { trackMembership, useLoadedUserStore } from '@/store/sessionLifecycle';
+import { LoadingScreen } from './LoadingScreen';
+import { MemberServices } from './MemberServices';
+import { Sidebar } from './Sidebar';
+
+/** The routes that need a session. A signed-out user returns to the requested route after Sign in. */
+export function AuthenticatedLayout(): ReactNode {
+  const userId = useSessionStore((state) => state.userId);
+  const endReason = useSessionStore((state) => state.endReason);
+  const loadedUserId = useLoadedUserStore((state) => state.userId);
+  const [wasSignedIn] = useState(userId !== null);
+
+  if (userId) return userId === loadedUserId ? <AccountLoader /> : <LoadingScreen />;
+  // After the user's own sign-out the route is theirs, and the next user must not land on it.
+  return wasSignedIn && endReason === 'signedOut' ? (
+    <Redirect href="/sign-in" />
+  ) : (
+    <RedirectAndRemember href="/sign-in" />
+  );
+}
+
+function AccountLoader(): ReactNode {
+  const { data: account, error, refetch } = useAccountQuery();
+  useSocketConnection();
+
+  if (account) return <AccountShell account={account} />;
+  if (!error) return <LoadingScreen />;
+  return (
+    <Column isFlexible justify="center">
+      <ErrorState error={error} onRetry={refetch} />
+    </Column>
+  );
+}
+
+function AccountShell({ account }: { account: Account }): ReactNode {
+  const { hasSidebar } = useLayout();
+  const member = useCurrentMember(account);
+  const membershipId = member?.membership.id ?? null;
+
+  useEffect(() => {
+    void trackMembership(membershipId);
+  }, [membershipId]);
+
+  return (
+    <AccountContext value={account}>
+      <MemberContext value={member}>
+        {member && <MemberServices key={membershipId} />}
+        <Row align="stretch" isFlexible>
+          {member && hasSidebar && <Sidebar />}
+          <Column isFlexible>
+            <Stack screenOptions={{ headerShown: false }} />
+          </Column>
+        </Row>
+      </MemberContext>
+    </AccountContext>
+  );
+}

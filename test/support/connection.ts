@@ -1,0 +1,33 @@
+// The phone's connection to the server: the app's `fetch` and `WebSocket` go through it.
+const { fetch: nodeFetch, WebSocket: NodeWebSocket } = globalThis.nodeNetworking;
+
+const openSockets = new Set();
+let isConnected = true;
+let interceptor = null;
+
+/** Disconnecting fails every request and closes every socket. */
+export function setConnected(value) {
+  isConnected = value;
+  if (!value) openSockets.forEach((socket) => socket.terminate());
+}
+
+/** Routes the app's requests through `handleRequest(request, sendRequest)`; null stops doing so. */
+export function interceptRequests(handleRequest) {
+  interceptor = handleRequest;
+}
+
+export async function appFetch(input, init) {
+  if (!isConnected) throw new TypeError('Network request failed');
+  const request = new Request(input, init);
+  return interceptor ? interceptor(request, () => nodeFetch(request)) : nodeFetch(request);
+}
+
+export class AppWebSocket extends NodeWebSocket {
+  constructor(url) {
+    super(url);
+    this.on('error', () => undefined);
+    this.on('close', () => openSockets.delete(this));
+    openSockets.add(this);
+    if (!isConnected) this.terminate();
+  }
+}

@@ -53,3 +53,13 @@ test('the sidebar marks Discovery as available on mobile', async ({ openAs }) =>
 
   await expect(page.getByRole('link', { name: 'Discovery' })).toContainText('Available on mobile');
 });
+
+test('signing in after a revoked session returns to the same route', async ({ openAs }) => {
+  const { admin } = await createCompany();
+  await runSql('DELETE FROM sessions WHERE user_id = $1', [admin.userId]);
+  const page = await openAs(admin, '/network?tab=connections');
+
+  await submitSignIn(page, admin);
+
+  await expect(page).toHaveURL('/network?tab=connections');
+});

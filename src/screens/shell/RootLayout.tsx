@@ -7,6 +7,7 @@ import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 import { queryClient } from '@/api/queryClient';
+import { RouteTracker } from '@/components/navigation/redirects';
 import { KeyboardProvider } from '@/components/ui/keyboard';
 import { SnackbarHost } from '@/components/ui/SnackbarHost';
 import { ThemeProvider } from '@/components/ui/ThemeProvider';
@@ -36,15 +37,17 @@ export function RootLayout(): ReactNode {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
 
-  if (!isReady) return null;
   return (
     <QueryClientProvider client={queryClient}>
-      <KeyboardProvider>
-        <ThemeProvider>
-          <Stack screenOptions={{ headerShown: false, animation: 'fade' }} />
-          <SnackbarHost bottomOffset={hasSidebar ? 16 : SNACKBAR_OFFSET} />
-        </ThemeProvider>
-      </KeyboardProvider>
+      <RouteTracker />
+      {isReady && (
+        <KeyboardProvider>
+          <ThemeProvider>
+            <Stack screenOptions={{ headerShown: false, animation: 'fade' }} />
+            <SnackbarHost bottomOffset={hasSidebar ? 16 : SNACKBAR_OFFSET} />
+          </ThemeProvider>
+        </KeyboardProvider>
+      )}
     </QueryClientProvider>
   );
 }

@@ -1,3 +1,7 @@
+import { useNetworkCounts } from './useNetworkCounts';
+
+/** The link requests and introductions that wait for the company's answer. */
 export function useIncomingRequestCount(): number {
-  return 0;
+  const counts = useNetworkCounts();
+  return counts ? counts.incomingRequestCount + counts.incomingIntroductionCount : 0;
 }

@@ -30,13 +30,13 @@ function definePageLoader(statementName: string, companyIds: SQL): PageLoader {
   const pageIds = sql`
     SELECT newest.id
     FROM (${companyIds}) AS sources (id)
-    JOIN companies ON companies.id = sources.id AND companies.status <> 'suspended'
     CROSS JOIN LATERAL (
       SELECT id, published_at FROM articles
-      WHERE company_id = companies.id AND status = 'published'
+      WHERE company_id = sources.id AND status = 'published'
         AND (published_at, id) < (${sql.placeholder('beforeTime')}, ${sql.placeholder('beforeId')})
       ORDER BY published_at DESC, id DESC LIMIT ${rowLimit}
     ) AS newest
+    WHERE sources.id NOT IN (SELECT id FROM companies WHERE status = 'suspended')
     ORDER BY newest.published_at DESC, newest.id DESC LIMIT ${rowLimit}`;
 
   const getQuery = definePreparedQuery((database) =>

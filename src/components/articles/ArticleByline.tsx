@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+import { CompanyLink } from '@/components/companies/CompanyIdentity';
+import type { ArticleSummary } from '@/hooks/useArticles';
+import { formatAge } from '@/lib/dates';
+import { joinDetails } from '@/lib/text';
+
+/** The company, author and time of an article. Place it in a `Row`. */
+export function ArticleByline({ article }: { article: ArticleSummary }): ReactNode {
+  const { company, author, publishedAt } = article;
+  const subtitle = joinDetails(author?.displayName, publishedAt ? formatAge(publishedAt) : 'Draft');
+  return <CompanyLink company={company} subtitle={subtitle} logoSize={42} />;
+}

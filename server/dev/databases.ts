@@ -15,7 +15,10 @@ export function getSiblingDatabaseUrl(databaseName: string): string {
   return url.href;
 }
 
-async function runMaintenanceQuery(text: string, values: string[] = []): Promise<pg.QueryResult> {
+export async function runMaintenanceQuery(
+  text: string,
+  values: string[] = [],
+): Promise<pg.QueryResult> {
   const client = new pg.Client(getSiblingDatabaseUrl('postgres'));
   await client.connect();
   try {

@@ -1,6 +1,7 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
+import { createDevConfig } from './devConfig.ts';
 
 export const SERVER_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
 
@@ -29,7 +30,7 @@ export async function startServerProcess(options: ServerProcessOptions): Promise
     env: {
       NODE_ENV: 'production',
       DATABASE_URL: options.databaseUrl,
-      WEB_URL: 'https://firmkin.example',
+      WEB_URL: createDevConfig({}).webUrl,
       API_URL: 'https://api.firmkin.example',
       SMTP_URL: 'smtp://127.0.0.1:1',
       MAIL_FROM: 'hello@firmkin.example',

@@ -5,6 +5,7 @@ import { createSmtpMailer } from './lib/mailer.ts';
 import { MINUTE_MS, systemClock } from './lib/time.ts';
 import { createServer, type Server, type ServerDependencies } from './server.ts';
 import type { Context } from './services/context.ts';
+import { checkHealth } from './services/health.ts';
 import { createSocketAdapter } from './socket/adapter.ts';
 
 const REQUEST_POOL_SIZE = 10;
@@ -38,7 +39,8 @@ export async function startRuntime(options: RuntimeOptions): Promise<Runtime> {
     mailer: createSmtpMailer(config.smtpUrl, config.mailFrom),
     socketAdapter: createSocketAdapter(adapterPool, logger, () => server.resetSockets()),
   });
-  const jobRunner = await startJobRunner(
+  await checkHealth(server.context);
+  const jobRunner = startJobRunner(
     { ...server.context, database: createDatabase(jobPool) },
     jobPool,
   );

@@ -1,10 +1,12 @@
+import { EventEmitter, once } from 'node:events';
+import { setTimeout as delay } from 'node:timers/promises';
 import {
   Logger,
   parseCronItems,
   run,
-  type Runner,
   type RunnerOptions,
   type Task,
+  type WorkerEvents,
 } from 'graphile-worker';
 import type pg from 'pg';
 import type { Context } from '../services/context.ts';
@@ -12,15 +14,12 @@ import type { Job } from './defineJob.ts';
 import { jobs } from './index.ts';
 
 export const JOB_CONCURRENCY = 4;
+const RESTART_DELAY_MS = 1000;
 
-/** By default the runner stops for good when one worker fails, as in a long database outage. */
-const replaceFailedWorkerPlugin: GraphileConfig.Plugin = {
-  name: 'ReplaceFailedWorker',
-  version: '1.0.0',
-  worker: {
-    middleware: { poolWorkerPrematureExit: (_next, event) => event.replaceWithNewWorker() },
-  },
-};
+export interface JobRunner {
+  /** Waits for the running jobs. */
+  stop(): Promise<void>;
+}
 
 function createTask(context: Context, job: Job): Task {
   return async (payload) => {
@@ -43,14 +42,54 @@ export function createRunnerOptions(context: Context, pool: pg.Pool): RunnerOpti
   };
 }
 
-export function startJobRunner(context: Context, pool: pg.Pool): Promise<Runner> {
+/** Runs jobs until `signal` aborts or a statement of the queue fails. */
+async function runJobs(
+  context: Context,
+  pool: pg.Pool,
+  events: WorkerEvents,
+  signal: AbortSignal,
+): Promise<void> {
   const cronItems = jobs.flatMap(({ name, schedule }) =>
     schedule ? [{ task: name, match: schedule }] : [],
   );
-  return run({
+  const runner = await run({
     ...createRunnerOptions(context, pool),
-    preset: { plugins: [replaceFailedWorkerPlugin] },
+    events,
     concurrency: JOB_CONCURRENCY,
     parsedCronItems: parseCronItems(cronItems),
+    // Without batching, nothing awaits the write of a job's result, and its failure ends the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   });
+  const stopRequest = once(events, 'worker:getJob:error', { signal });
+  await Promise.race([runner.promise, stopRequest]).catch(() => undefined);
+  // `stop` rejects if the runner has stopped by itself.
+  await Promise.allSettled([runner.stop(), runner.promise]);
+}
+
+/** Graphile Worker does not outlive every database outage, so it is restarted after a failure. */
+async function superviseJobs(context: Context, pool: pg.Pool, signal: AbortSignal): Promise<void> {
+  let previousWorkerPoolIds: string[] = [];
+  while (!signal.aborted) {
+    const events: WorkerEvents = new EventEmitter();
+    events.once('pool:create', ({ workerPool }) => (previousWorkerPoolIds = [workerPool.id]));
+    try {
+      // A job whose result could not be written would otherwise stay locked for four hours.
+      await pool.query('SELECT graphile_worker.force_unlock_workers($1)', [previousWorkerPoolIds]);
+      await runJobs(context, pool, events, signal);
+    } catch (error) {
+      context.logger.warn({ err: error }, 'job runner failed to start');
+    }
+    if (!signal.aborted) await delay(RESTART_DELAY_MS);
+  }
+}
+
+export function startJobRunner(context: Context, pool: pg.Pool): JobRunner {
+  const abortController = new AbortController();
+  const supervision = superviseJobs(context, pool, abortController.signal);
+  return {
+    stop() {
+      abortController.abort();
+      return supervision;
+    },
+  };
 }

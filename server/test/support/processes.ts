@@ -1,8 +1,8 @@
-import { io } from 'socket.io-client';
 import supertest from 'supertest';
 import { inject, onTestFinished, vi } from 'vitest';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/databases.ts';
 import { startServerProcess } from '../../dev/serverProcess.ts';
+import { connectSocket } from '../../dev/socketClient.ts';
 import { createDatabase, createPool } from '../../src/db/client.ts';
 import { createLogger } from '../../src/lib/logger.ts';
 import { systemClock } from '../../src/lib/time.ts';
@@ -46,13 +46,8 @@ export async function startTestProcess(databaseUrl, options = {}) {
     },
 
     async connectSocket(user) {
-      const socket = io(server.url, {
-        transports: ['websocket'],
-        auth: { token: user.token },
-        reconnection: false,
-      });
+      const socket = await connectSocket(server.url, user.token);
       onTestFinished(() => void socket.close());
-      await waitForEvent(socket, 'connect');
       return socket;
     },
   };
@@ -85,4 +80,15 @@ export async function lockTable(pool, tableName) {
     return rowCount > 0;
   }
   return { unlock, waitForBlockedStatement: () => vi.waitUntil(isStatementBlocked, WAIT_OPTIONS) };
+}
+
+export async function enqueueJob(pool, jobName) {
+  const { rows } = await pool.query('SELECT id FROM graphile_worker.add_job($1)', [jobName]);
+  return rows[0].id;
+}
+
+/** The queue deletes a job when it succeeds. */
+export async function isJobFinished(pool, jobId) {
+  const { rowCount } = await pool.query('SELECT FROM graphile_worker.jobs WHERE id = $1', [jobId]);
+  return rowCount === 0;
 }

@@ -1,16 +1,15 @@
 // Writes a picture of each scene to screenshots/. Usage:
 //   npm run capture:screenshots -- [name pattern] [--sizes=phone,desktop] [--themes=dark,light] [--state=filled]
-import { mkdirSync, readdirSync } from 'node:fs';
+import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { chromium, type Browser, type Page } from '@playwright/test';
-import { API_URL, BUILDS, getLaunchOptions, startBrowserServer, storeSession } from '../browser';
-import { requestAs, seedDemoData } from '../testData';
-import type { Scene, SceneUser } from './scene';
+import { API_URL, getLaunchOptions, startBrowserServer } from '../browser';
+import { seedDemoData } from '../testData';
+import { loadScenes, openScene } from './openScene';
+import type { Scene } from './scene';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
-const DEMO_ADMIN_EMAIL = 'admin@nordwell.example';
-const DEMO_PASSWORD = 'trade-fair-2027';
 const ACTION_TIMEOUT_MS = 15_000;
 /** Lets animations and image decoding finish. */
 const SETTLE_TIME_MS = 600;
@@ -26,27 +25,6 @@ interface Variant {
   theme: 'dark' | 'light';
   /** Any state but `filled` replaces the response to every read except that of the account. */
   state: string;
-}
-
-async function loadScenes(pattern: RegExp): Promise<Scene[]> {
-  const directory = path.join(__dirname, 'scenes');
-  const modules = await Promise.all(
-    readdirSync(directory).map(
-      (name) => import(path.join(directory, name)) as Promise<{ scenes: Scene[] }>,
-    ),
-  );
-  return modules.flatMap(({ scenes }) => scenes).filter(({ name }) => pattern.test(name));
-}
-
-async function resolveUser({ user = DEMO_ADMIN_EMAIL }: Scene): Promise<SceneUser | null> {
-  if (typeof user !== 'string') return user && user();
-  const session = await requestAs<{ token: string; user: { id: string } }>(
-    { token: '' },
-    'POST',
-    '/auth/login',
-    { email: user, password: DEMO_PASSWORD },
-  );
-  return { userId: session.user.id, token: session.token };
 }
 
 async function interceptReads(page: Page, state: string): Promise<void> {
@@ -73,23 +51,12 @@ async function captureScene(
     timezoneId: 'Europe/Berlin',
   });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
-  const user = await resolveUser(scene);
-  if (user) await storeSession(context, user);
   const page = await context.newPage();
   page.on('pageerror', (error) => console.error(`${fileName}: ${error.message}`));
 
   try {
     if (state !== 'filled') await interceptReads(page, state);
-    await scene.prepare?.(page);
-    const scenePath =
-      typeof scene.path === 'string'
-        ? scene.path
-        : await scene.path(user ?? { userId: '', token: '' });
-    await page.goto(BUILDS[build].url + scenePath, {
-      waitUntil: state === 'loading' ? 'load' : 'networkidle',
-    });
-    await page.getByRole('main').first().waitFor();
-    await scene.interact?.(page);
+    await openScene(page, scene, build, state === 'loading' ? 'load' : 'networkidle');
     await page.waitForTimeout(SETTLE_TIME_MS);
   } catch (error) {
     console.error(`${fileName}: ${String(error)}`);
@@ -113,7 +80,7 @@ async function captureScreenshots(): Promise<void> {
   const variants = values.state
     .split(',')
     .flatMap((state) => sizes.flatMap((size) => themes.map((theme) => ({ size, theme, state }))));
-  const scenes = await loadScenes(new RegExp(positionals[0] ?? ''));
+  const scenes = loadScenes().filter(({ name }) => new RegExp(positionals[0] ?? '').test(name));
 
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
   const stopServer = await startBrowserServer([...new Set(sizes.map((size) => SIZES[size].build))]);

@@ -1,5 +1,8 @@
 import { startBrowserServer } from '../../dev/browser';
+import { seedDemoData } from '../../dev/testData';
 
-export default function startServer() {
-  return startBrowserServer(['web']);
+export default async function startServer() {
+  const stopServer = await startBrowserServer(['web']);
+  await seedDemoData();
+  return stopServer;
 }

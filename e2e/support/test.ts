@@ -4,7 +4,10 @@ import { getLaunchOptions, storeSession } from '../../dev/browser';
 export { expect } from '@playwright/test';
 
 export const test = baseTest.extend({
-  launchOptions: [({}, provide) => provide(getLaunchOptions()), { scope: 'worker' }],
+  launchOptions: [
+    ({ launchOptions }, provide) => provide({ ...launchOptions, ...getLaunchOptions() }),
+    { scope: 'worker' },
+  ],
 
   /** Opens `path` in a browser of its own, signed in as `user`, and returns the page. */
   async openAs({ browser }, provide) {

@@ -15,7 +15,11 @@ interface UiTestServerOptions {
 }
 
 function createStaticApp(directoriesByHost: Record<string, string>): Express {
-  const app = express().use(compression());
+  // Without Brotli, sizes are those of gzip, which the app's benchmark reports.
+  const app = express().use((request, _response, next) => {
+    request.headers['accept-encoding'] = 'gzip';
+    next();
+  }, compression());
   app.get('/{*path}', (request, response) => {
     const root = directoriesByHost[request.hostname];
     const isFile = /\.\w+$/.test(request.path);

@@ -2,23 +2,18 @@ import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider } fro
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type ReactNode } from 'react';
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  PaperProvider,
-  type MD3Theme,
-} from 'react-native-paper';
+import type { MD3Theme } from 'react-native-paper';
+import { configureFonts, PaperProvider, useTheme } from 'react-native-paper';
 import { DARK_COLORS, FONTS, LIGHT_COLORS } from '@/constants/theme';
 import { useColors, useIsDarkTheme } from '@/hooks/useTheme';
 
-function createPaperTheme(isDark: boolean): MD3Theme {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
+function createPaperTheme(baseTheme: MD3Theme, isDark: boolean): MD3Theme {
   const [colors, inverseColors] = isDark
     ? [DARK_COLORS, LIGHT_COLORS]
     : [LIGHT_COLORS, DARK_COLORS];
   return {
     ...baseTheme,
+    dark: isDark,
     fonts: configureFonts({ config: { fontFamily: FONTS.body, letterSpacing: 0 } }),
     colors: {
       ...baseTheme.colors,
@@ -32,6 +27,10 @@ function createPaperTheme(isDark: boolean): MD3Theme {
       onSurface: colors.primaryText,
       surfaceVariant: colors.surfaceRaised,
       onSurfaceVariant: colors.secondaryText,
+      secondaryContainer: colors.accentTint,
+      onSecondaryContainer: colors.accentText,
+      surfaceDisabled: colors.surfaceRaised,
+      onSurfaceDisabled: colors.inputBorder,
       outline: colors.inputBorder,
       outlineVariant: colors.border,
       error: colors.error,
@@ -53,10 +52,12 @@ function createPaperTheme(isDark: boolean): MD3Theme {
 export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
   const isDark = useIsDarkTheme();
   const { background } = useColors();
-  const paperTheme = useMemo(() => createPaperTheme(isDark), [isDark]);
+  // Paper's default theme. Importing it by name would add all of Paper to the bundle.
+  const baseTheme = useTheme();
+  const paperTheme = useMemo(() => createPaperTheme(baseTheme, isDark), [baseTheme, isDark]);
   const navigationTheme = useMemo(() => {
-    const baseTheme = isDark ? DarkTheme : DefaultTheme;
-    return { ...baseTheme, colors: { ...baseTheme.colors, background } };
+    const theme = isDark ? DarkTheme : DefaultTheme;
+    return { ...theme, colors: { ...theme.colors, background } };
   }, [isDark, background]);
 
   useEffect(() => {

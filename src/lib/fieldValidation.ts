@@ -27,6 +27,8 @@ export function validateLength(text: string, limits: TextLimits): string | undef
 export function describeFieldError(error: { field: string; code: string; limit?: number }): string {
   if (error.code === 'too_small' && error.limit !== undefined) return describeTooShort(error.limit);
   if (error.code === 'too_big' && error.limit !== undefined) return describeTooLong(error.limit);
+  if (error.code === 'table_too_large' && error.limit !== undefined)
+    return `Tables can have at most ${formatCount(error.limit, 'cell')} in all.`;
   if (error.code === 'invalid_character') return 'This contains a character that can’t be saved.';
   return error.field === 'email'
     ? 'Enter an email address like name@company.com.'

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { RefreshControl, View } from 'react-native';
 import { SPACING } from '@/constants/theme';
 import type { ApiList } from '@/hooks/useApiQuery';
@@ -12,6 +12,7 @@ import { RowSkeletons } from './Skeleton';
 import { Spinner } from './Spinner';
 
 interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'renderItem'> {
+  ref?: Ref<FlashListRef<Item>>;
   list: ApiList<Item, unknown>;
   renderItem(item: Item, index: number): ReactElement;
   keyExtractor(item: Item): string;

@@ -246,3 +246,30 @@ describe('last admin', () => {
     expect(responses.map(({ status }) => status).sort()).toEqual([204, 409]);
   });
 });
+
+describe('preview', () => {
+  const getPreview = async (user) => (await createClient(user).get('/me/deletion-preview')).body;
+
+  test('reports no effect on the company for a member', async () => {
+    const member = await createMember(context, (await createCompany(context)).id);
+
+    expect(await getPreview(member)).toEqual({ companyEffect: 'none', successors: [] });
+  });
+
+  test('offers the last admin the active members as successors', async () => {
+    const company = await createCompany(context);
+    const { membershipId } = await createMember(context, company.id);
+    await createMember(context, company.id, { status: 'pending' });
+
+    expect(await getPreview(company.admin)).toMatchObject({
+      companyEffect: 'successor_required',
+      successors: [{ membershipId }],
+    });
+  });
+
+  test('tells the only member that the company would be archived', async () => {
+    const { admin } = await createCompany(context);
+
+    expect((await getPreview(admin)).companyEffect).toBe('archived');
+  });
+});

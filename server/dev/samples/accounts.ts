@@ -46,6 +46,7 @@ export const accountSamples: Record<string, Sample> = {
     body: { currentPassword: caller.password, newPassword: SAMPLE_PASSWORD },
   }),
   getAccount: getEmptyInput,
+  previewAccountDeletion: getEmptyInput,
   updateProfile: () => ({ body: { displayName: 'Ana Berg', title: 'Buyer' } }),
   async deleteAccount({ context, own, caller }) {
     // With a second admin, the caller needs no successor.
@@ -75,13 +76,11 @@ export const accountSamples: Record<string, Sample> = {
   }),
   async unsubscribe({ context, caller }) {
     const token = generateToken();
-    await context.database
-      .insert(unreadEmails)
-      .values({
-        unsubscribeTokenHash: hashToken(token),
-        userId: caller.userId,
-        sentAt: context.clock.now(),
-      });
+    await context.database.insert(unreadEmails).values({
+      unsubscribeTokenHash: hashToken(token),
+      userId: caller.userId,
+      sentAt: context.clock.now(),
+    });
     return { query: { token } };
   },
   registerPushToken: () => ({ body: { token: generateToken(), platform: 'ios' } }),

@@ -3,10 +3,11 @@ import { clearSessionCookie } from '../http/sessionCookie.ts';
 import {
   accountSchema,
   deleteAccountRequestSchema,
+  deletionPreviewSchema,
   supportLinksSchema,
   updateProfileRequestSchema,
 } from '../schemas/accounts.ts';
-import { deleteAccount } from '../services/accountDeletion.ts';
+import { deleteAccount, previewDeletion } from '../services/accountDeletion.ts';
 import { getAccount, updateProfile } from '../services/accounts.ts';
 
 export const accountRoutes: Route[] = [
@@ -32,6 +33,17 @@ export const accountRoutes: Route[] = [
       response: accountSchema,
     },
     ({ context, caller, body }) => updateProfile(context, caller, body),
+  ),
+  defineRoute(
+    {
+      method: 'get',
+      path: '/me/deletion-preview',
+      operationId: 'previewAccountDeletion',
+      summary: "Tell what deleting the caller's account would do to their company",
+      access: 'user',
+      response: deletionPreviewSchema,
+    },
+    ({ context, caller }) => previewDeletion(context, caller),
   ),
   defineRoute(
     {

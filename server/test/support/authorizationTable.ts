@@ -31,6 +31,7 @@ const OWN_ADMIN = { ...ANY_ADMIN, otherAdmin: 'not_found' };
 export const authorizationTable = {
   getAccount: SIGNED_IN,
   updateProfile: SIGNED_IN,
+  previewAccountDeletion: SIGNED_IN,
   deleteAccount: SIGNED_IN,
   getSupportLinks: PUBLIC,
   listFeed: ANY_MEMBER,

@@ -25,7 +25,7 @@ export function SaveLeadButton({
 
   function saveLead(): void {
     createLead.run({ id: randomUUID(), companyId: company.id }, (lead) =>
-      showSnackbar(`${company.name} saved as a lead`, {
+      showSnackbar(`${company.name} saved as a lead.`, {
         label: 'Open',
         onPress: () => router.push(`/leads/${lead.id}`),
       }),

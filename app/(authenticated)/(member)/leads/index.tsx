@@ -1,0 +1,1 @@
+export { LeadsScreen as default } from '@/screens/leads/LeadsScreen';

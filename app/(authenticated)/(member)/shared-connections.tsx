@@ -1,0 +1,1 @@
+export { SharedConnectionsScreen as default } from '@/screens/sharedConnections/SharedConnectionsScreen';

@@ -1,0 +1,62 @@
+import type { Page } from '@playwright/test';
+import { createCompany, requestAs } from '../../testData';
+import type { Scene, SceneUser } from '../scene';
+
+interface Lead {
+  id: string;
+}
+
+async function createNewAdmin(): Promise<SceneUser> {
+  const company = await createCompany({ name: 'Alder Studio', industry: 'other', city: 'Tartu' });
+  return company.admin;
+}
+
+async function getMeetingLeadPath(user: SceneUser): Promise<string> {
+  const { items } = await requestAs<{ items: Lead[] }>(user, 'GET', '/leads?stage=meeting');
+  return `/leads/${items[0]?.id}`;
+}
+
+async function createLongNameLeadPath(user: SceneUser): Promise<string> {
+  const companyName =
+    'Norddeutsche Kreiselpumpen- und Armaturenwerke Beteiligungsgesellschaft mbH & Co';
+  const lead = await requestAs<Lead>(user, 'POST', '/leads', { companyName });
+  return `/leads/${lead.id}`;
+}
+
+function pressButton(name: string): (page: Page) => Promise<void> {
+  return (page) => page.getByRole('button', { name }).click();
+}
+
+export const scenes: Scene[] = [
+  { name: 'matching-suggestions', path: '/network?tab=suggestions' },
+  { name: 'matching-suggestions-empty', user: createNewAdmin, path: '/network?tab=suggestions' },
+  { name: 'matching-next-steps', user: createNewAdmin, path: '/' },
+  { name: 'matching-network-panel', path: '/', onlyOn: 'web' },
+  { name: 'matching-shared-connections', path: '/shared-connections' },
+  {
+    name: 'matching-shared-connections-empty',
+    user: createNewAdmin,
+    path: '/shared-connections',
+    onlyOn: 'web',
+  },
+  { name: 'matching-search-start', path: '/search' },
+  { name: 'matching-search-results', path: '/search?query=pump' },
+  { name: 'matching-search-similar', path: '/search?query=nrodwell' },
+  { name: 'matching-search-empty', path: '/search?query=pump&industry=legal&country=SE' },
+  { name: 'matching-leads', path: '/leads' },
+  { name: 'matching-leads-empty', user: createNewAdmin, path: '/leads' },
+  { name: 'matching-leads-interested', path: '/leads?tab=interested' },
+  {
+    name: 'matching-leads-add',
+    path: '/leads',
+    async interact(page) {
+      await pressButton('Add lead')(page);
+      await page.getByRole('textbox', { name: 'Company name' }).fill('Val');
+      await page.getByRole('heading', { name: 'On Firmkin' }).waitFor();
+    },
+  },
+  { name: 'matching-lead', path: getMeetingLeadPath },
+  { name: 'matching-lead-long-name', user: createNewAdmin, path: createLongNameLeadPath },
+  { name: 'matching-lead-follow-up', path: getMeetingLeadPath, interact: pressButton('Follow-up') },
+  { name: 'matching-lead-note', path: getMeetingLeadPath, interact: pressButton('Add note') },
+];

@@ -1,0 +1,100 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { callApi, type ApiResult } from '@/api/client';
+import type { Schemas } from '@/api/types';
+import { getPlatform } from '@/platform/services';
+import { useApiMutation, type ApiMutation } from './useApiMutation';
+import { useApiList, useApiQuery, type ApiList } from './useApiQuery';
+
+export type LeadList = ApiList<Schemas['Lead'], ApiResult<'get', '/leads'>>;
+
+export function useLeads(
+  owner: Schemas['LeadOwnerFilter'],
+  stage: Schemas['LeadStage'] | undefined,
+): LeadList {
+  return useApiList('/leads', {
+    params: { query: { owner, stage } },
+    dependsOn: ['leads', 'memberships'],
+    isPersisted: true,
+  });
+}
+
+/** Returns the number of leads in `stage`, or in all stages. Undefined until `list` has loaded. */
+export function countLeads(list: LeadList, stage?: Schemas['LeadStage']): number | undefined {
+  return list.query.data?.pages[0]?.stageCounts
+    .filter((stageCount) => !stage || stageCount.stage === stage)
+    .reduce((total, { leadCount }) => total + leadCount, 0);
+}
+
+export function useLead(leadId: string): UseQueryResult<Schemas['Lead']> {
+  return useApiQuery('/leads/{leadId}', {
+    params: { path: { leadId } },
+    dependsOn: ['leads', 'memberships'],
+    isPersisted: true,
+  });
+}
+
+export function useLeadTimeline(leadId: string): ApiList<Schemas['LeadTimelineEntry']> {
+  return useApiList('/leads/{leadId}/timeline', {
+    params: { path: { leadId } },
+    dependsOn: ['leads', 'links', 'meetings', 'articles', 'blocks'],
+    isPersisted: true,
+  });
+}
+
+export function useInterestedCompanies(): ApiList<Schemas['InterestedCompany']> {
+  return useApiList('/interested-companies', {
+    dependsOn: ['leads', 'articles', 'conversations', 'blocks'],
+  });
+}
+
+type LeadUpdate = Schemas['UpdateLeadRequest'] & { leadId: string };
+
+export function useUpdateLead(): ApiMutation<LeadUpdate> {
+  return useApiMutation({
+    mutationFn: ({ leadId, ...body }: LeadUpdate) =>
+      callApi('patch', '/leads/{leadId}', { params: { path: { leadId } }, body }),
+    changes: ['leads'],
+    errorMessages: {
+      owner_not_member: 'This person is no longer a member of your company.',
+      lead_exists: 'You already have a lead for this company.',
+    },
+  });
+}
+
+export function useDeleteLead(leadId: string): ApiMutation {
+  return useApiMutation({
+    mutationFn: () => callApi('delete', '/leads/{leadId}', { params: { path: { leadId } } }),
+    changes: ['leads'],
+  });
+}
+
+export function useCreateLeadNote(leadId: string): ApiMutation<Schemas['CreateLeadNoteRequest']> {
+  return useApiMutation({
+    mutationFn: (body: Schemas['CreateLeadNoteRequest']) =>
+      callApi('post', '/leads/{leadId}/notes', { params: { path: { leadId } }, body }),
+    changes: ['leads'],
+  });
+}
+
+export function useDeleteLeadNote(leadId: string): ApiMutation<string> {
+  return useApiMutation({
+    mutationFn: (noteId: string) =>
+      callApi('delete', '/leads/{leadId}/notes/{noteId}', { params: { path: { leadId, noteId } } }),
+    changes: ['leads'],
+  });
+}
+
+export function useExportLeads(): ApiMutation {
+  return useApiMutation({
+    async mutationFn() {
+      // Decoding the response as text would drop the byte order mark that Excel needs.
+      const content = await callApi('get', '/leads/export', { parseAs: 'arrayBuffer' });
+      await getPlatform().fileSharing.share({
+        name: 'firmkin-leads.csv',
+        mimeType: 'text/csv',
+        content,
+      });
+    },
+    changes: [],
+  });
+}

@@ -1,0 +1,99 @@
+import Target from 'lucide-react-native/icons/target';
+import { useState, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { ENUM_VALUES } from '@/api/generated/constants';
+import type { Schemas } from '@/api/types';
+import { TouchableCard } from '@/components/ui/Card';
+import { ChipButton } from '@/components/ui/Chip';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { PagedList } from '@/components/ui/PagedList';
+import { useScreenMetrics } from '@/components/ui/ScreenContext';
+import { Row } from '@/components/ui/Stack';
+import { LEAD_STAGES } from '@/constants/leads';
+import { SPACING } from '@/constants/theme';
+import { countLeads, useLeads } from '@/hooks/useLeads';
+import { joinDetails } from '@/lib/text';
+import { LeadDetails } from './LeadDetails';
+import { LeadIdentity } from './LeadIdentity';
+import { NoLeadsState } from './NoLeadsState';
+import { StageLabel } from './StageLabel';
+
+export interface LeadViewProps {
+  owner: Schemas['LeadOwnerFilter'];
+  ownerFilter: ReactNode;
+}
+
+function LeadCard({ lead }: { lead: Schemas['Lead'] }): ReactNode {
+  return (
+    <TouchableCard href={`/leads/${lead.id}`} style={{ gap: SPACING.md }}>
+      <Row gap="sm" align="flex-start">
+        <LeadIdentity lead={lead} />
+        <StageLabel stage={lead.stage} />
+      </Row>
+      <LeadDetails lead={lead} />
+    </TouchableCard>
+  );
+}
+
+/** The leads as one list with a stage filter, for a phone or a narrow window. */
+export function LeadList({ owner, ownerFilter }: LeadViewProps): ReactNode {
+  const { gutter } = useScreenMetrics();
+  const [selectedStage, setSelectedStage] = useState<Schemas['LeadStage']>();
+  // The counts come from the unfiltered list, so that they stay while a stage loads.
+  const allLeads = useLeads(owner, undefined);
+  const list = useLeads(owner, selectedStage);
+
+  const stageFilter = (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label="Stage"
+      showsHorizontalScrollIndicator={false}
+      style={{ marginHorizontal: -gutter, marginVertical: -SPACING.xs }}
+      contentContainerStyle={{ gap: 6, paddingHorizontal: gutter }}
+    >
+      {[undefined, ...ENUM_VALUES.LeadStage].map((stage) => {
+        const label = stage ? LEAD_STAGES[stage].label : 'All';
+        return (
+          <ChipButton
+            key={label}
+            role="radio"
+            label={joinDetails(label, countLeads(allLeads, stage)?.toString())}
+            isSelected={stage === selectedStage}
+            onPress={() => setSelectedStage(stage)}
+          />
+        );
+      })}
+    </ScrollView>
+  );
+
+  return (
+    <PagedList
+      list={list}
+      keyExtractor={(lead) => lead.id}
+      renderItem={(lead) => <LeadCard lead={lead} />}
+      header={
+        <>
+          {ownerFilter}
+          {countLeads(allLeads) !== 0 && stageFilter}
+        </>
+      }
+      emptyState={
+        countLeads(allLeads) === 0 ? (
+          <NoLeadsState owner={owner} />
+        ) : (
+          <EmptyState
+            icon={Target}
+            title="No leads at this stage"
+            message="Open a lead to move it to another stage."
+            action={{
+              label: 'Show all',
+              variant: 'tinted',
+              onPress: () => setSelectedStage(undefined),
+            }}
+          />
+        )
+      }
+    />
+  );
+}

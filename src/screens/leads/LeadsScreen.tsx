@@ -1,0 +1,64 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Screen } from '@/components/ui/Screen';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { UNASSIGNED_LABEL } from '@/constants/leads';
+import { useLayout } from '@/hooks/useLayout';
+import { InterestedCompanies } from './InterestedCompanies';
+import { LeadActions } from './LeadActions';
+import { LeadBoard } from './LeadBoard';
+import { LeadList } from './LeadList';
+
+const TABS = [
+  { value: 'pipeline', label: 'Pipeline' },
+  { value: 'interested', label: 'Interested in you' },
+] as const;
+
+const OWNER_FILTERS = [
+  { value: 'anyone', label: 'Everyone' },
+  { value: 'me', label: 'Mine' },
+  { value: 'nobody', label: UNASSIGNED_LABEL },
+] as const;
+
+export function LeadsScreen(): ReactNode {
+  const { hasSidebar } = useLayout();
+  const params = useLocalSearchParams<{ tab?: string; owner?: string }>();
+  const tab = params.tab === 'interested' ? 'interested' : 'pipeline';
+  const owner = OWNER_FILTERS.find(({ value }) => value === params.owner)?.value ?? 'anyone';
+  const Pipeline = hasSidebar ? LeadBoard : LeadList;
+
+  return (
+    <Screen
+      title="Leads"
+      backHref="/menu"
+      isInSidebar
+      width={hasSidebar ? 'wide' : 'content'}
+      actions={<LeadActions />}
+      toolbar={
+        <SegmentedControl
+          label="Leads"
+          variant="tabs"
+          options={TABS}
+          value={tab}
+          onChange={(value) => router.setParams({ tab: value })}
+        />
+      }
+    >
+      {tab === 'interested' ? (
+        <InterestedCompanies />
+      ) : (
+        <Pipeline
+          owner={owner}
+          ownerFilter={
+            <SegmentedControl
+              label="Owner"
+              options={OWNER_FILTERS}
+              value={owner}
+              onChange={(value) => router.setParams({ owner: value })}
+            />
+          }
+        />
+      )}
+    </Screen>
+  );
+}

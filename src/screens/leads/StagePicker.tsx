@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { ENUM_VALUES } from '@/api/generated/constants';
+import type { Schemas } from '@/api/types';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { LEAD_STAGES } from '@/constants/leads';
+import { RADII, SIZES, SPACING } from '@/constants/theme';
+import { useUpdateLead } from '@/hooks/useLeads';
+import { createStyles, useColors } from '@/hooks/useTheme';
+
+/** The stages as a progress bar whose segments can be pressed. */
+export function StagePicker({ lead }: { lead: Schemas['Lead'] }): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  const updateLead = useUpdateLead();
+  const { color } = LEAD_STAGES[lead.stage];
+  // A lost lead has not passed through the stages before it.
+  const passedStageCount = lead.stage === 'lost' ? 0 : ENUM_VALUES.LeadStage.indexOf(lead.stage);
+
+  return (
+    <Row role="radiogroup" aria-label="Stage" gap="xs" style={updateLead.isPending && styles.busy}>
+      {ENUM_VALUES.LeadStage.map((stage, index) => {
+        const isSelected = stage === lead.stage;
+        const isFilled = isSelected || index < passedStageCount;
+        return (
+          <Touchable
+            key={stage}
+            role="radio"
+            aria-label={LEAD_STAGES[stage].label}
+            aria-checked={isSelected}
+            onPress={() => updateLead.run({ leadId: lead.id, stage })}
+            style={styles.option}
+            activeStyle={styles.active}
+          >
+            <View style={[styles.bar, isFilled && { backgroundColor: colors[color] }]} />
+            <Text
+              variant="captionStrong"
+              color={isSelected ? 'primaryText' : 'mutedText'}
+              isCentered
+              maxFontSizeMultiplier={1.3}
+            >
+              {LEAD_STAGES[stage].label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  option: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: SIZES.touchTarget,
+    minHeight: SIZES.touchTarget,
+    justifyContent: 'center',
+    gap: SPACING.sm,
+  },
+  bar: { height: 6, borderRadius: RADII.pill, backgroundColor: colors.border },
+  active: { opacity: 0.8 },
+  busy: { opacity: 0.6 },
+}));

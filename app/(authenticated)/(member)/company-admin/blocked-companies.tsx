@@ -1,0 +1,1 @@
+export { BlockedCompaniesScreen as default } from '@/screens/safety/BlockedCompaniesScreen';

@@ -1,0 +1,1 @@
+export { IntroductionsScreen as default } from '@/screens/introductions/IntroductionsScreen';

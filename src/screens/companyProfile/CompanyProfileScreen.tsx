@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { CompanyArticles } from '@/components/articles/CompanyArticles';
+import { SafetyMenu } from '@/components/safety/SafetyMenu';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen, ScreenScroll } from '@/components/ui/Screen';
+import { useRefreshControl } from '@/components/ui/useRefreshControl';
+import { useCompanyProfile, type CompanyProfile } from '@/hooks/useCompanyProfile';
+import { useRecordProfileView } from '@/hooks/useProfileViews';
+import { AboutSection } from './AboutSection';
+import { MatchSection } from './MatchSection';
+import { PeopleSection } from './PeopleSection';
+import { ProfileHeader } from './ProfileHeader';
+import { ProfileSkeleton } from './ProfileSkeleton';
+
+function ProfileContent({ profile }: { profile: CompanyProfile }): ReactNode {
+  const isBlockedEitherWay = !profile.isReachable && profile.status === 'active';
+  useRecordProfileView(profile.id);
+  return (
+    <>
+      <ProfileHeader profile={profile} />
+      {profile.match && <MatchSection profile={profile} match={profile.match} />}
+      <AboutSection profile={profile} />
+      <PeopleSection profile={profile} />
+      {!isBlockedEitherWay && <CompanyArticles companyId={profile.id} />}
+    </>
+  );
+}
+
+export function CompanyProfileScreen({ companyId }: { companyId: string }): ReactNode {
+  const query = useCompanyProfile(companyId);
+  const refreshControl = useRefreshControl(query.refetch);
+  const profile = query.data;
+
+  return (
+    <Screen
+      title={profile?.name ?? 'Company'}
+      backHref="/network"
+      actions={
+        profile && (
+          <SafetyMenu
+            subject={{ type: 'company', id: profile.id }}
+            company={profile.isBlocked ? null : profile}
+          />
+        )
+      }
+    >
+      <ScreenScroll refreshControl={refreshControl}>
+        <QueryView query={query} skeleton={<ProfileSkeleton />}>
+          {(loadedProfile) => <ProfileContent profile={loadedProfile} />}
+        </QueryView>
+      </ScreenScroll>
+    </Screen>
+  );
+}

@@ -1,0 +1,92 @@
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import Star from 'lucide-react-native/icons/star';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Schemas } from '@/api/types';
+import { SafetyMenu } from '@/components/safety/SafetyMenu';
+import { UserAvatar } from '@/components/ui/Avatar';
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { IconButton } from '@/components/ui/IconButton';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/theme';
+import { useMember } from '@/hooks/useAccount';
+import type { CompanyProfile } from '@/hooks/useCompanyProfile';
+import { getThreadHref } from '@/lib/conversationId';
+
+const COLLAPSED_MEMBER_COUNT = 5;
+
+function MemberRow({
+  member,
+  companyId,
+}: {
+  member: Schemas['ProfileMember'];
+  companyId: string;
+}): ReactNode {
+  const ownCompanyId = useMember().company.id;
+  return (
+    <Row gap="md" style={styles.row}>
+      <UserAvatar user={member} />
+      <Column align="flex-start" isFlexible>
+        <Text variant="strong" numberOfLines={2} style={styles.text}>
+          {member.displayName}
+        </Text>
+        {member.title !== '' && (
+          <Text variant="small" color="mutedText" numberOfLines={2} style={styles.text}>
+            {member.title}
+          </Text>
+        )}
+        {member.isDecisionMaker && (
+          <Row style={styles.badge}>
+            <Chip icon={Star} label="Decision maker" tone="accent" />
+          </Row>
+        )}
+      </Column>
+      <Row style={styles.actions}>
+        {companyId !== ownCompanyId && (
+          <IconButton
+            icon={MessageSquare}
+            label={`Message ${member.displayName}`}
+            href={getThreadHref(ownCompanyId, companyId, member.id)}
+          />
+        )}
+        <SafetyMenu
+          label={`Options for ${member.displayName}`}
+          subject={{ type: 'user', id: member.id }}
+          user={member}
+        />
+      </Row>
+    </Row>
+  );
+}
+
+export function PeopleSection({ profile: { id, members } }: { profile: CompanyProfile }): ReactNode {
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (members.length === 0) return null;
+  const shownMembers = isExpanded ? members : members.slice(0, COLLAPSED_MEMBER_COUNT);
+  const hiddenCount = members.length - shownMembers.length;
+
+  return (
+    <RowGroup title="People">
+      {shownMembers.map((member) => (
+        <MemberRow key={member.id} member={member} companyId={id} />
+      ))}
+      {hiddenCount > 0 && (
+        <Button
+          label={`Show ${hiddenCount} more`}
+          variant="ghost"
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: SPACING.md, paddingLeft: SPACING.lg, paddingRight: SPACING.xs },
+  text: { maxWidth: '100%' },
+  badge: { maxWidth: '100%', marginTop: SPACING.xs },
+  actions: { marginLeft: -SPACING.sm },
+});

@@ -1,0 +1,1 @@
+export { CompanyAdminScreen as default } from '@/screens/companyAdmin/CompanyAdminScreen';

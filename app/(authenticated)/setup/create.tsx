@@ -1,0 +1,1 @@
+export { CreateCompanyScreen as default } from '@/screens/setup/CreateCompanyScreen';

@@ -1,0 +1,135 @@
+import Mail from 'lucide-react-native/icons/mail';
+import MailPlus from 'lucide-react-native/icons/mail-plus';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { FIELD_LIMITS } from '@/api/generated/constants';
+import { FeatureGate } from '@/components/navigation/FeatureGate';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { EMAIL_INPUT_PROPS, FormTextField } from '@/components/ui/FormTextField';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { PagedList } from '@/components/ui/PagedList';
+import { Screen } from '@/components/ui/Screen';
+import { RowSkeletons } from '@/components/ui/Skeleton';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { useFormSubmit } from '@/hooks/useFormSubmit';
+import {
+  useInvitations,
+  useRevokeInvitation,
+  useSendInvitation,
+  type Invitation,
+} from '@/hooks/useInvitations';
+import { formatDate } from '@/lib/dates';
+
+const TITLE = 'Invitations';
+
+function InvitationForm(): ReactNode {
+  const form = useForm({ defaultValues: { email: '' } });
+  const sendInvitation = useSendInvitation();
+  const { submit, isSubmitting } = useFormSubmit(
+    form,
+    async (values) => {
+      await sendInvitation.runAsync(values);
+      form.reset();
+    },
+    { already_member: 'email', rate_limited: 'email' },
+  );
+
+  return (
+    <Card gap="lg">
+      <FormTextField
+        {...EMAIL_INPUT_PROPS}
+        autoComplete="off"
+        control={form.control}
+        name="email"
+        label="Colleague’s email"
+        placeholder="name@company.com"
+        hint="They join as a member without another approval. The link works once, for 7 days."
+        limits={FIELD_LIMITS.CreateInvitationRequest.email}
+        returnKeyType="send"
+        onSubmitEditing={submit}
+      />
+      <Button label="Send invitation" isLoading={isSubmitting} onPress={submit} />
+    </Card>
+  );
+}
+
+function InvitationCard({
+  invitation: { id, email, expiresAt },
+}: {
+  invitation: Invitation;
+}): ReactNode {
+  const [isConfirming, setIsConfirming] = useState(false);
+  const resending = useSendInvitation();
+  const revocation = useRevokeInvitation();
+  return (
+    <Card>
+      <Row gap="md">
+        <Icon icon={Mail} />
+        <Column isFlexible>
+          <Text variant="label">{email}</Text>
+          <Text variant="small" color="mutedText">
+            Expires {formatDate(expiresAt)}
+          </Text>
+        </Column>
+        <Row>
+          <IconButton
+            icon={RotateCw}
+            label={`Send again to ${email}`}
+            isLoading={resending.isPending}
+            onPress={() => resending.run({ email })}
+          />
+          <IconButton
+            icon={X}
+            label={`Revoke the invitation of ${email}`}
+            onPress={() => setIsConfirming(true)}
+          />
+        </Row>
+      </Row>
+      <ConfirmSheet
+        title="Revoke this invitation?"
+        message={`The link that was sent to ${email} stops working.`}
+        confirmLabel="Revoke"
+        isOpen={isConfirming}
+        isLoading={revocation.isPending}
+        onConfirm={() => revocation.run(id)}
+        onClose={() => setIsConfirming(false)}
+      />
+    </Card>
+  );
+}
+
+function InvitationList(): ReactNode {
+  return (
+    <PagedList
+      list={useInvitations()}
+      header={<InvitationForm />}
+      keyExtractor={({ id }) => id}
+      renderItem={(invitation) => <InvitationCard key={invitation.id} invitation={invitation} />}
+      skeleton={<RowSkeletons rowCount={2} />}
+      emptyState={
+        <EmptyState
+          icon={MailPlus}
+          title="No open invitations"
+          message="An invitation is listed here until it is accepted or expires."
+        />
+      }
+    />
+  );
+}
+
+export function InvitationsScreen(): ReactNode {
+  return (
+    <FeatureGate title={TITLE} isAdminOnly>
+      <Screen title={TITLE} backHref="/company-admin">
+        <InvitationList />
+      </Screen>
+    </FeatureGate>
+  );
+}

@@ -1,0 +1,93 @@
+import { useState, type ReactNode } from 'react';
+import type { Schemas } from '@/api/types';
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { goBack } from '@/components/ui/Screen';
+import { Sheet } from '@/components/ui/Sheet';
+import { Row } from '@/components/ui/Stack';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useMember } from '@/hooks/useAccount';
+import { useEndMembership, useUpdateMembership, type Membership } from '@/hooks/useMemberships';
+import { showSnackbar } from '@/store/snackbar';
+import { PersonIdentity } from './PersonIdentity';
+
+type MembershipChange = Schemas['UpdateMembershipRequest'];
+
+export function MemberSheet({
+  membership,
+  onClose,
+}: {
+  membership: Membership;
+  onClose(): void;
+}): ReactNode {
+  const { id, user } = membership;
+  const isOwn = useMember().membership.id === id;
+  const [confirmation, setConfirmation] = useState<'removal' | 'ownDemotion' | null>(null);
+  const [lastChange, setLastChange] = useState<MembershipChange>({});
+  const update = useUpdateMembership(id);
+  const removal = useEndMembership();
+  // A switch moves at once, and moves back if the change is refused.
+  const { role, isDecisionMaker } = update.isPending
+    ? { ...membership, ...lastChange }
+    : membership;
+
+  function applyChange(change: MembershipChange, onSuccess?: () => void): void {
+    setLastChange(change);
+    update.run(change, onSuccess);
+  }
+
+  function setAdminRole(isAdmin: boolean): void {
+    if (isOwn && !isAdmin) setConfirmation('ownDemotion');
+    else applyChange({ role: isAdmin ? 'admin' : 'member' });
+  }
+
+  return (
+    <Sheet title="Member" isOpen onClose={onClose}>
+      <Row>
+        <PersonIdentity user={user} />
+      </Row>
+      <RowGroup>
+        <SwitchRow
+          label="Admin"
+          description="Edits the profile, manages members, answers link requests and publishes"
+          value={role === 'admin'}
+          disabled={update.isPending}
+          onChange={setAdminRole}
+        />
+        <SwitchRow
+          label="Decision maker"
+          description="Listed first on your profile, for other companies to contact"
+          value={isDecisionMaker}
+          disabled={update.isPending}
+          onChange={(value) => applyChange({ isDecisionMaker: value })}
+        />
+      </RowGroup>
+      {!isOwn && (
+        <Button
+          label="Remove from company"
+          variant="danger"
+          onPress={() => setConfirmation('removal')}
+        />
+      )}
+      <ConfirmSheet
+        title={`Remove ${user.displayName}?`}
+        message="They lose access at once. Links, conversations and articles stay with the company, and their leads become unassigned."
+        confirmLabel="Remove"
+        isOpen={confirmation === 'removal'}
+        isLoading={removal.isPending}
+        onConfirm={() => removal.run(id, () => showSnackbar(`${user.displayName} was removed.`))}
+        onClose={() => setConfirmation(null)}
+      />
+      <ConfirmSheet
+        title="Give up your admin role?"
+        message="Only another admin can give it back, and the invitations that you sent stop working."
+        confirmLabel="Become a member"
+        isOpen={confirmation === 'ownDemotion'}
+        isLoading={update.isPending}
+        onConfirm={() => applyChange({ role: 'member' }, () => goBack('/company-admin'))}
+        onClose={() => setConfirmation(null)}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,84 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Search from 'lucide-react-native/icons/search';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState, type ReactNode } from 'react';
+import { FIELD_LIMITS } from '@/api/generated/constants';
+import type { CompanySummary } from '@/api/types';
+import { CompanyIdentity } from '@/components/companies/CompanyIdentity';
+import { TouchableCard } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Icon } from '@/components/ui/Icon';
+import { PagedList } from '@/components/ui/PagedList';
+import { Screen, ScreenScroll } from '@/components/ui/Screen';
+import { SearchField } from '@/components/ui/SearchField';
+import { Row } from '@/components/ui/Stack';
+import { INDUSTRY_LABELS } from '@/constants/labels';
+import { useCompanySearch } from '@/hooks/useCompanySearch';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { joinDetails } from '@/lib/text';
+import { JoinRequestSheet } from './JoinRequestSheet';
+
+/** Includes the country and the verified domain, which tell companies of one name apart. */
+function describeCompany({ industry, city, country, verifiedDomain }: CompanySummary): string {
+  return joinDetails(INDUSTRY_LABELS[industry], `${city}, ${country}`, verifiedDomain);
+}
+
+export function JoinCompanyScreen(): ReactNode {
+  const [text, setText] = useState('');
+  const [selectedCompany, setSelectedCompany] = useState<CompanySummary | null>(null);
+  const query = useDebouncedValue(text.trim());
+  const results = useCompanySearch({ query, scope: 'name' });
+
+  return (
+    <Screen
+      title="Join a company"
+      backHref="/setup"
+      toolbar={
+        <SearchField
+          label="Company name"
+          value={text}
+          onChangeText={setText}
+          maxLength={FIELD_LIMITS.CreateCompanyRequest.name.maxLength}
+          autoFocus
+        />
+      }
+    >
+      {query === '' ? (
+        <ScreenScroll>
+          <EmptyState
+            icon={Search}
+            title="Find your company"
+            message="Search by its name, then ask its admins to let you in."
+          />
+        </ScreenScroll>
+      ) : (
+        <PagedList
+          list={results}
+          keyExtractor={(company) => company.id}
+          renderItem={(company) => (
+            <TouchableCard onPress={() => setSelectedCompany(company)}>
+              <Row gap="sm">
+                <CompanyIdentity company={company} subtitle={describeCompany(company)} />
+                <Icon icon={ChevronRight} size={18} />
+              </Row>
+            </TouchableCard>
+          )}
+          emptyState={
+            <EmptyState
+              icon={SearchX}
+              title="No company by that name"
+              message="Check the spelling, or be the first to bring it to Firmkin."
+              action={{
+                label: 'Create a company',
+                href: `/setup/create?name=${encodeURIComponent(query)}`,
+              }}
+            />
+          }
+        />
+      )}
+      {selectedCompany && (
+        <JoinRequestSheet company={selectedCompany} onClose={() => setSelectedCompany(null)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import Clock from 'lucide-react-native/icons/clock';
+import { useState, type ReactNode } from 'react';
+import type { Schemas } from '@/api/types';
+import { VerificationNotice } from '@/components/account/VerificationNotice';
+import { AuthScreen } from '@/components/auth/AuthScreen';
+import { CompanyIdentity } from '@/components/companies/CompanyIdentity';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { Row } from '@/components/ui/Stack';
+import { useEndMembership } from '@/hooks/useMemberships';
+import { formatMoment } from '@/lib/dates';
+import { AccountFooter } from './AccountFooter';
+
+export function PendingApprovalScreen({
+  membership,
+}: {
+  membership: Schemas['OwnMembership'];
+}): ReactNode {
+  const [isConfirming, setIsConfirming] = useState(false);
+  const endMembership = useEndMembership();
+
+  return (
+    <AuthScreen
+      title="Pending approval"
+      subtitle="The company’s admins have your request. Firmkin opens by itself when one of them approves it."
+    >
+      <OfflineBanner />
+      <Card gap="md">
+        <Row>
+          <CompanyIdentity company={membership.company} logoSize={56} />
+        </Row>
+        <Row>
+          <Chip
+            icon={Clock}
+            tone="warning"
+            label={`Requested ${formatMoment(membership.createdAt)}`}
+          />
+        </Row>
+      </Card>
+      <VerificationNotice />
+      <Button
+        label="Withdraw request"
+        variant="secondary"
+        size="large"
+        onPress={() => setIsConfirming(true)}
+      />
+      <AccountFooter />
+      <ConfirmSheet
+        title="Withdraw your request?"
+        message={`You can then create a company, join another one or ask ${membership.company.name} again.`}
+        confirmLabel="Withdraw"
+        isOpen={isConfirming}
+        isLoading={endMembership.isPending}
+        onConfirm={() => endMembership.run(membership.id)}
+        onClose={() => setIsConfirming(false)}
+      />
+    </AuthScreen>
+  );
+}

@@ -1,6 +1,7 @@
-import { eq } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
 import { invitations } from '../../src/db/tables/memberships.ts';
 import { generateToken, hashToken } from '../../src/lib/secrets.ts';
+import { addMilliseconds, DAY_MS } from '../../src/lib/time.ts';
 import { createMember } from '../factories.ts';
 import { createPng } from '../sampleImage.ts';
 import {
@@ -22,20 +23,29 @@ const companyFields = {
   needs: ['steel castings'],
 };
 
-function createInvitation(scene: Scene): Promise<string> {
-  const email = `${scene.own.id}@example.com`;
-  return createResource(scene, scene.own, 'createInvitation', { body: { email } });
+/** Inserts an invitation to the caller. Through the API, only the email would hold its token. */
+async function insertInvitation({
+  context,
+  own,
+  caller,
+}: Scene): Promise<{ id: string; token: string }> {
+  const sender = await createMember(context, own.id, { role: 'admin' });
+  const [id, token, now] = [randomUUID(), generateToken(), context.clock.now()];
+  await context.database.insert(invitations).values({
+    id,
+    companyId: own.id,
+    senderMembershipId: sender.membershipId,
+    email: caller.email,
+    tokenHash: hashToken(token),
+    createdAt: now,
+    expiresAt: addMilliseconds(now, DAY_MS),
+  });
+  return { id, token };
 }
 
-/** Addresses an invitation to the caller and gives it a token, as the email job does. */
-const getInvitationTokenInput: Sample = async (scene) => {
-  const token = generateToken();
-  await scene.context.database
-    .update(invitations)
-    .set({ tokenHash: hashToken(token), email: scene.caller.email })
-    .where(eq(invitations.id, await createInvitation(scene)));
-  return { body: { token } };
-};
+const getInvitationTokenInput: Sample = async (scene) => ({
+  body: { token: (await insertInvitation(scene)).token },
+});
 
 async function createMembershipParams(
   { context, own }: Scene,
@@ -75,7 +85,9 @@ export const companySamples: Record<string, Sample> = {
 
   createInvitation: ({ own }) => ({ body: { email: `${own.id}@example.com` } }),
   listInvitations: getEmptyInput,
-  revokeInvitation: async (scene) => ({ params: { invitationId: await createInvitation(scene) } }),
+  revokeInvitation: async (scene) => ({
+    params: { invitationId: (await insertInvitation(scene)).id },
+  }),
   previewInvitation: getInvitationTokenInput,
   acceptInvitation: getInvitationTokenInput,
 };

@@ -85,3 +85,12 @@ test('marks a block only for the company that made it', async () => {
   expect(blockerResponse.body).toMatchObject({ isReachable: false, isBlocked: true, members: [] });
   expect(blockedResponse.body).toMatchObject({ isReachable: false, isBlocked: false, members: [] });
 });
+
+test('marks a member whom the viewer has blocked', async () => {
+  const [viewer, company] = await createCompanies(context, 2);
+  await createClient(viewer.admin).put(`/user-blocks/${company.admin.userId}`);
+
+  const response = await getProfile(viewer, company);
+
+  expect(response.body.members).toMatchObject([{ isBlocked: true }]);
+});

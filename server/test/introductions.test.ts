@@ -205,3 +205,14 @@ test('a pending introduction ends when the two companies link directly', async (
 
   expect(await listItems(introducer, '/introductions')).toEqual([]);
 });
+
+test('the outgoing introductions can be filtered by their target', async () => {
+  const { requester, introducer, introduction, target } = await createPendingIntroduction();
+  const otherTarget = await createCompany(context);
+  await createLink(context, introducer.id, otherTarget.id);
+  await requestIntroduction({ requester, introducer, target: otherTarget }).expect(201);
+
+  const path = `/introductions?direction=outgoing&targetCompanyId=${target.id}`;
+
+  expect(await listItems(requester, path)).toEqual([introduction]);
+});

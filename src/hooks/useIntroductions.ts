@@ -41,6 +41,14 @@ export function useIntroductions(direction: RequestDirection): ApiList<Introduct
   });
 }
 
+/** Returns the company's latest unanswered request for an introduction to `targetCompanyId`. */
+export function usePendingIntroduction(targetCompanyId: string): Introduction | undefined {
+  return useApiList('/introductions', {
+    params: { query: { direction: 'outgoing', targetCompanyId } },
+    dependsOn: ['introductions'],
+  }).items.find(({ status }) => status === 'pending');
+}
+
 export function useRequestIntroduction(): ApiMutation<Schemas['CreateIntroductionRequest']> {
   return useIntroductionMutation((body) => callApi('post', '/introductions', { body }));
 }

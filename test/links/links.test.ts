@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, waitForElementToBeRemoved } from '@testing-library/react-native';
 import { createCompany, createLink, createMember, requestAs, runSql } from '../../dev/testData';
 import {
   fillIn,
@@ -8,6 +8,7 @@ import {
   setAirplaneMode,
   waitUntilStored,
 } from '../support/app';
+import { interceptRequests } from '../support/connection';
 
 const createCompanies = async () => [await createCompany(), await createCompany()];
 
@@ -123,9 +124,14 @@ describe('Network', () => {
   test('acceptance 4: a request that crosses a pending one links at once, with no duplicate', async () => {
     const [companyA, companyB] = await createCompanies();
     await openProfile(companyB.admin, companyA);
-    await press('Request link');
-    await createLink(companyA.id, companyB.id, { status: 'pending' });
+    // The profile offers Accept once it knows of A's request, so that one arrives just ahead of B's.
+    interceptRequests(async (request, sendRequest) => {
+      if (request.method === 'POST' && request.url.endsWith('/links'))
+        await requestAs(companyA.admin, 'POST', '/links', { targetCompanyId: companyB.id });
+      return sendRequest();
+    });
 
+    await press('Request link');
     await press('Send request');
 
     expect(await screen.findByText('Linked')).toBeOnTheScreen();
@@ -153,7 +159,7 @@ describe('Network', () => {
 
     await fillIn('Search connections', 'jager');
 
-    await waitFor(() => expect(screen.queryByText(other.name)).toBeNull());
+    await waitForElementToBeRemoved(() => screen.queryByText(other.name));
     expect(screen.getByText('Jäger Getriebe')).toBeOnTheScreen();
   });
 });
@@ -176,7 +182,7 @@ describe('introductions', () => {
     await press('Send');
 
     expect(
-      await screen.findByText(`You’ve asked ${introducer.name} for an introduction.`),
+      await screen.findByText(`Waiting for ${introducer.name} to introduce you.`),
     ).toBeOnTheScreen();
   });
 
@@ -217,6 +223,17 @@ describe('safety', () => {
 
     await screen.findByText('Report company');
     expect(screen.queryByText(`Block ${other.name}`)).toBeNull();
+  });
+
+  test('a user blocks a person from the profile', async () => {
+    const [own, other] = await createCompanies();
+    await openProfile(own.admin, other);
+
+    await press(`Options for ${other.admin.displayName}`);
+    await press(`Block ${other.admin.displayName}`);
+    await press('Block person');
+
+    expect(await screen.findByText('Blocked')).toBeOnTheScreen();
   });
 
   test('a report carries its reason', async () => {

@@ -2,10 +2,10 @@ import { defineRoute, type Route } from '../http/defineRoute.ts';
 import {
   acceptIntroductionRequestSchema,
   createIntroductionRequestSchema,
+  introductionListQuerySchema,
   introductionParamsSchema,
   introductionSchema,
 } from '../schemas/introductions.ts';
-import { requestListQuerySchema } from '../schemas/links.ts';
 import { createPageSchema } from '../schemas/pagination.ts';
 import { listIntroductions } from '../services/introductionQueries.ts';
 import { decideIntroduction, requestIntroduction } from '../services/introductions.ts';
@@ -47,7 +47,7 @@ export const introductionRoutes: Route[] = [
       operationId: 'listIntroductions',
       summary: 'List the introductions that the company was asked for, or asked for itself',
       access: 'member',
-      query: requestListQuerySchema,
+      query: introductionListQuerySchema,
       response: createPageSchema(introductionSchema),
     },
     ({ context, caller, query }) => listIntroductions(context, caller, query),

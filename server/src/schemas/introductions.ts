@@ -1,10 +1,15 @@
 import { z } from 'zod';
 import { introductionStatus } from '../db/tables/links.ts';
-import { linkNoteSchema } from './links.ts';
+import { linkNoteSchema, requestListQuerySchema } from './links.ts';
 import { createMultilineSchema, idOutputSchema, idSchema, timestampSchema } from './primitives.ts';
 import { companySummarySchema, userSummarySchema } from './summaries.ts';
 
 export const introductionParamsSchema = z.object({ introductionId: idSchema });
+
+export const introductionListQuerySchema = requestListQuerySchema.extend({
+  targetCompanyId: idSchema.optional(),
+});
+export type IntroductionListQuery = z.infer<typeof introductionListQuerySchema>;
 
 export const createIntroductionRequestSchema = z
   .object({

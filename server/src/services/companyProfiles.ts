@@ -8,7 +8,7 @@ import type { Member } from './access.ts';
 import type { Context } from './context.ts';
 import { decidingLinkColumns, selectDecidingLink, toLinkState } from './linkStatus.ts';
 import { loadMatches } from './matchReasons.ts';
-import { isCompanyReachable } from './reachability.ts';
+import { isCompanyReachable, isUserUnblocked } from './reachability.ts';
 import { companySummaryColumns } from './summaries.ts';
 
 const MAX_LISTED_MEMBER_COUNT = 100;
@@ -18,7 +18,8 @@ const ownCompanyIdPlaceholder = sql.placeholder('ownCompanyId');
 
 const listedMembers = sql<ProfileMember[]>`(
   SELECT coalesce(json_agg(member), '[]') FROM (
-    SELECT users.id, display_name AS "displayName", title, is_decision_maker AS "isDecisionMaker"
+    SELECT users.id, display_name AS "displayName", title, is_decision_maker AS "isDecisionMaker",
+      NOT ${isUserUnblocked(sql.placeholder('userId'), sql`users.id`)} AS "isBlocked"
     FROM memberships JOIN users ON users.id = memberships.user_id
     WHERE memberships.company_id = ${companyIdPlaceholder}
       AND memberships.status = 'active' AND users.suspended_at IS NULL
@@ -63,7 +64,7 @@ export async function getCompanyProfile(
 ): Promise<CompanyProfile> {
   const ownCompanyId = caller.companyId;
   const [[company], matches] = await Promise.all([
-    getProfileQuery(context.database).execute({ ownCompanyId, companyId }),
+    getProfileQuery(context.database).execute({ ownCompanyId, companyId, userId: caller.userId }),
     loadMatches(context, ownCompanyId, companyId === ownCompanyId ? [] : [companyId]),
   ]);
   if (!company) throw createNotFoundError('company', companyId);

@@ -6,8 +6,7 @@ import { companies } from '../db/tables/companies.ts';
 import { introductions } from '../db/tables/links.ts';
 import { createNotFoundError } from '../lib/errors.ts';
 import { createPage, type Page } from '../lib/pagination.ts';
-import type { Introduction } from '../schemas/introductions.ts';
-import type { RequestListQuery } from '../schemas/links.ts';
+import type { Introduction, IntroductionListQuery } from '../schemas/introductions.ts';
 import type { Member } from './access.ts';
 import type { Context } from './context.ts';
 import { companySummaryColumns, userSummaryColumns } from './summaries.ts';
@@ -81,12 +80,14 @@ export async function getIntroduction(
 export async function listIntroductions(
   context: Context,
   caller: Member,
-  { direction, cursor, limit }: RequestListQuery,
+  query: IntroductionListQuery,
 ): Promise<Page<Introduction>> {
+  const { direction, cursor, limit } = query;
   const condition = and(
     direction === 'incoming'
       ? isAwaitingAnswer(caller.companyId)
       : and(eq(requesterCompanyId, caller.companyId), ne(introductions.status, 'cancelled')),
+    query.targetCompanyId ? eq(targetCompanyId, query.targetCompanyId) : undefined,
     cursor && sql`(${introductions.createdAt}, ${introductions.id}) < (${cursor[0]}, ${cursor[1]})`,
   );
   const rows = await selectIntroductions(context, condition, limit + 1);

@@ -1,16 +1,20 @@
+import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import type { CompanySummary, Schemas } from '@/api/types';
 import { AskIntroductionButton } from '@/components/introductions/AskIntroductionButton';
+import type { IntroductionParties } from '@/components/introductions/AskIntroductionSheet';
 import { listMatchReasons, MatchReasons } from '@/components/matching/MatchReasons';
 import { ScoreRing } from '@/components/matching/ScoreRing';
 import { CompanyLogo } from '@/components/ui/Avatar';
 import { Card, Divider } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
 import { SectionTitle } from '@/components/ui/RowGroup';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useActionStyle } from '@/hooks/useActionStyle';
 import type { CompanyProfile } from '@/hooks/useCompanyProfile';
 import { useConnectionsSharedWith } from '@/hooks/useConnections';
+import { usePendingIntroduction } from '@/hooks/useIntroductions';
 import { formatCount } from '@/lib/text';
 
 const NAMED_COMPANY_COUNT = 2;
@@ -42,6 +46,25 @@ function SharedConnectionNames({
   );
 }
 
+function IntroductionAction(parties: IntroductionParties): ReactNode {
+  const style = useActionStyle();
+  const pendingIntroduction = usePendingIntroduction(parties.target.id);
+  return (
+    <>
+      {pendingIntroduction && (
+        <Notice
+          tone="neutral"
+          icon={Clock}
+          message={`Waiting for ${pendingIntroduction.introducer.name} to introduce you.`}
+        />
+      )}
+      <Row>
+        <AskIntroductionButton {...parties} variant="tinted" style={style} />
+      </Row>
+    </>
+  );
+}
+
 export function MatchSection({
   profile,
   match: { score, reasons },
@@ -49,7 +72,6 @@ export function MatchSection({
   profile: CompanyProfile;
   match: Schemas['Match'];
 }): ReactNode {
-  const actionStyle = useActionStyle();
   const sharedCount = reasons.sharedConnectionCount;
   const sharedCompanies = useConnectionsSharedWith(profile.id, sharedCount > 0).items.map(
     ({ company }) => company,
@@ -71,14 +93,7 @@ export function MatchSection({
             <Divider />
             <SharedConnectionNames companies={sharedCompanies} totalCount={sharedCount} />
             {['none', 'outgoing'].includes(profile.linkStatus) && (
-              <Row>
-                <AskIntroductionButton
-                  target={profile}
-                  introducers={sharedCompanies}
-                  variant="tinted"
-                  style={actionStyle}
-                />
-              </Row>
+<IntroductionAction target={profile} introducers={sharedCompanies} />
             )}
           </>
         )}

@@ -1,5 +1,6 @@
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Star from 'lucide-react-native/icons/star';
+import UserCheck from 'lucide-react-native/icons/user-check';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Schemas } from '@/api/types';
@@ -13,6 +14,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import { useMember } from '@/hooks/useAccount';
+import { useUserBlockAction } from '@/hooks/useBlocks';
 import type { CompanyProfile } from '@/hooks/useCompanyProfile';
 import { getThreadHref } from '@/lib/conversationId';
 
@@ -26,6 +28,8 @@ function MemberRow({
   companyId: string;
 }): ReactNode {
   const ownCompanyId = useMember().company.id;
+  const unblockUser = useUserBlockAction('unblock');
+  const unblockItem = { label: `Unblock ${member.displayName}`, icon: UserCheck, onPress: () => unblockUser.run(member) };
   return (
     <Row gap="md" style={styles.row}>
       <UserAvatar user={member} />
@@ -38,14 +42,15 @@ function MemberRow({
             {member.title}
           </Text>
         )}
-        {member.isDecisionMaker && (
-          <Row style={styles.badge}>
-            <Chip icon={Star} label="Decision maker" tone="accent" />
+        {(member.isDecisionMaker || member.isBlocked) && (
+          <Row gap="xs" wraps style={styles.badges}>
+            {member.isDecisionMaker && <Chip icon={Star} label="Decision maker" tone="accent" />}
+            {member.isBlocked && <Chip label="Blocked" tone="error" />}
           </Row>
         )}
       </Column>
       <Row style={styles.actions}>
-        {companyId !== ownCompanyId && (
+        {companyId !== ownCompanyId && !member.isBlocked && (
           <IconButton
             icon={MessageSquare}
             label={`Message ${member.displayName}`}
@@ -55,7 +60,8 @@ function MemberRow({
         <SafetyMenu
           label={`Options for ${member.displayName}`}
           subject={{ type: 'user', id: member.id }}
-          user={member}
+          user={member.isBlocked ? null : member}
+          items={member.isBlocked ? [unblockItem] : []}
         />
       </Row>
     </Row>
@@ -87,6 +93,6 @@ export function PeopleSection({ profile: { id, members } }: { profile: CompanyPr
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACING.md, paddingLeft: SPACING.lg, paddingRight: SPACING.xs },
   text: { maxWidth: '100%' },
-  badge: { maxWidth: '100%', marginTop: SPACING.xs },
+  badges: { maxWidth: '100%', marginTop: SPACING.xs },
   actions: { marginLeft: -SPACING.sm },
 });

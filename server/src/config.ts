@@ -53,7 +53,7 @@ function removeTrailingSlash(url: string): string {
   return url.replace(/\/$/, '');
 }
 
-/** Reads the one variable that the migration and operator commands need. */
+/** Reads the one variable that the migration command needs. */
 export function readDatabaseUrl(environment: NodeJS.ProcessEnv): string {
   return parseEnvironment(databaseEnvironmentSchema, environment).DATABASE_URL;
 }

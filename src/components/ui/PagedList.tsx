@@ -1,15 +1,14 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { RefreshControl, View } from 'react-native';
+import { View } from 'react-native';
 import { SPACING } from '@/constants/theme';
 import type { ApiList } from '@/hooks/useApiQuery';
-import { useRefresh } from '@/hooks/useRefresh';
-import { useColors } from '@/hooks/useTheme';
 import { Button } from './Button';
 import { QueryView } from './QueryView';
 import { useContentStyle } from './ScreenContext';
 import { RowSkeletons } from './Skeleton';
 import { Spinner } from './Spinner';
+import { useRefreshControl } from './useRefreshControl';
 
 interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'renderItem'> {
   ref?: Ref<FlashListRef<Item>>;
@@ -36,9 +35,8 @@ export function PagedList<Item>({
   ...props
 }: PagedListProps<Item>): ReactNode {
   const { items, query } = list;
-  const colors = useColors();
   const contentStyle = useContentStyle();
-  const { refresh, isRefreshing } = useRefresh(query.refetch);
+  const refreshControl = useRefreshControl(query.refetch);
 
   function loadNextPage(): void {
     if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
@@ -77,15 +75,7 @@ export function PagedList<Item>({
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       automaticallyAdjustKeyboardInsets
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={refresh}
-          tintColor={colors.mutedText}
-          colors={[colors.accentText]}
-          progressBackgroundColor={colors.surfaceRaised}
-        />
-      }
+      refreshControl={refreshControl}
       contentContainerStyle={contentStyle}
       {...props}
     />

@@ -1,3 +1,4 @@
+import { refreshDemoPresence } from '../demoPresence.ts';
 import { TEST_PASSWORD } from '../factories.ts';
 import { seedArticles } from './articles.ts';
 import { seedCompanies } from './companies.ts';
@@ -32,5 +33,6 @@ export async function seedDemoData({ database, clock }: SeedContext): Promise<vo
     await seedProfileViews(context);
     await seedConversations(context);
     await seedLeads(context);
+    await refreshDemoPresence(context);
   });
 }

@@ -1,6 +1,1 @@
-import type { ReactNode } from 'react';
-import { Screen } from '@/components/ui/Screen';
-
-export default function DiscoveryRoute(): ReactNode {
-  return <Screen title="Discovery">{null}</Screen>;
-}
+export { DiscoveryScreen as default } from '@/screens/discovery/DiscoveryScreen';

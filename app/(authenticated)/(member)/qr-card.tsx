@@ -1,0 +1,1 @@
+export { QrCardScreen as default } from '@/screens/qrCard/QrCardScreen';

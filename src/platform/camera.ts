@@ -1,3 +1,0 @@
-export type CameraService = object;
-
-export const camera: CameraService = {};

@@ -1,0 +1,94 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { getCardUrl } from '@/lib/cardUrl';
+import { createCompany, createUniqueName, requestAs } from '../../dev/testData';
+import {
+  createPhone,
+  press,
+  renderApp,
+  restartApp,
+  setAirplaneMode,
+  waitUntilStored,
+} from '../support/app';
+import { setConnected } from '../support/connection';
+
+async function createCard() {
+  const company = await createCompany({ name: createUniqueName('Valvetta') });
+  const { webUrl } = await requestAs(company.admin, 'GET', '/support-links');
+  return { ...company, url: getCardUrl(webUrl, company.id) };
+}
+
+async function openScanner(phone = createPhone()) {
+  const { admin } = await createCompany();
+  const app = await renderApp({ user: admin, path: '/scan', phone });
+  await waitUntilStored('webUrl');
+  return app;
+}
+
+async function scanCode(phone, text) {
+  await waitFor(() => expect(phone.camera.scanner).not.toBeNull());
+  phone.camera.scanner.onScan(text);
+}
+
+test('the card shows offline although it has never been opened', async () => {
+  const card = await createCard();
+  const { phone } = await renderApp({ user: card.admin, path: '/menu' });
+  await waitUntilStored('webUrl');
+  setAirplaneMode(phone, true);
+
+  await restartApp(phone, '/qr-card');
+
+  expect(await screen.findByLabelText(`QR code for ${card.url}`)).toBeOnTheScreen();
+});
+
+test("scanning a card opens that company's profile", async () => {
+  const card = await createCard();
+  const { phone, getPathname } = await openScanner();
+
+  await scanCode(phone, card.url);
+
+  await waitFor(() => expect(getPathname()).toBe(`/companies/${card.id}`));
+});
+
+test('a code that is not a card opens nothing', async () => {
+  const { phone, getPathname } = await openScanner();
+
+  await scanCode(phone, 'https://other.example/offer');
+
+  await screen.findByText('This code isn’t a Firmkin card.');
+  expect(getPathname()).toBe('/scan');
+});
+
+test('a card that was scanned offline survives a restart and opens once online', async () => {
+  const card = await createCard();
+  const { phone } = await openScanner();
+  setAirplaneMode(phone, true);
+  await scanCode(phone, card.url);
+  await screen.findByText('Saved cards');
+  const { getPathname } = await restartApp(phone, '/menu');
+  await screen.findByText('Offline');
+
+  setAirplaneMode(phone, false);
+  await press('Open');
+
+  expect(getPathname()).toBe(`/companies/${card.id}`);
+});
+
+test('a card is saved when the phone reports a connection that carries no request', async () => {
+  const card = await createCard();
+  const { phone } = await openScanner();
+  setConnected(false);
+
+  await scanCode(phone, card.url);
+
+  expect(await screen.findByText(/^Card saved/)).toBeOnTheScreen();
+});
+
+test('a blocked camera permission offers the system settings', async () => {
+  const phone = createPhone();
+  phone.camera.permission = 'blocked';
+  await openScanner(phone);
+
+  await press('Open settings');
+
+  expect(phone.camera.settingsOpenCount).toBe(1);
+});

@@ -37,11 +37,10 @@ export function useArticle(articleId: string): UseQueryResult<Article> {
 }
 
 /** Counts a view. A failure is not reported, because the reader did not ask for this request. */
-export function useRecordArticleView({ id: articleId, status }: Article): void {
+export function useRecordArticleView(articleId: string): void {
   useEffect(() => {
-    if (status !== 'published') return;
     callApi('post', '/articles/{articleId}/views', { params: { path: { articleId } } }).catch(
       () => undefined,
     );
-  }, [articleId, status]);
+  }, [articleId]);
 }

@@ -7,6 +7,11 @@ import { useColors } from '@/hooks/useTheme';
 
 export const COVER_ASPECT_RATIO = 16 / 9;
 
+/** The greatest width at which an image in the content column is shown. */
+export function useColumnWidth(): number {
+  return Math.min(useWindowDimensions().width, SIZES.contentColumn);
+}
+
 interface ArticleCoverProps {
   coverUrl: string;
   /** Makes it a thumbnail. By default it fills the content column. */
@@ -16,7 +21,7 @@ interface ArticleCoverProps {
 
 export function ArticleCover({ coverUrl, width, style }: ArticleCoverProps): ReactNode {
   const colors = useColors();
-  const columnWidth = Math.min(useWindowDimensions().width, SIZES.contentColumn);
+  const columnWidth = useColumnWidth();
   return (
     <Image
       source={getImageUrl(coverUrl, width ?? columnWidth)}

@@ -6,6 +6,7 @@ import { Row } from '@/components/ui/Stack';
 import { SPACING } from '@/constants/theme';
 import { useCompanyArticles } from '@/hooks/useArticles';
 import { ArticleHeadline } from './ArticleHeadline';
+import { MoreArticlesButton } from './MoreArticlesButton';
 
 /** The titled section of a company's published articles. It is absent when there are none. */
 export function CompanyArticles({ companyId }: { companyId: string }): ReactNode {
@@ -28,16 +29,7 @@ export function CompanyArticles({ companyId }: { companyId: string }): ReactNode
           }
         />
       )}
-      {query.hasNextPage && (
-        <Button
-          label={
-            query.isFetchNextPageError ? 'Couldn’t load more. Try again' : 'Show more articles'
-          }
-          variant="ghost"
-          isLoading={query.isFetchingNextPage}
-          onPress={() => void query.fetchNextPage()}
-        />
-      )}
+      {query.hasNextPage && <MoreArticlesButton query={query} />}
     </RowGroup>
   );
 }

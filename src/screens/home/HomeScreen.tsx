@@ -4,6 +4,8 @@ import SquarePen from 'lucide-react-native/icons/square-pen';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { ArticleCard, ArticleSkeletons } from '@/components/articles/ArticleCard';
+import { NetworkPanel } from '@/components/home/NetworkPanel';
+import { NextSteps } from '@/components/home/NextSteps';
 import { TabScreen } from '@/components/navigation/TabScreen';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -32,6 +34,7 @@ function Feed({ feed }: { feed: ApiList<ArticleSummary> }): ReactNode {
         keyExtractor={({ id }) => id}
         getItemType={({ coverUrl }) => (coverUrl ? 'withCover' : 'withoutCover')}
         renderItem={(article) => <ArticleCard article={article} />}
+        header={<NextSteps />}
         skeleton={<ArticleSkeletons cardCount={2} />}
         emptyState={
           <EmptyState
@@ -47,7 +50,9 @@ function Feed({ feed }: { feed: ApiList<ArticleSummary> }): ReactNode {
         <ScrollView
           style={[styles.panel, { right: gutter }]}
           contentContainerStyle={styles.panelContent}
-        ></ScrollView>
+        >
+          <NetworkPanel />
+        </ScrollView>
       )}
     </>
   );

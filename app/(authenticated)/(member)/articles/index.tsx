@@ -1,0 +1,1 @@
+export { OwnArticlesScreen as default } from '@/screens/articles/OwnArticlesScreen';

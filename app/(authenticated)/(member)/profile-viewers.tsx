@@ -1,0 +1,1 @@
+export { ProfileViewersScreen as default } from '@/screens/statistics/ProfileViewersScreen';

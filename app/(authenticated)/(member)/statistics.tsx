@@ -1,0 +1,1 @@
+export { ArticleStatsScreen as default } from '@/screens/statistics/ArticleStatsScreen';

@@ -1,0 +1,29 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ApiResult } from '@/api/client';
+import type { Schemas } from '@/api/types';
+import { useApiList, useApiQuery, type ApiList } from './useApiQuery';
+
+export interface StatsOrder {
+  sort: Schemas['ArticleStatsSort'];
+  order: 'asc' | 'desc';
+}
+
+export function useArticleStats(
+  statsOrder: StatsOrder,
+): ApiList<Schemas['ArticleStats'], ApiResult<'get', '/article-stats'>> {
+  return useApiList('/article-stats', {
+    params: { query: statsOrder },
+    dependsOn: ['articles'],
+    keepsPreviousData: true,
+  });
+}
+
+export function useDailyViews(
+  days: Schemas['PeriodDays'],
+): UseQueryResult<{ items: Schemas['DailyViews'][] }> {
+  return useApiQuery('/article-stats/daily-views', {
+    params: { query: { days } },
+    dependsOn: ['articles'],
+    keepsPreviousData: true,
+  });
+}

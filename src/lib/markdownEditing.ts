@@ -1,0 +1,81 @@
+export interface Selection {
+  start: number;
+  end: number;
+}
+
+export interface TextState {
+  text: string;
+  selection: Selection;
+}
+
+const LINK_PLACEHOLDER = 'https://';
+/** The marker of a heading, quote or list item. */
+const LINE_PREFIX_PATTERN = /^(#{1,6}|>|[-*]|\d+\.) /;
+
+function replaceRange(text: string, { start, end }: Selection, replacement: string): string {
+  return text.slice(0, start) + replacement + text.slice(end);
+}
+
+/** Excludes surrounding whitespace, beside which Markdown ignores an emphasis marker. */
+function trimSelection({ text, selection }: TextState): Selection {
+  const selectedText = text.slice(selection.start, selection.end);
+  const start = selection.end - selectedText.trimStart().length;
+  return { start, end: start + selectedText.trim().length };
+}
+
+/** Wraps the selection in `marker`, or removes the markers that already surround it. */
+export function toggleInlineMarker(state: TextState, marker: string): TextState {
+  const { text } = state;
+  const { start, end } = trimSelection(state);
+  const content = text.slice(start, end);
+  const isWrapped = text.endsWith(marker, start) && text.startsWith(marker, end);
+  const offset = isWrapped ? -marker.length : marker.length;
+  return {
+    text: isWrapped
+      ? replaceRange(text, { start: start + offset, end: end - offset }, content)
+      : replaceRange(text, { start, end }, marker + content + marker),
+    selection: { start: start + offset, end: end + offset },
+  };
+}
+
+/** Gives each selected line its prefix, or removes the prefixes if every line already has its own. */
+export function toggleLinePrefix(
+  { text, selection }: TextState,
+  getPrefix: (lineIndex: number) => string,
+): TextState {
+  const start = text.slice(0, selection.start).lastIndexOf('\n') + 1;
+  const end = `${text}\n`.indexOf('\n', Math.max(selection.start, selection.end - 1));
+  const lines = text.slice(start, end).split('\n');
+  const hasPrefix = lines.every((line, index) => line.startsWith(getPrefix(index)));
+  const replacement = lines
+    .map(
+      (line, index) => (hasPrefix ? '' : getPrefix(index)) + line.replace(LINE_PREFIX_PATTERN, ''),
+    )
+    .join('\n');
+  const caret = start + replacement.length;
+  return {
+    text: replaceRange(text, { start, end }, replacement),
+    selection: { start: caret, end: caret },
+  };
+}
+
+/** Makes the selection the text of a link, and selects the address for the writer to replace. */
+export function insertLink(state: TextState): TextState {
+  const range = trimSelection(state);
+  const opening = `[${state.text.slice(range.start, range.end) || 'Link text'}](`;
+  const start = range.start + opening.length;
+  return {
+    text: replaceRange(state.text, range, `${opening}${LINK_PLACEHOLDER})`),
+    selection: { start, end: start + LINK_PLACEHOLDER.length },
+  };
+}
+
+/** Inserts `block` after the selection, with a blank line on each side. */
+export function insertBlock({ text, selection }: TextState, block: string): TextState {
+  const textBefore = text.slice(0, selection.end).trimEnd();
+  const head = `${textBefore && `${textBefore}\n\n`}${block}\n\n`;
+  return {
+    text: head + text.slice(selection.end).replace(/^\n+/, ''),
+    selection: { start: head.length, end: head.length },
+  };
+}

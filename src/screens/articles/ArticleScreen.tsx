@@ -1,0 +1,99 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactNode } from 'react';
+import { ArticleByline } from '@/components/articles/ArticleByline';
+import { ArticleSkeletons } from '@/components/articles/ArticleCard';
+import { SafetyMenu } from '@/components/safety/SafetyMenu';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen, ScreenScroll } from '@/components/ui/Screen';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { useMember } from '@/hooks/useAccount';
+import { useArticle, type Article } from '@/hooks/useArticles';
+import { useLayout } from '@/hooks/useLayout';
+import { ArticleView } from './ArticleView';
+import { PublishedArticle } from './PublishedArticle';
+
+function HeaderActions({ article }: { article: Article }): ReactNode {
+  const { isAdmin, company } = useMember();
+  const { isWeb } = useLayout();
+  if (isWeb && isAdmin && article.company.id === company.id)
+    return (
+      <Button
+        label="Edit"
+        icon={Pencil}
+        variant="secondary"
+        href={`/articles/${article.id}/edit`}
+      />
+    );
+  return <SafetyMenu subject={{ type: 'article', id: article.id }} company={article.company} />;
+}
+
+interface ArticleContentProps {
+  article: Article;
+  startsAtComments: boolean;
+}
+
+function ArticleContent({ article, startsAtComments }: ArticleContentProps): ReactNode {
+  const articleView = (
+    <ArticleView
+      title={article.title}
+      coverUrl={article.coverUrl}
+      bodyMd={article.bodyMd}
+      byline={
+        <Row>
+          <ArticleByline article={article} />
+        </Row>
+      }
+    />
+  );
+  if (article.status === 'published') {
+    return (
+      <PublishedArticle article={article} startsAtComments={startsAtComments}>
+        {articleView}
+      </PublishedArticle>
+    );
+  }
+  return (
+    <ScreenScroll>
+      <Notice message="Only your company’s admins can see this draft." />
+      {articleView}
+    </ScreenScroll>
+  );
+}
+
+export function ArticleScreen({
+  articleId,
+  startsAtComments,
+}: {
+  articleId: string;
+  startsAtComments: boolean;
+}): ReactNode {
+  const query = useArticle(articleId);
+  return (
+    <Screen
+      title={query.data?.title ?? 'Article'}
+      titleContent={
+        <Text variant="heading" headingLevel={1}>
+          Article
+        </Text>
+      }
+      backHref="/"
+      actions={query.data && <HeaderActions article={query.data} />}
+    >
+      <QueryView
+        query={query}
+        skeleton={
+          <ScreenScroll>
+            <ArticleSkeletons cardCount={1} />
+          </ScreenScroll>
+        }
+      >
+        {(article) => (
+          <ArticleContent key={article.id} article={article} startsAtComments={startsAtComments} />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

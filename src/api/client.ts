@@ -12,7 +12,7 @@ import { expireSession } from '@/store/sessionLifecycle';
 import { probeServer } from './connectivity';
 import { ApiError, createOfflineError } from './errors';
 import type { paths } from './generated/schema';
-import { invalidateResources } from './queryClient';
+import { getQueryKey, queryClient } from './queryClient';
 import type { Schemas } from './types';
 
 type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
@@ -22,7 +22,8 @@ export type ApiPath<M extends Method> = ClientPathsWithMethod<Client<paths>, M>;
 export type ApiInit<M extends Method, Path extends ApiPath<M>> = MaybeOptionalInit<paths[Path], M>;
 
 export type ApiResult<M extends Method, Path extends ApiPath<M>, Init = object> = NonNullable<
-  FetchResponse<NonNullable<paths[Path][M]>, Init, `${string}/${string}`>['data']>;
+  FetchResponse<NonNullable<paths[Path][M]>, Init, `${string}/${string}`>['data']
+>;
 
 interface RawResult {
   data?: unknown;
@@ -81,7 +82,7 @@ function toApiError({ error, response }: RawResult): ApiError {
 export function handleAccessError(code: string): void {
   if (code === 'unauthenticated') void expireSession();
   if (['membership_required', 'admin_required', 'company_suspended'].includes(code))
-    void invalidateResources(['account']);
+    void queryClient.invalidateQueries({ queryKey: getQueryKey('/me') }, { cancelRefetch: false });
 }
 
 /** Calls one operation of the API. Resolves with its response body or rejects with an `ApiError`. */

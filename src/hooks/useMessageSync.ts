@@ -1,1 +1,31 @@
-export function useMessageSync(): void {}
+import { useEffect } from 'react';
+import { startMessageSender } from '@/api/messageSender';
+import { invalidateResources } from '@/api/queryClient';
+import { getSocket } from '@/api/socket';
+import { addToThread } from '@/api/threadCache';
+import type { Schemas } from '@/api/types';
+import { useSessionStore } from '@/store/session';
+import { useMember } from './useAccount';
+
+function receiveMessage(message: Schemas['Message']): void {
+  addToThread(message);
+  void invalidateResources(['conversations']);
+}
+
+/** Sends queued messages and receives new ones, whichever screen is open. */
+export function useMessageSync(): void {
+  const { membership } = useMember();
+  // Until this holds, the queue can still have the messages of the user's former company.
+  const isQueueCurrent = useSessionStore((state) => state.dataMembershipId === membership.id);
+
+  useEffect(
+    () => (isQueueCurrent ? startMessageSender(getSocket(), addToThread) : undefined),
+    [isQueueCurrent],
+  );
+
+  useEffect(() => {
+    const socket = getSocket();
+    socket.on('message:new', receiveMessage);
+    return () => void socket.off('message:new', receiveMessage);
+  }, []);
+}

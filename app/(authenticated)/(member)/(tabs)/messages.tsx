@@ -1,6 +1,1 @@
-import type { ReactNode } from 'react';
-import { Screen } from '@/components/ui/Screen';
-
-export default function MessagesRoute(): ReactNode {
-  return <Screen title="Messages">{null}</Screen>;
-}
+export { MessagesScreen as default } from '@/screens/messages/MessagesScreen';

@@ -1,0 +1,76 @@
+import { runSql } from '../dev/testData';
+import { createCompanyPair, insertMessages, sendMessageAs } from '../dev/testMessages';
+import { expect, test } from './support/test';
+
+const getComposer = (page) => page.getByRole('textbox', { name: 'Message' });
+const getBubble = (page, text) => page.getByText(text, { exact: true });
+
+async function sendText(page, text) {
+  await getComposer(page).fill(text);
+  await getComposer(page).press('Enter');
+}
+
+test('two users talk live', async ({ openAs }) => {
+  const { ana, ben, threadPath } = await createCompanyPair();
+  const anaPage = await openAs(ana, threadPath);
+  const benPage = await openAs(ben, '/messages');
+  await expect(benPage.getByText('No conversations yet')).toBeVisible();
+
+  await sendText(anaPage, 'Do you stock <b>seals</b>?');
+  await benPage.getByRole('link', { name: /Nordwell.*1 unread/ }).click();
+  await expect(getBubble(benPage, 'Do you stock <b>seals</b>?')).toBeVisible();
+  await sendText(benPage, 'Yes, in all sizes.');
+
+  await expect(getBubble(anaPage, 'Yes, in all sizes.')).toBeVisible();
+});
+
+test('the list beside a thread switches to another thread', async ({ openAs }) => {
+  const { ana, ben, threadPath } = await createCompanyPair();
+  const other = await createCompanyPair();
+  await sendMessageAs(ben, ana, { text: 'First thread' });
+  await sendMessageAs(other.ben, ana, { text: 'Second thread' });
+  const page = await openAs(ana, threadPath);
+
+  await page.getByRole('button', { name: other.benCompanyName }).click();
+  await expect(page).toHaveURL(new RegExp(`/messages/[^?]*${other.ben.companyId}[^?]*$`));
+  await page.reload();
+
+  await expect(getBubble(page, 'Second thread')).toBeVisible();
+});
+
+test('a long thread opens at its end and scrolls back to its first message', async ({ openAs }) => {
+  const { ana, ben, conversationId, threadPath } = await createCompanyPair();
+  await sendMessageAs(ben, ana, { text: 'The first message' });
+  await insertMessages(ben, conversationId, 119);
+  const page = await openAs(ana, threadPath);
+  await expect(getBubble(page, 'Message 120')).toBeInViewport();
+  await getBubble(page, 'Message 120').hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, -2000);
+    await expect(getBubble(page, 'The first message')).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [100] });
+});
+
+test('10:00 in Berlin on the day that the clocks change is 05:00 in New York', async ({
+  openAs,
+}) => {
+  const { ana, ben, conversationId, threadPath } = await createCompanyPair();
+  const berlinPage = await openAs(ana, threadPath, { timezoneId: 'Europe/Berlin' });
+  const newYorkPage = await openAs(ben, threadPath, { timezoneId: 'America/New_York' });
+  await berlinPage.clock.setFixedTime('2027-10-30T12:00:00+02:00');
+
+  await berlinPage.getByRole('button', { name: 'Propose meeting' }).click();
+  await berlinPage.getByRole('radio', { name: 'Later' }).click();
+  await berlinPage.getByRole('button', { name: 'Day: Today' }).click();
+  await berlinPage.getByRole('radio', { name: 'Tomorrow' }).click();
+  await berlinPage.getByRole('textbox', { name: 'Time' }).fill('10:00');
+  await berlinPage.getByRole('textbox', { name: 'Place' }).fill('Hall 3');
+  await berlinPage.getByRole('button', { name: 'Send proposal' }).click();
+
+  await expect(newYorkPage.getByText('05:00–05:30')).toBeVisible();
+  await expect(newYorkPage.getByText('10:00 in Berlin')).toBeVisible();
+  expect(
+    await runSql('SELECT meeting_at FROM messages WHERE conversation_id = $1', [conversationId]),
+  ).toEqual([{ meeting_at: '2027-10-31T09:00:00.000Z' }]);
+});

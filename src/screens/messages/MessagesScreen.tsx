@@ -1,0 +1,37 @@
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import type { ReactNode } from 'react';
+import { TabScreen } from '@/components/navigation/TabScreen';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { NAVIGATION } from '@/constants/navigation';
+import { useConversations } from '@/hooks/useConversations';
+import { useLayout } from '@/hooks/useLayout';
+import { ConversationList } from './ConversationList';
+import { MessagesSplitView } from './MessagesSplitView';
+
+export function MessagesScreen(): ReactNode {
+  const { hasSidebar } = useLayout();
+  const { items, query } = useConversations();
+  const { icon, label, href } = NAVIGATION.meetings;
+  const isSplit = hasSidebar && (items.length > 0 || query.isPending);
+
+  return (
+    <TabScreen
+      title="Messages"
+      width={isSplit ? 'full' : 'content'}
+      actions={!hasSidebar && <IconButton icon={icon} label={label} href={href} />}
+    >
+      {isSplit ? (
+        <MessagesSplitView>
+          <EmptyState
+            icon={MessagesSquare}
+            title="Choose a conversation"
+            message="Conversations belong to your company, so they stay when people move on."
+          />
+        </MessagesSplitView>
+      ) : (
+        <ConversationList />
+      )}
+    </TabScreen>
+  );
+}

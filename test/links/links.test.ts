@@ -127,7 +127,7 @@ describe('Network', () => {
     // The profile offers Accept once it knows of A's request, so that one arrives just ahead of B's.
     interceptRequests(async (request, sendRequest) => {
       if (request.method === 'POST' && request.url.endsWith('/links'))
-        await requestAs(companyA.admin, 'POST', '/links', { targetCompanyId: companyB.id });
+        await createLink(companyA.id, companyB.id, { status: 'pending' });
       return sendRequest();
     });
 

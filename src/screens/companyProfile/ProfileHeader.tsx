@@ -101,6 +101,6 @@ const useStyles = createStyles((colors) => ({
   saveLead: { flexShrink: 1, marginTop: SPACING.xs, marginRight: -SPACING.md },
   facts: { columnGap: SPACING.md, rowGap: SPACING.xs },
   fact: { maxWidth: '100%', gap: 6 },
-  factLabel: { flexShrink: 1 },
+  factLabel: { flexShrink: 1, minWidth: 0 },
   identity: { marginTop: -SPACING.xs },
 }));

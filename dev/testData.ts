@@ -22,8 +22,10 @@ export interface TestCompany {
   admin: TestMember;
 }
 
-// Captured on import, so that a test's airplane mode affects only the app.
-const directFetch = fetch;
+declare const nodeNetworking: { fetch: typeof fetch } | undefined;
+
+// Under jest the global `fetch` is the phone's, which a test can intercept or disconnect.
+const directFetch = typeof nodeNetworking === 'undefined' ? fetch : nodeNetworking.fetch;
 
 async function requestJson<Result>(
   method: string,

@@ -27,7 +27,7 @@ export function Text({
       {...props}
       style={[
         TEXT_VARIANTS[variant],
-        { color: colors[color] },
+        { color: colors[color], minWidth: 0 },
         isCentered && { textAlign: 'center' },
         style,
       ]}

@@ -72,6 +72,7 @@ export function getLaunchOptions(): LaunchOptions {
     args: [
       `--host-resolver-rules=MAP ${API_HOST} 127.0.0.1:${apiPort}, MAP *.firmkin.localhost 127.0.0.1:${staticPort}, MAP * ~NOTFOUND`,
       '--no-proxy-server',
+      '--disable-gpu',
       '--disable-background-networking',
       '--disable-component-update',
       '--disable-sync',

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { createCompany, createMember } from '../dev/factories.ts';
+import { createCompany, createLink, createMember, createUser } from '../dev/factories.ts';
 import { DAY_MS } from '../src/lib/time.ts';
 import { purgeOldNotifications } from '../src/services/notifications.ts';
 import {
@@ -114,6 +114,73 @@ describe('list', () => {
     await notifyLinkRequest(context, pair);
 
     expect(await change).toEqual({ resources: ['notifications'] });
+  });
+});
+
+describe('subjects', () => {
+  async function arrangeComment() {
+    const { sender, recipient } = await createCompanyPair(context);
+    const client = createClient(recipient.admin);
+    const { body: article } = await client
+      .post('/articles')
+      .send({ title: 'Pump sizing', bodyMd: 'Measure first.' });
+    await client.post(`/articles/${article.id}/publish`).send({});
+    await createClient(sender.admin)
+      .post(`/articles/${article.id}/comments`)
+      .send({ body: 'Useful.' });
+    return { admin: recipient.admin, articlePath: `/articles/${article.id}` };
+  }
+
+  test('a comment names its article', async () => {
+    const { admin, articlePath } = await arrangeComment();
+
+    expect(await listItems(admin)).toMatchObject([
+      {
+        title: 'Ben Okafor of Halden Valves left a comment',
+        body: 'On “Pump sizing”',
+        path: articlePath,
+      },
+    ]);
+  });
+
+  test('a comment is no longer listed once its article is deleted', async () => {
+    const { admin, articlePath } = await arrangeComment();
+
+    await createClient(admin).delete(articlePath).expect(200);
+
+    expect(await listItems(admin)).toEqual([]);
+  });
+
+  test('a join request names the applicant', async () => {
+    const { recipient } = await createCompanyPair(context);
+    const applicant = await createUser(context, { displayName: 'Lena Brandt' });
+
+    await createClient(applicant).post(`/companies/${recipient.id}/join-requests`);
+
+    expect(await listItems(recipient.admin)).toMatchObject([
+      { title: 'Lena Brandt asks to join Nordwell Pumps', path: '/company-admin' },
+    ]);
+  });
+
+  test('a request for an introduction names the target', async () => {
+    const { sender, recipient } = await createCompanyPair(context);
+    const target = await createCompany(context, { name: 'Granvik Steel' });
+    await createLink(context, sender.id, recipient.id);
+    await createLink(context, recipient.id, target.id);
+
+    await createClient(sender.admin).post('/introductions').send({
+      introducerCompanyId: recipient.id,
+      targetCompanyId: target.id,
+      note: 'We need steel.',
+    });
+
+    expect(await listItems(recipient.admin)).toMatchObject([
+      {
+        title: 'Halden Valves asks for an introduction to Granvik Steel',
+        body: 'We need steel.',
+        path: '/introductions',
+      },
+    ]);
   });
 });
 

@@ -119,7 +119,7 @@ export const NOTIFICATION_DEFINITIONS: Record<NotificationType, NotificationDefi
     describe: ({ subjectName }) => ({
       title: `${subjectName || 'A colleague'} left, and their leads need a new owner`,
       body: '',
-      path: '/leads',
+      path: '/leads?owner=nobody',
     }),
   },
   lead_follow_up_due: {
@@ -146,8 +146,8 @@ export const NOTIFICATION_DEFINITIONS: Record<NotificationType, NotificationDefi
   article_commented: {
     category: 'comments',
     describe: ({ actorName, actorCompanyName, subjectName, subjectId }) => ({
-      title: `${actorName} of ${actorCompanyName} commented on your article`,
-      body: subjectName,
+      title: `${actorName} of ${actorCompanyName} left a comment`,
+      body: `On “${subjectName}”`,
       path: `/articles/${subjectId}`,
     }),
   },

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { FIELD_LIMITS } from '@/api/generated/constants';
 import type { Schemas } from '@/api/types';
+import { DisplayNameField } from '@/components/account/DisplayNameField';
 import { NewPasswordField } from '@/components/account/NewPasswordField';
 import { SupportLinkFooter } from '@/components/account/SupportLinks';
 import { AuthScreen } from '@/components/auth/AuthScreen';
@@ -30,16 +31,9 @@ export function SignUpScreen(): ReactNode {
   return (
     <AuthScreen title="Create your account" subtitle="Next, you’ll create your company or join it.">
       <Column gap="lg">
-        <FormTextField
+        <DisplayNameField
           control={form.control}
           name="displayName"
-          label="Full name"
-          limits={LIMITS.displayName}
-          autoComplete="name"
-          autoCapitalize="words"
-          autoCorrect={false}
-          returnKeyType="next"
-          submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('email')}
         />
         <FormTextField

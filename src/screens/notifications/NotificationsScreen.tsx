@@ -2,11 +2,13 @@ import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { use, type ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { MemberContext } from '@/hooks/useAccount';
+import { useLayout } from '@/hooks/useLayout';
 import { useNotificationPreferences } from '@/hooks/useNotificationPreferences';
 import { useMarkAllNotificationsRead, useNotifications } from '@/hooks/useNotifications';
 import { usePushPermission } from '@/hooks/usePushPermission';
@@ -22,11 +24,22 @@ function useIsPushOffered(): boolean {
   return isAskable && isPushAvailable && isHydrated && !isDismissed;
 }
 
+function MarkAllReadButton(): ReactNode {
+  const { hasSidebar } = useLayout();
+  const markAllRead = useMarkAllNotificationsRead();
+  const props = {
+    icon: CheckCheck,
+    label: 'Mark all as read',
+    isLoading: markAllRead.isPending,
+    onPress: () => markAllRead.run(),
+  };
+  return hasSidebar ? <Button {...props} variant="ghost" /> : <IconButton {...props} />;
+}
+
 export function NotificationsScreen(): ReactNode {
   const isMember = use(MemberContext) !== null;
   const list = useNotifications();
   const unreadCount = useUnreadNotificationCount();
-  const markAllRead = useMarkAllNotificationsRead();
   const isPushOffered = useIsPushOffered() && isMember;
 
   return (
@@ -36,14 +49,7 @@ export function NotificationsScreen(): ReactNode {
       isInSidebar={isMember}
       actions={
         <>
-          {unreadCount > 0 && (
-            <IconButton
-              icon={CheckCheck}
-              label="Mark all as read"
-              isLoading={markAllRead.isPending}
-              onPress={() => markAllRead.run()}
-            />
-          )}
+          {unreadCount > 0 && <MarkAllReadButton />}
           <IconButton
             icon={SlidersHorizontal}
             label="Notification preferences"

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { FIELD_LIMITS } from '@/api/generated/constants';
+import { DisplayNameField } from '@/components/account/DisplayNameField';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { goBack, Screen, ScreenScroll } from '@/components/ui/Screen';
@@ -30,16 +31,9 @@ export function EditProfileScreen(): ReactNode {
           Other companies see these on your company’s profile and beside your messages.
         </Text>
         <Column gap="lg">
-          <FormTextField
+          <DisplayNameField
             control={form.control}
             name="displayName"
-            label="Full name"
-            limits={LIMITS.displayName}
-            autoComplete="name"
-            autoCapitalize="words"
-            autoCorrect={false}
-            returnKeyType="next"
-            submitBehavior="submit"
             onSubmitEditing={() => form.setFocus('title')}
           />
           <FormTextField

@@ -1,9 +1,4 @@
-import {
-  keepPreviousData,
-  useInfiniteQuery,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { callApi } from '@/api/client';
 import { getQueryKey, queryClient } from '@/api/queryClient';
@@ -82,7 +77,7 @@ export function useNearbyList(
       nextCursor === null ? null : { cursor: nextCursor, origin },
     enabled: search.isEnabled && search.lastPosition !== undefined,
     refetchInterval: REFRESH_INTERVAL_MS,
-    placeholderData: keepPreviousData,
+
     meta: { dependsOn: ['blocks', 'companies'] },
   });
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);

@@ -1,4 +1,5 @@
-import { leadNotes, leads } from '../../src/db/tables/leads.ts';
+import { leadEvents, leadNotes, leads } from '../../src/db/tables/leads.ts';
+import { normalizeText } from '../../src/lib/text.ts';
 import {
   demoCompanies,
   NORDWELL_ADMIN,
@@ -124,6 +125,7 @@ async function seedLead(context: SeedContext, lead: DemoLead): Promise<void> {
     ownerCompanyId: getCompanyId('nordwell'),
     companyId: isOnFirmkin ? getCompanyId(company) : null,
     companyName: isOnFirmkin ? demoCompanies[company].name : company.name,
+    normalizedCompanyName: isOnFirmkin ? null : normalizeText(company.name),
     stage,
     ownerUserId,
     followUpOn:
@@ -132,6 +134,15 @@ async function seedLead(context: SeedContext, lead: DemoLead): Promise<void> {
     createdAt: getTimeDaysAgo(context, ageDays),
     updatedAt: getNoteTime(notes.length),
   });
+  const event = { leadId: id, actorUserId: getUserId(owner ?? NORDWELL_ADMIN) };
+  await context.database
+    .insert(leadEvents)
+    .values({ ...event, type: 'saved', stage: 'new', createdAt: getTimeDaysAgo(context, ageDays) });
+  if (stage !== 'new') {
+    await context.database
+      .insert(leadEvents)
+      .values({ ...event, type: 'stage_changed', stage, createdAt: getNoteTime(notes.length) });
+  }
   for (const [index, body] of notes.entries()) {
     await context.database
       .insert(leadNotes)

@@ -26,7 +26,7 @@ export function LocationGate({ children }: { children: ReactNode }): ReactNode {
       feature="location"
       title="See who’s around you"
       refusedTitle="Location access is off"
-      message="Firmkin needs your location to list the customers and partners near you, at a fair or on a trip."
+      message="Firmkin needs your location to list the customers and partners near you."
       graphic={
         <Card justify="center" style={{ height: GRAPHIC_HEIGHT }}>
           <RangeRings radiusKm={25} isPulsing>

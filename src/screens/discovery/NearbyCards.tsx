@@ -16,7 +16,7 @@ import { RADII, SPACING } from '@/constants/theme';
 import { useMember } from '@/hooks/useAccount';
 import { getThreadHref } from '@/lib/conversationId';
 import { formatDistance } from '@/lib/distance';
-import { formatCount, joinDetails } from '@/lib/text';
+import { formatCount } from '@/lib/text';
 
 function DistanceLine({
   distanceKm,
@@ -26,7 +26,7 @@ function DistanceLine({
   detail: string | false;
 }): ReactNode {
   return (
-    <Row gap="sm" wraps>
+    <Row gap="xs" wraps>
       <Row gap="xs">
         <Icon icon={MapPin} size={16} color="accentText" />
         <Text variant="label" color="accentText">
@@ -35,7 +35,7 @@ function DistanceLine({
       </Row>
       {detail !== false && (
         <Text variant="small" color="secondaryText">
-          {detail}
+          · {detail}
         </Text>
       )}
     </Row>
@@ -82,8 +82,13 @@ export function NearbyPersonCard({ nearby }: { nearby: Schemas['NearbyPerson'] }
               <Text variant="strong" numberOfLines={2}>
                 {user.displayName}
               </Text>
-              <Text variant="small" color="mutedText" numberOfLines={3}>
-                {joinDetails(user.title, company.name)}
+              {user.title !== '' && (
+                <Text variant="small" color="mutedText" numberOfLines={2}>
+                  {user.title}
+                </Text>
+              )}
+              <Text variant="small" color="secondaryText" numberOfLines={2}>
+                {company.name}
               </Text>
             </Column>
             <Icon icon={MessageSquare} color="accentText" />

@@ -44,7 +44,7 @@ export function NearbyList(): ReactNode {
       header={
         <>
           <RangeCard
-            counts={companies.query.data?.pages[0]}
+            firstPage={companies.query.data?.pages[0]}
             isSearching={isFocused && (position.isLoading || companies.query.isLoading)}
           />
           <SegmentedControl

@@ -16,16 +16,18 @@ import { useNetworkStore } from '@/store/network';
 import { setVisible, usePresenceStore } from '@/store/presence';
 import { RangeRings } from './RangeRings';
 
+const LOGO_COUNT = 4;
+
 interface RangeCardProps {
-  /** Undefined until the list has loaded. */
-  counts: Pick<NearbyPage, 'companyCount' | 'personCount'> | undefined;
+  /** Of the company list. Undefined until it has loaded. */
+  firstPage: NearbyPage | undefined;
   isSearching: boolean;
 }
 
-function RangeCount({ counts, isSearching }: RangeCardProps): ReactNode {
+function RangeCount({ firstPage, isSearching }: RangeCardProps): ReactNode {
   const radiusKm = usePresenceStore((state) => state.radiusKm);
   const styles = useStyles();
-  if (!counts) {
+  if (!firstPage) {
     return (
       <Column gap="xs" isFlexible>
         <Text variant="title">{isSearching ? 'Searching…' : 'Nearby'}</Text>
@@ -36,7 +38,7 @@ function RangeCount({ counts, isSearching }: RangeCardProps): ReactNode {
     );
   }
 
-  const { companyCount = 0, personCount = 0 } = counts;
+  const { companyCount = 0, personCount = 0, items } = firstPage;
   const noun = companyCount === 1 ? 'company' : 'companies';
   const details = `${formatCount(personCount, 'person', 'people')} within ${radiusKm} km`;
   return (
@@ -46,19 +48,22 @@ function RangeCount({ counts, isSearching }: RangeCardProps): ReactNode {
       aria-label={`${formatNumber(companyCount)} ${noun}, ${details}`}
       isFlexible
     >
-      <Text
-        variant="display"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.2}
-        style={styles.count}
-      >
-        {formatNumber(companyCount)}
-      </Text>
-      <Text variant="heading">{noun}</Text>
+      <Row align="baseline" wraps style={styles.countRow}>
+        <Text variant="display" maxFontSizeMultiplier={1.2} style={styles.count}>
+          {formatNumber(companyCount)}
+        </Text>
+        <Text variant="heading">{noun}</Text>
+      </Row>
       <Text variant="small" color="secondaryText">
         {details}
       </Text>
+      {items.length > 0 && (
+        <Row gap="xs" style={styles.logos}>
+          {items.slice(0, LOGO_COUNT).map(({ company }) => (
+            <CompanyLogo key={company.id} company={company} size={26} />
+          ))}
+        </Row>
+      )}
     </Column>
   );
 }
@@ -69,7 +74,7 @@ function VisibilitySwitch(): ReactNode {
   const description =
     !isVisible && isDeletionPending && isOffline
       ? 'You’ll be hidden as soon as you’re back online.'
-      : 'Shows others your name, title, company and distance.';
+      : 'Others see who you are and how far, never where.';
   return (
     <SwitchRow
       label="Visible nearby"
@@ -110,6 +115,8 @@ const useStyles = createStyles(() => ({
     overflow: 'hidden',
     padding: SPACING.lg,
   },
-  rings: { width: '42%' },
-  count: { fontSize: 48, lineHeight: 52, letterSpacing: -1.5 },
+  rings: { width: 136, marginLeft: SPACING.sm },
+  countRow: { columnGap: 6 },
+  logos: { marginTop: SPACING.md },
+  count: { fontSize: 44, lineHeight: 48, letterSpacing: -1 },
 }));

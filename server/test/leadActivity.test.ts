@@ -1,17 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { createArticle, createComment } from '../dev/articleFactories.ts';
 import { createCompany, createLink, createMember } from '../dev/factories.ts';
 import { likes } from '../src/db/tables/articles.ts';
 import { profileViews } from '../src/db/tables/profileViews.ts';
 import { userBlocks } from '../src/db/tables/safety.ts';
 import { addMilliseconds, DAY_MS, MINUTE_MS } from '../src/lib/time.ts';
-import {
-  insertArticle,
-  insertBlock,
-  insertComment,
-  insertFirstMessage,
-  listAllItems,
-} from './support/matching.ts';
+import { insertBlock, insertFirstMessage, listAllItems } from './support/matching.ts';
 import { startTestServer } from './support/testServer.ts';
 
 const { context, clock, createClient } = await startTestServer();
@@ -24,7 +19,7 @@ let client;
 beforeEach(async () => {
   own = await createCompany(context);
   other = await createCompany(context);
-  article = await insertArticle(context, own);
+  article = await createArticle(context, own.admin, { title: 'Sizing a pump' });
   client = createClient(own.admin);
 });
 
@@ -37,7 +32,7 @@ describe('the timeline', () => {
   test('merges comments, stages, meetings and notes, newest first', async () => {
     const meetingAt = getTimeFromNow(DAY_MS);
     const meeting = { meetingAt, meetingPlace: 'Hall 3', meetingStatus: 'proposed' };
-    await insertComment(context, article, other.admin);
+    await createComment(context, other.admin, article.id, { body: 'Do you ship to Sweden?' });
     clock.advance(MINUTE_MS);
     const lead = await saveLead();
     clock.advance(MINUTE_MS);
@@ -72,7 +67,7 @@ describe('the timeline', () => {
   });
 
   test('omits deleted comments and messages that are not meetings', async () => {
-    await insertComment(context, article, other.admin, { deleted: true });
+    await createComment(context, other.admin, article.id, { deleted: true });
     await insertFirstMessage(context, other, own);
 
     expect(await listEntries(await saveLead())).toMatchObject([{ type: 'saved' }]);
@@ -107,8 +102,8 @@ describe('interested companies', () => {
       .insert(likes)
       .values({ articleId: article.id, userId, companyId, createdAt: clock.now() });
     clock.advance(MINUTE_MS);
-    await insertComment(context, article, other.admin);
-    await insertComment(context, article, other.admin);
+    await createComment(context, other.admin, article.id);
+    await createComment(context, other.admin, article.id);
     clock.advance(MINUTE_MS);
     await insertFirstMessage(context, other, own);
     clock.advance(MINUTE_MS);
@@ -131,14 +126,16 @@ describe('interested companies', () => {
   });
 
   test('ignore the activity of the caller’s own company', async () => {
-    await insertComment(context, article, own.admin);
+    await createComment(context, own.admin, article.id);
     await insertFirstMessage(context, own, other);
 
     expect(await listInterested()).toEqual([]);
   });
 
   test('ignore activity older than 30 days', async () => {
-    await insertComment(context, article, other.admin, { createdAt: getTimeFromNow(-31 * DAY_MS) });
+    await createComment(context, other.admin, article.id, {
+      createdAt: getTimeFromNow(-31 * DAY_MS),
+    });
 
     expect(await listInterested()).toEqual([]);
   });
@@ -156,7 +153,7 @@ describe('interested companies', () => {
         }),
     ],
   ])('ignore a comment once %s', async (_description, arrange) => {
-    await insertComment(context, article, other.admin);
+    await createComment(context, other.admin, article.id);
     await arrange();
 
     expect(await listInterested()).toEqual([]);
@@ -165,7 +162,7 @@ describe('interested companies', () => {
   test('list each company once across pages of one timestamp', async () => {
     const createdAt = clock.now();
     for (const { admin } of [other, await createCompany(context), await createCompany(context)]) {
-      await insertComment(context, article, admin, { createdAt });
+      await createComment(context, admin, article.id, { createdAt });
     }
 
     expect(await listInterested(own.admin, { limit: 2 })).toHaveLength(3);

@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, test } from 'vitest';
+import { createArticle } from '../dev/articleFactories.ts';
 import { createCompany, createLink, createMember } from '../dev/factories.ts';
-import { insertArticle, insertBlock, listAllItems } from './support/matching.ts';
+import { insertBlock, listAllItems } from './support/matching.ts';
 import { startTestServer } from './support/testServer.ts';
 
 const { context, createClient } = await startTestServer();
@@ -129,7 +130,7 @@ describe('shared connections', () => {
 describe('next steps', () => {
   test('count neither a pending request nor a draft', async () => {
     await createLink(context, own.id, (await createCompany(context)).id, { status: 'pending' });
-    await insertArticle(context, own, { status: 'draft', publishedAt: null });
+    await createArticle(context, own.admin, { status: 'draft', publishedAt: null });
 
     const { body } = await client.get('/next-steps');
 
@@ -144,7 +145,7 @@ describe('next steps', () => {
 
   test('stay done after the link ends and the article is deleted', async () => {
     await createLink(context, (await createCompany(context)).id, own.id, { status: 'unlinked' });
-    await insertArticle(context, own, { status: 'deleted' });
+    await createArticle(context, own.admin, { status: 'deleted' });
 
     const { body } = await client.get('/next-steps');
 

@@ -29,7 +29,11 @@ function pressButton(name: string): (page: Page) => Promise<void> {
 
 export const scenes: Scene[] = [
   { name: 'matching-suggestions', path: '/network?tab=suggestions' },
-  { name: 'matching-suggestions-empty', user: createNewAdmin, path: '/network?tab=suggestions' },
+  {
+    name: 'matching-suggestions-without-tags',
+    user: createNewAdmin,
+    path: '/network?tab=suggestions',
+  },
   { name: 'matching-next-steps', user: createNewAdmin, path: '/' },
   { name: 'matching-network-panel', path: '/', onlyOn: 'web' },
   { name: 'matching-shared-connections', path: '/shared-connections' },

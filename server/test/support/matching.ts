@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { articles, comments } from '../../src/db/tables/articles.ts';
 import { conversations, messages } from '../../src/db/tables/messages.ts';
 import { companyBlocks } from '../../src/db/tables/safety.ts';
 import { getConversationId } from '../../src/lib/conversationId.ts';
@@ -24,36 +23,6 @@ export async function insertBlock(context, company, blockedCompany) {
     companyId: company.id,
     blockedCompanyId: blockedCompany.id,
     createdAt: context.clock.now(),
-  });
-}
-
-export async function insertArticle(context, company, values = {}) {
-  const now = context.clock.now();
-  const [article] = await context.database
-    .insert(articles)
-    .values({
-      companyId: company.id,
-      title: 'Sizing a pump',
-      bodyMd: 'Text',
-      excerpt: 'Text',
-      status: 'published',
-      createdAt: now,
-      updatedAt: now,
-      publishedAt: now,
-      ...values,
-    })
-    .returning();
-  return article;
-}
-
-export async function insertComment(context, article, { userId, companyId }, values = {}) {
-  await context.database.insert(comments).values({
-    articleId: article.id,
-    userId,
-    companyId,
-    body: 'Do you ship to Sweden?',
-    createdAt: context.clock.now(),
-    ...values,
   });
 }
 

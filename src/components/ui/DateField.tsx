@@ -54,4 +54,5 @@ export function DateField({ value, minDate, onChange, ...fieldProps }: DateField
   );
 }
 
-const styles = StyleSheet.create({ calendar: { height: 408 } });
+// The calendar fills its parent, which fits its header and a month of six weeks.
+const styles = StyleSheet.create({ calendar: { height: 420 } });

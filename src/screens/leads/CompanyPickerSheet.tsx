@@ -50,17 +50,6 @@ export function CompanyPickerSheet({
         autoCorrect={false}
         returnKeyType="search"
       />
-      {companyName !== '' && (
-        <RowGroup>
-          <ListRow
-            icon={Plus}
-            label={`Save as “${companyName}”`}
-            description={UNLISTED_COMPANY_LABEL}
-            disabled={isSaving}
-            onPress={() => void handleSubmit((values) => onPick(values))()}
-          />
-        </RowGroup>
-      )}
       {companies.length > 0 && (
         <RowGroup title="On Firmkin">
           {companies.map((company) => (
@@ -73,6 +62,17 @@ export function CompanyPickerSheet({
               onPress={() => onPick({ companyId: company.id })}
             />
           ))}
+        </RowGroup>
+      )}
+      {companyName !== '' && (
+        <RowGroup>
+          <ListRow
+            icon={Plus}
+            label={`Save as “${companyName}”`}
+            description={UNLISTED_COMPANY_LABEL}
+            disabled={isSaving}
+            onPress={() => void handleSubmit((values) => onPick(values))()}
+          />
         </RowGroup>
       )}
     </Sheet>

@@ -36,7 +36,7 @@ function InterestCard({ interest }: { interest: Interest }): ReactNode {
           {formatAge(lastActivityAt)}
         </Text>
       </Row>
-      <Row gap="md" align="flex-end" wraps>
+      <Row gap="md" wraps>
         <Column gap="sm" style={{ flexGrow: 100, flexShrink: 1, flexBasis: 300 }}>
           {reasons.map(({ type, articleTitle }) => (
             <Row key={type} gap="sm">

@@ -73,7 +73,11 @@ export function LeadScreen(): ReactNode {
   const query = useLead(leadId);
   const lead = isRefusal(query.error) ? undefined : query.data;
   return (
-    <Screen title="Lead" backHref="/leads" actions={lead && <DeleteLeadButton lead={lead} />}>
+    <Screen
+      title={lead?.companyName ?? 'Lead'}
+      backHref="/leads"
+      actions={lead && <DeleteLeadButton lead={lead} />}
+    >
       {lead ? (
         <LeadContent key={lead.id} lead={lead} />
       ) : (

@@ -1,9 +1,9 @@
-import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { UNASSIGNED_LABEL } from '@/constants/leads';
 import { useLayout } from '@/hooks/useLayout';
+import { useTabParam } from '@/hooks/useTabParam';
 import { InterestedCompanies } from './InterestedCompanies';
 import { LeadActions } from './LeadActions';
 import { LeadBoard } from './LeadBoard';
@@ -22,9 +22,8 @@ const OWNER_FILTERS = [
 
 export function LeadsScreen(): ReactNode {
   const { hasSidebar } = useLayout();
-  const params = useLocalSearchParams<{ tab?: string; owner?: string }>();
-  const tab = params.tab === 'interested' ? 'interested' : 'pipeline';
-  const owner = OWNER_FILTERS.find(({ value }) => value === params.owner)?.value ?? 'anyone';
+  const [tab, setTab] = useTabParam('tab', TABS);
+  const [owner, setOwner] = useTabParam('owner', OWNER_FILTERS);
   const Pipeline = hasSidebar ? LeadBoard : LeadList;
 
   return (
@@ -40,7 +39,7 @@ export function LeadsScreen(): ReactNode {
           variant="tabs"
           options={TABS}
           value={tab}
-          onChange={(value) => router.setParams({ tab: value })}
+          onChange={setTab}
         />
       }
     >
@@ -54,7 +53,7 @@ export function LeadsScreen(): ReactNode {
               label="Owner"
               options={OWNER_FILTERS}
               value={owner}
-              onChange={(value) => router.setParams({ owner: value })}
+              onChange={setOwner}
             />
           }
         />

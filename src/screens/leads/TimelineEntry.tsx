@@ -18,6 +18,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { DELETED_USER_LABEL } from '@/constants/labels';
 import { LEAD_STAGES } from '@/constants/leads';
+import { MEETING_STATUS_LABELS } from '@/constants/messageLabels';
 import { RADII, SPACING, TONE_COLORS, type Tone } from '@/constants/theme';
 import { createStyles, useColors } from '@/hooks/useTheme';
 import { formatAge, formatDate, formatTime } from '@/lib/dates';
@@ -37,14 +38,6 @@ const ENTRY_TYPES: Record<Entry['type'], { title: string; icon: LucideIcon; tone
   link_cancelled: { title: 'Link request cancelled', icon: Link2Off, tone: 'neutral' },
   link_ended: { title: 'Link ended', icon: Link2Off, tone: 'neutral' },
 };
-
-const MEETING_STATUS_CHIPS = {
-  proposed: { label: 'Proposed', tone: 'warning' },
-  accepted: { label: 'Accepted', tone: 'success' },
-  declined: { label: 'Declined', tone: 'error' },
-  rescheduled: { label: 'Rescheduled', tone: 'neutral' },
-  cancelled: { label: 'Cancelled', tone: 'neutral' },
-} as const;
 
 function getTitle({ type, stage }: Entry): string {
   const { title } = ENTRY_TYPES[type];
@@ -66,7 +59,7 @@ function EntryContent({ entry: { text, article, meeting } }: { entry: Entry }): 
           <Text variant="strong">
             {formatDate(meeting.startsAt)}, {formatTime(meeting.startsAt)}
           </Text>
-          {meeting.status && <Chip {...MEETING_STATUS_CHIPS[meeting.status]} />}
+          {meeting.status && <Chip {...MEETING_STATUS_LABELS[meeting.status]} />}
         </Row>
         {meeting.place !== null && (
           <Text variant="small" color="mutedText">

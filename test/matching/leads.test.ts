@@ -1,0 +1,104 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { createCompany, createMember, createUniqueName, requestAs } from '../../dev/testData';
+import { fillIn, press, renderApp, setAirplaneMode } from '../support/app';
+
+function createLead(user, values = {}) {
+  return requestAs(user, 'POST', '/leads', { companyName: 'Café Nord', ...values });
+}
+
+async function openNewLead() {
+  const company = await createCompany();
+  const lead = await createLead(company.admin);
+  const { phone } = await renderApp({ user: company.admin, path: `/leads/${lead.id}` });
+  return { company, phone };
+}
+
+test('Add lead takes a company that is not on Firmkin and opens its lead', async () => {
+  const companyName = createUniqueName('Paper Mill');
+  await renderApp({ user: (await createCompany()).admin, path: '/leads' });
+  await press('Add lead');
+  await fillIn('Company name', companyName);
+
+  await press(new RegExp(`Save as “${companyName}”`));
+
+  expect(await screen.findByText('Saved as a lead')).toBeOnTheScreen();
+});
+
+test('the stage filter lists only that stage', async () => {
+  const { admin } = await createCompany();
+  await createLead(admin);
+  await createLead(admin, { companyName: 'Elbe Foods', stage: 'won' });
+  await renderApp({ user: admin, path: '/leads' });
+
+  await press('Won · 1', 'radio');
+
+  await screen.findByText('Elbe Foods');
+  expect(screen.queryByText('Café Nord')).not.toBeOnTheScreen();
+});
+
+test('a change of stage appears in the timeline', async () => {
+  await openNewLead();
+
+  await press('Contacted', 'radio');
+
+  expect(await screen.findByText('Moved to Contacted')).toBeOnTheScreen();
+});
+
+test('a follow-up can be set for tomorrow', async () => {
+  await openNewLead();
+  await press(/Follow-up/);
+
+  await press('Tomorrow');
+
+  await waitFor(() =>
+    expect(screen.getByRole('button', { name: 'Follow-up' })).toHaveTextContent(/Tomorrow/),
+  );
+});
+
+test('a lead can be handed to a colleague', async () => {
+  const company = await createCompany();
+  await createMember(company.id, { displayName: 'Jonas Berg' });
+  const lead = await createLead(company.admin);
+  await renderApp({ user: company.admin, path: `/leads/${lead.id}` });
+  await press(/Owner/);
+
+  await press('Jonas Berg', 'radio');
+
+  await waitFor(() =>
+    expect(screen.getByRole('button', { name: 'Owner' })).toHaveTextContent(/Jonas Berg/),
+  );
+});
+
+test('a note that failed offline keeps its text and is saved by Retry', async () => {
+  const { phone } = await openNewLead();
+  await press('Add note');
+  await fillIn('Note', 'Wants a quote');
+  setAirplaneMode(phone, true);
+  await press('Save note');
+  await screen.findByText(/You’re offline/);
+  setAirplaneMode(phone, false);
+
+  await press('Retry');
+
+  expect(await screen.findByText('Wants a quote')).toBeOnTheScreen();
+});
+
+test('deleting a lead returns to the list', async () => {
+  await openNewLead();
+  await press('Delete lead');
+
+  await press('Delete lead');
+
+  expect(await screen.findByText('No leads yet')).toBeOnTheScreen();
+});
+
+test('Export CSV shares a file with its byte order mark and accents', async () => {
+  const { admin } = await createCompany();
+  await createLead(admin);
+  const { phone } = await renderApp({ user: admin, path: '/leads' });
+
+  await press('Export CSV');
+
+  await waitFor(() => expect(phone.sharedFiles).toHaveLength(1));
+  expect(Buffer.from(phone.sharedFiles[0].content).toString()).toMatch(/^\uFEFF.*"Café Nord"/s);
+});

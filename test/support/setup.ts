@@ -4,7 +4,7 @@ import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 import { queryClient } from '@/api/queryClient';
 import { setOffline } from '@/store/network';
 import { hideSnackbar } from '@/store/snackbar';
-import { appFetch, AppWebSocket, interceptRequests, setConnected } from './connection';
+import { appFetch, interceptRequests, setConnected } from './connection';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -16,6 +16,8 @@ jest.mock('react-native-worklets', () => jest.requireActual('react-native-workle
 jest.mock('expo-crypto', () => ({
   randomUUID: () => jest.requireActual('node:crypto').randomUUID(),
 }));
+// Under Node, Socket.IO opens its connection with `ws` instead of the global WebSocket.
+jest.mock('ws', () => ({ WebSocket: jest.requireActual('./connection').AppWebSocket }));
 // FlashList renders only the rows that it has measured, and the test renderer has no layout.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const measureViewport = () => ({ x: 0, y: 0, width: 390, height: 4000 });
@@ -27,7 +29,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-const networking = { ...globalThis.nodeNetworking, fetch: appFetch, WebSocket: AppWebSocket };
+const networking = { ...globalThis.nodeNetworking, fetch: appFetch };
 for (const [name, value] of Object.entries(networking)) {
   Object.defineProperty(globalThis, name, { value, configurable: true, writable: true });
 }

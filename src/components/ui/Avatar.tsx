@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { getImageUrl } from '@/api/imageUrl';
 import { createStyles } from '@/hooks/useTheme';
 import { getIdentityColor } from '@/lib/identityColor';
@@ -43,21 +43,37 @@ interface CompanyLogoProps {
   size?: number;
 }
 
-/** A rounded square. A logo is never cropped, and sits on white so that dark ones stay legible. */
+/**
+ * A rounded square that shows initials until a logo has loaded. A logo is never cropped, and sits
+ * on white so that dark ones stay legible.
+ */
 export function CompanyLogo({ company, size = 48 }: CompanyLogoProps): ReactNode {
   const styles = useStyles();
+  const { id, name, logoUrl } = company;
+  // Holds the address instead of a flag, because a list reuses this component for other companies.
+  const [loadedUrl, setLoadedUrl] = useState<string>();
   const borderRadius = size * COMPANY_RADIUS_RATIO;
-  if (!company.logoUrl)
-    return <Initials id={company.id} name={company.name} size={size} borderRadius={borderRadius} />;
+  const isLoaded = loadedUrl === logoUrl;
   return (
-    <View aria-hidden style={[styles.logo, { width: size, height: size, borderRadius }]}>
-      <Image
-        source={getImageUrl(company.logoUrl, size)}
-        recyclingKey={company.id}
-        contentFit="contain"
-        accessibilityLabel=""
-        style={styles.image}
-      />
+    <View
+      aria-hidden
+      style={[
+        styles.logo,
+        { width: size, height: size, borderRadius },
+        isLoaded && styles.loadedLogo,
+      ]}
+    >
+      {!isLoaded && <Initials id={id} name={name} size={size} borderRadius={borderRadius} />}
+      {logoUrl !== null && (
+        <Image
+          source={getImageUrl(logoUrl, size)}
+          recyclingKey={id}
+          contentFit="contain"
+          accessibilityLabel=""
+          onLoad={() => setLoadedUrl(logoUrl)}
+          style={[StyleSheet.absoluteFill, !isLoaded && styles.hidden]}
+        />
+      )}
     </View>
   );
 }
@@ -82,6 +98,7 @@ export function UserAvatar({
 
 const useStyles = createStyles((colors) => ({
   initials: { alignItems: 'center', justifyContent: 'center' },
-  logo: { overflow: 'hidden', backgroundColor: colors.logoBackground },
-  image: { width: '100%', height: '100%' },
+  logo: { overflow: 'hidden' },
+  loadedLogo: { backgroundColor: colors.logoBackground },
+  hidden: { opacity: 0 },
 }));

@@ -132,3 +132,23 @@ test.describe('Markdown', () => {
     await expect(article.locator('img')).toHaveCount(0);
   });
 });
+
+test('the scripts of Home do not contain the Markdown parser', async ({ openAs }) => {
+  const { admin } = await createCompany();
+  const { title } = await publishArticle(admin);
+  const page = await openAs(admin);
+  await expect(page.getByText(title)).toBeVisible();
+
+  const scripts = await page.evaluate(() =>
+    Promise.all(
+      performance
+        .getEntriesByType('resource')
+        .filter(({ name }) => name.endsWith('.js'))
+        .map(async ({ name }) => (await fetch(name)).text()),
+    ),
+  );
+
+  // An option name of markdown-it, which minification keeps.
+  expect(scripts.some((script) => script.includes('typographer'))).toBe(false);
+  expect(scripts.some((script) => script.includes('see their updates'))).toBe(true);
+});

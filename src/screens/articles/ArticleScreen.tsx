@@ -1,5 +1,5 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import type { ReactNode } from 'react';
+import { Suspense, type ReactNode } from 'react';
 import { ArticleByline } from '@/components/articles/ArticleByline';
 import { ArticleSkeletons } from '@/components/articles/ArticleCard';
 import { SafetyMenu } from '@/components/safety/SafetyMenu';
@@ -71,6 +71,12 @@ export function ArticleScreen({
   startsAtComments: boolean;
 }): ReactNode {
   const query = useArticle(articleId);
+  const skeleton = (
+    <ScreenScroll>
+      <ArticleSkeletons cardCount={1} />
+    </ScreenScroll>
+  );
+
   return (
     <Screen
       title={query.data?.title ?? 'Article'}
@@ -82,16 +88,15 @@ export function ArticleScreen({
       backHref="/"
       actions={query.data && <HeaderActions article={query.data} />}
     >
-      <QueryView
-        query={query}
-        skeleton={
-          <ScreenScroll>
-            <ArticleSkeletons cardCount={1} />
-          </ScreenScroll>
-        }
-      >
+      <QueryView query={query} skeleton={skeleton}>
         {(article) => (
-          <ArticleContent key={article.id} article={article} startsAtComments={startsAtComments} />
+          <Suspense fallback={skeleton}>
+            <ArticleContent
+              key={article.id}
+              article={article}
+              startsAtComments={startsAtComments}
+            />
+          </Suspense>
         )}
       </QueryView>
     </Screen>

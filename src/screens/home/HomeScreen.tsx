@@ -2,7 +2,7 @@ import Newspaper from 'lucide-react-native/icons/newspaper';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { ArticleCard, ArticleSkeletons } from '@/components/articles/ArticleCard';
 import { NetworkPanel } from '@/components/home/NetworkPanel';
 import { NextSteps } from '@/components/home/NextSteps';
@@ -12,6 +12,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { PagedList } from '@/components/ui/PagedList';
 import { useContentStyle } from '@/components/ui/ScreenContext';
+import { Column } from '@/components/ui/Stack';
 import { NAVIGATION } from '@/constants/navigation';
 import { SIZES, SPACING } from '@/constants/theme';
 import { useMember } from '@/hooks/useAccount';
@@ -19,6 +20,16 @@ import type { ApiList } from '@/hooks/useApiQuery';
 import { useFeed, type ArticleSummary } from '@/hooks/useArticles';
 import { useLayout } from '@/hooks/useLayout';
 import { useRefresh } from '@/hooks/useRefresh';
+
+/** The empty view adds the gap only while `NextSteps` renders something. */
+function FeedHeader(): ReactNode {
+  return (
+    <Column gap="md">
+      <NextSteps />
+      <View />
+    </Column>
+  );
+}
 
 /** The panel lies over the list's padding, so that the list scrolls from anywhere on the screen. */
 function Feed({ feed }: { feed: ApiList<ArticleSummary> }): ReactNode {
@@ -34,7 +45,7 @@ function Feed({ feed }: { feed: ApiList<ArticleSummary> }): ReactNode {
         keyExtractor={({ id }) => id}
         getItemType={({ coverUrl }) => (coverUrl ? 'withCover' : 'withoutCover')}
         renderItem={(article) => <ArticleCard article={article} />}
-        header={<NextSteps />}
+        ListHeaderComponent={FeedHeader}
         skeleton={<ArticleSkeletons cardCount={2} />}
         emptyState={
           <EmptyState

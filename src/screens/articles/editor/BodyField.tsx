@@ -16,6 +16,7 @@ import { LengthCounter } from '@/components/ui/FormTextField';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Stack';
 import { TextField } from '@/components/ui/TextField';
+import { MONOSPACE_FONT } from '@/constants/monospaceFont';
 import { RADII } from '@/constants/theme';
 import { ARTICLE_LIMITS, type ArticleEditor } from '@/hooks/useArticleEditor';
 import { useImageUpload } from '@/hooks/useImageUpload';
@@ -31,7 +32,7 @@ import {
 
 const MIN_INPUT_HEIGHT = 280;
 /** The height of the header and the other fields, so that the input fills the rest of the window. */
-const SURROUNDING_HEIGHT = 440;
+const SURROUNDING_HEIGHT = 384;
 const TABLE_TEMPLATE = '| Heading | Heading |\n| --- | --- |\n| Cell | Cell |';
 
 type Format = (state: TextState) => TextState;
@@ -128,5 +129,5 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  input: { lineHeight: 25 },
+  input: { fontFamily: MONOSPACE_FONT, fontSize: 14, lineHeight: 23 },
 }));

@@ -15,6 +15,7 @@ import { getOpenableUrl } from '@/lib/articleUrls';
 import { MarkdownImage } from './MarkdownImage';
 
 const MIN_COLUMN_WIDTH = 116;
+const CELL_ALIGNMENTS = ['center', 'right'] as const;
 
 type NodeStyles = Record<string, ViewStyle | undefined>;
 
@@ -67,6 +68,18 @@ function renderTable(
   );
 }
 
+/** A table cell's alignment must be set on its outermost text. */
+function renderTextGroup(node: ASTNode, children: ReactNode[], [parent]: ASTNode[]): ReactNode {
+  const textAlign = CELL_ALIGNMENTS.find(
+    (alignment) => parent?.attributes?.style === `text-align:${alignment}`,
+  );
+  return (
+    <Text key={node.key} style={{ textAlign }}>
+      {children}
+    </Text>
+  );
+}
+
 function renderLink(node: ASTNode, children: ReactNode[]): ReactNode {
   const url = getOpenableUrl(String(node.attributes.href));
   if (!url) return <Text key={node.key}>{children}</Text>;
@@ -97,6 +110,7 @@ export const MARKDOWN_RULES: RenderRules = {
   td: createViewRule('cell'),
   // The parser ends the text at a hard break, so the text after it already starts a new line.
   hardbreak: () => null,
+  textgroup: renderTextGroup,
   link: renderLink,
   // A link around an image shows only the image.
   blocklink: (node, children) => <View key={node.key}>{children}</View>,

@@ -1,11 +1,6 @@
-import { Platform, type StyleSheet, type TextStyle } from 'react-native';
+import type { StyleSheet, TextStyle } from 'react-native';
+import { MONOSPACE_FONT } from '@/constants/monospaceFont';
 import { FONTS, RADII, SPACING, TEXT_VARIANTS, type Colors } from '@/constants/theme';
-
-export const MONOSPACE_FONT = Platform.select({
-  ios: 'Menlo',
-  android: 'monospace',
-  default: 'ui-monospace, Menlo, Consolas, monospace',
-});
 
 /** Keys are the node types of react-native-markdown-display. Text styles cascade to descendants. */
 export function getMarkdownStyles(

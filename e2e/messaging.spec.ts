@@ -24,6 +24,20 @@ test('two users talk live', async ({ openAs }) => {
   await expect(getBubble(anaPage, 'Yes, in all sizes.')).toBeVisible();
 });
 
+test('only a web address in a message is a link', async ({ openAs }) => {
+  const { ana, ben, threadPath } = await createCompanyPair();
+  await sendMessageAs(ben, ana, {
+    text: 'See https://example.com/a?b=1, not javascript:alert(1).',
+  });
+
+  const page = await openAs(ana, threadPath);
+
+  await expect(page.getByText(/^See /).getByRole('link')).toHaveAttribute(
+    'href',
+    'https://example.com/a?b=1',
+  );
+});
+
 test('the list beside a thread switches to another thread', async ({ openAs }) => {
   const { ana, ben, threadPath } = await createCompanyPair();
   const other = await createCompanyPair();

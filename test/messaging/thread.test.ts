@@ -21,6 +21,9 @@ import {
   waitUntilStored,
 } from '../support/app';
 
+// Under Node, Socket.IO opens its connection with `ws`, which airplane mode would not close.
+jest.mock('ws', () => ({ WebSocket: jest.requireActual('../support/connection').AppWebSocket }));
+
 afterEach(() => jest.restoreAllMocks());
 
 /** Opens the thread as Ana, after Ben has sent "Hello". */
@@ -161,6 +164,7 @@ describe('send queue', () => {
     await waitUntilStored(ana.email);
     await restartApp(phone, '/messages');
     await screen.findByText('Queued');
+    expect(await listStoredTexts(conversationId)).toEqual([]);
 
     setAirplaneMode(phone, false);
 

@@ -12,7 +12,6 @@ import { isUserUnblocked } from './reachability.ts';
 
 interface Participant {
   userId: string;
-  companyId: string;
   /** False when this user blocks the sender. */
   isSenderVisible: boolean;
 }
@@ -29,7 +28,6 @@ function listParticipants(
   return context.database
     .select({
       userId: memberships.userId,
-      companyId: memberships.companyId,
       // The table name is spelled out because Drizzle omits it in a single-table select list.
       isSenderVisible: isUserUnblocked(sql`memberships.user_id`, sender.userId),
     })
@@ -42,13 +40,13 @@ function listParticipants(
     );
 }
 
-/** Emits `message:new` to the active members of both companies, and returns those members. */
+/** Emits `message:new` to the active members of both companies. */
 export async function broadcastMessage(
   context: Context,
   sender: Member,
   otherCompanyId: string,
   message: Message,
-): Promise<Participant[]> {
+): Promise<void> {
   const participants = await listParticipants(context, sender, otherCompanyId);
   const [viewers, blockers] = partition(participants, ({ isSenderVisible }) => isSenderVisible);
   context.realtime.emitToUsers(getUserIds(viewers), 'message:new', message);
@@ -58,7 +56,6 @@ export async function broadcastMessage(
     redactMessage({ ...message, hiddenReason: 'sender_blocked' }),
   );
   if (message.meetingAt) emitUserChange(context, getUserIds(participants), ['meetings']);
-  return participants;
 }
 
 /** Broadcasts a new message and notifies the other company. Call it in the sending transaction. */
@@ -68,18 +65,14 @@ export async function deliverMessage(
   otherCompanyId: string,
   message: Message,
 ): Promise<void> {
-  const participants = await broadcastMessage(context, sender, otherCompanyId, message);
+  await broadcastMessage(context, sender, otherCompanyId, message);
 
   if (message.meetingAt || message.recipientUserId) {
-    const viewers = participants.filter(({ isSenderVisible }) => isSenderVisible);
-    const recipients = viewers.filter(({ userId, companyId }) =>
-      message.recipientUserId ? userId === message.recipientUserId : companyId === otherCompanyId,
-    );
     await createNotifications(context, {
       type: message.meetingAt ? 'meeting_proposed' : 'message_addressed',
       subjectId: message.id,
       companyId: otherCompanyId,
-      recipients: { userIds: getUserIds(recipients) },
+      recipients: message.recipientUserId ? { userIds: [message.recipientUserId] } : 'members',
       actor: sender,
     });
   }

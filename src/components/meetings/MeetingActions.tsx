@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Row } from '@/components/ui/Stack';
+import { SPACING } from '@/constants/theme';
 import { useMember } from '@/hooks/useAccount';
 import { useAddToCalendar, useMeetingAnswer } from '@/hooks/useMeetings';
 import { hasMeetingEnded } from '@/lib/meetingTime';
@@ -37,7 +38,12 @@ function ConfirmedAnswerButton({
   const { buttonLabel, ...confirmation } = CONFIRMATIONS[action];
   return (
     <>
-      <Button label={buttonLabel} variant="ghost" onPress={() => setIsConfirming(true)} />
+      <Button
+        label={buttonLabel}
+        variant="ghost"
+        onPress={() => setIsConfirming(true)}
+        style={styles.button}
+      />
       <ConfirmSheet
         {...confirmation}
         message="The other company is notified. Either of you can propose a new meeting."
@@ -69,20 +75,20 @@ export function MeetingActions({ meeting, onReschedule }: MeetingActionsProps): 
 
   if (needsAnswer) {
     return (
-      <Row gap="sm" wraps>
+      <Row gap="sm" wraps style={styles.row}>
         {!hasEnded && (
           <Button
             label="Accept"
             isLoading={acceptance.isPending}
             onPress={() => acceptance.run()}
-            style={styles.main}
+            style={styles.button}
           />
         )}
         <Button
           label="Other time"
           variant="secondary"
           onPress={() => setIsRescheduling(true)}
-          style={styles.main}
+          style={styles.button}
         />
         {!hasEnded && <ConfirmedAnswerButton meetingId={meeting.id} action="decline" />}
         {isRescheduling && (
@@ -99,18 +105,21 @@ export function MeetingActions({ meeting, onReschedule }: MeetingActionsProps): 
 
   if (!isActive || hasEnded) return null;
   return (
-    <Row gap="sm" wraps>
+    <Row gap="sm" wraps style={styles.row}>
       <Button
         label="Add to calendar"
         icon={CalendarPlus}
         variant="secondary"
         isLoading={calendar.isPending}
         onPress={() => calendar.run()}
-        style={styles.main}
+        style={styles.button}
       />
       <ConfirmedAnswerButton meetingId={meeting.id} action="cancel" />
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ main: { flexGrow: 1, maxWidth: 220, paddingHorizontal: 12 } });
+const styles = StyleSheet.create({
+  row: { maxWidth: 400 },
+  button: { flexGrow: 1, paddingHorizontal: SPACING.md },
+});

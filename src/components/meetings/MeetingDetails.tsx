@@ -10,7 +10,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { MEETING_STATUS_LABELS } from '@/constants/messageLabels';
-import { RADII, SPACING } from '@/constants/theme';
+import { RADII } from '@/constants/theme';
 import { createStyles } from '@/hooks/useTheme';
 import { formatDayLabel } from '@/lib/dayLabel';
 import {
@@ -58,8 +58,14 @@ function DetailLine({ icon, text }: { icon: LucideIcon; text: string }): ReactNo
   );
 }
 
+interface MeetingDetailsProps {
+  meeting: Meeting;
+  /** For a list that is already grouped by day. */
+  isDayHidden?: boolean;
+}
+
 /** The date tile, local time, status and place of a meeting, and the proposer's time if it differs. */
-export function MeetingDetails({ meeting }: { meeting: Meeting }): ReactNode {
+export function MeetingDetails({ meeting, isDayHidden }: MeetingDetailsProps): ReactNode {
   const styles = useStyles();
   const { meetingAt, meetingPlace, meetingStatus, meetingTimeZone } = meeting;
   const isActive = meetingStatus === 'proposed' || meetingStatus === 'accepted';
@@ -69,7 +75,7 @@ export function MeetingDetails({ meeting }: { meeting: Meeting }): ReactNode {
 
   return (
     <Column gap="md">
-      <Row gap="md" align="flex-start">
+      <Row gap="md">
         <DateTile date={meetingAt} isActive={isActive && !isExpired} />
         <Row gap="xs" align="flex-start" justify="space-between" wraps isFlexible>
           <Column style={styles.time}>
@@ -80,9 +86,11 @@ export function MeetingDetails({ meeting }: { meeting: Meeting }): ReactNode {
             >
               {formatMeetingHours(meetingAt)}
             </Text>
-            <Text variant="small" color="mutedText">
-              {formatDayLabel(meetingAt)}
-            </Text>
+            {!isDayHidden && (
+              <Text variant="small" color="mutedText">
+                {formatDayLabel(meetingAt)}
+              </Text>
+            )}
           </Column>
           {isExpired ? (
             <Chip label="Expired" />
@@ -111,7 +119,7 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.surfaceRaised,
   },
   activeTile: { backgroundColor: colors.accentTint },
-  time: { flexShrink: 1, paddingTop: SPACING.xs },
+  time: { flexShrink: 1 },
   struckOut: { textDecorationLine: 'line-through' },
   detailIcon: { paddingTop: 2 },
   detailText: { flex: 1 },

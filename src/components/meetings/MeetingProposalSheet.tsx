@@ -84,7 +84,7 @@ function DayAndTimeFields({ control }: { control: Control<ProposalValues> }): Re
             <TextField
               ref={field.ref}
               label="Time"
-              placeholder="14:30"
+              placeholder="hh:mm"
               keyboardType="numbers-and-punctuation"
               autoCorrect={false}
               value={field.value}

@@ -51,7 +51,7 @@ function MeetingRow({ item, previousItem }: MeetingRowProps): ReactNode {
           <IconButton icon={MessageSquare} label={`Message ${company.name}`} href={threadHref} />
         </Row>
         <Divider />
-        <MeetingDetails meeting={message} />
+        <MeetingDetails meeting={message} isDayHidden />
         {hasOverlap && (
           <Row>
             <Chip label="Overlaps another meeting" tone="warning" icon={TriangleAlert} />

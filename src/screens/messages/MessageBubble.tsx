@@ -14,6 +14,7 @@ import { HIDDEN_MESSAGE_LABELS } from '@/constants/messageLabels';
 import { RADII, SPACING, type ColorName } from '@/constants/theme';
 import { createStyles } from '@/hooks/useTheme';
 import { formatTime } from '@/lib/dates';
+import { MessageText } from './MessageText';
 
 const DELIVERY_MARKS = {
   queued: { label: 'Queued', icon: Clock },
@@ -83,9 +84,7 @@ export function MessageBubble({ message, delivery, canSend }: MessageBubbleProps
     <RecipientLine name={recipientName} color={isFilled ? 'onAccent' : 'accentText'} />
   );
   const body = text !== '' && (
-    <Text selectable color={isFilled ? 'onAccent' : 'primaryText'}>
-      {text}
-    </Text>
+    <MessageText text={text} color={isFilled ? 'onAccent' : 'primaryText'} />
   );
   const timestamp = (
     <Timestamp message={message} delivery={delivery} color={isFilled ? 'onAccent' : detailColor} />

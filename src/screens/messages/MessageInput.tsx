@@ -1,10 +1,12 @@
 import { useState, type ReactNode } from 'react';
-import type { TextInputKeyPressEvent } from 'react-native';
+import { Platform, type TextInputKeyPressEvent } from 'react-native';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 import { SIZES } from '@/constants/theme';
 import { useLayout } from '@/hooks/useLayout';
 
 const MAX_HEIGHT = 140;
+/** A native input grows by itself. A textarea starts with two rows and needs its height set. */
+const IS_TEXTAREA = Platform.OS === 'web';
 
 /** A browser's key event also has these fields. */
 interface BrowserKey {
@@ -22,7 +24,7 @@ interface MessageInputProps extends Pick<
 
 /** Grows with its text. In a wide browser window, Enter sends and Shift+Enter breaks the line. */
 export function MessageInput({ onSend, ...props }: MessageInputProps): ReactNode {
-  const { isWeb, hasSidebar } = useLayout();
+  const { hasSidebar } = useLayout();
   const [contentHeight, setContentHeight] = useState<number>();
 
   function sendOnEnter(event: TextInputKeyPressEvent): void {
@@ -32,8 +34,7 @@ export function MessageInput({ onSend, ...props }: MessageInputProps): ReactNode
     onSend();
   }
 
-  // A phone's input grows by itself; a browser's needs its height set.
-  const height = isWeb && props.value ? contentHeight : undefined;
+  const height = IS_TEXTAREA && props.value ? contentHeight : undefined;
   return (
     <TextField
       {...props}
@@ -41,7 +42,7 @@ export function MessageInput({ onSend, ...props }: MessageInputProps): ReactNode
       isLabelHidden
       placeholder="Message"
       multiline
-      numberOfLines={isWeb ? 1 : undefined}
+      numberOfLines={IS_TEXTAREA ? 1 : undefined}
       onContentSizeChange={({ nativeEvent }) => setContentHeight(nativeEvent.contentSize.height)}
       onKeyPress={hasSidebar ? sendOnEnter : undefined}
       style={{

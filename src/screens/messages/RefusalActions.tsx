@@ -43,11 +43,11 @@ export function RefusalActions({ entry, refusal, canSend }: RefusalActionsProps)
   }
 
   return (
-    <Column align="flex-end" style={{ paddingTop: SPACING.xs }}>
+    <Column gap="xs" align="flex-end" style={{ paddingTop: SPACING.xs }}>
       <Text role="alert" variant="small" color="error" style={{ textAlign: 'right' }}>
         {describeError(new ApiError({ ...refusal, status: 0 }), REFUSAL_MESSAGES)}
       </Text>
-      <Row justify="flex-end" wraps>
+      <Row gap="xs" justify="flex-end" wraps>
         <Button label="Discard" variant="ghost" onPress={discardMessage} />
         {canSend && !request.meetingAt && (
           <Button label="Edit" variant="ghost" onPress={editMessage} />

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import type { CameraService, ScannerProps } from '@/platform/camera';
 import { createFakePermissions, type FakePermissions } from './permissions';
 
-export interface FakeCamera extends CameraService, FakePermissions {
+interface FakeCamera extends CameraService, FakePermissions {
   /** The props of the mounted scanner, through which a test reports a code or an error. */
   scanner: ScannerProps | null;
 }

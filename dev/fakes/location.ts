@@ -1,7 +1,7 @@
 import type { DevicePosition, LocationService } from '@/platform/location';
 import { createFakePermissions, type FakePermissions } from './permissions';
 
-export interface FakeLocation extends LocationService, FakePermissions {
+interface FakeLocation extends LocationService, FakePermissions {
   position: DevicePosition;
 }
 

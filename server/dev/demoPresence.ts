@@ -11,9 +11,10 @@ export const DEFAULT_VENUE: Position = { lat: 52.3224, lng: 9.8079 };
 
 const REFRESH_INTERVAL_MS = 3000;
 
+/** None has a demo login, whose visibility the refresh would override. */
 const DEMO_VISITORS: [person: PersonKey, distanceKm: number][] = [
-  [['hansefilter', 0], 0],
-  [['hansefilter', 1], 0.2],
+  [['hansefilter', 1], 0],
+  [['muellerhoff', 0], 0.2],
   [['muellerhoff', 1], 0.2],
   [['valvetta', 0], 0.3],
   [['brauwerk', 1], 0.4],

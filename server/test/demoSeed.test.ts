@@ -1,4 +1,6 @@
 import { expect, test } from 'vitest';
+import { refreshDemoPresence } from '../dev/demoPresence.ts';
+import { createCompany } from '../dev/factories.ts';
 import { DEMO_LOGINS, seedDemoData } from '../dev/seed/index.ts';
 import { startTestServer } from './support/testServer.ts';
 
@@ -13,4 +15,15 @@ test('every demo login signs in after the seed has run', { timeout: SEED_TIMEOUT
     const response = await createClient().post('/auth/login').send({ email, password });
     expect(response.body).toMatchObject({ user: { email } });
   }
+});
+
+test('the demo visitors gather around a real ping', { timeout: SEED_TIMEOUT_MS }, async () => {
+  await seedDemoData(context);
+  const { admin } = await createCompany(context);
+  await createClient(admin).post('/presence').send({ lat: -33.87, lng: 151.21 });
+
+  await refreshDemoPresence(context);
+
+  const response = await createClient(admin).get('/discovery?radius=25');
+  expect(response.body.personCount).toBe(12);
 });

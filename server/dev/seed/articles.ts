@@ -17,7 +17,7 @@ import { getActorColumns, seedNotifications } from './notifications.ts';
 
 const LIKE_PROBABILITY = 0.16;
 
-export function getArticleId(slug: string): string {
+function getArticleId(slug: string): string {
   return getDemoId('article', slug);
 }
 

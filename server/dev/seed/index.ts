@@ -9,9 +9,6 @@ import { seedLeads } from './leads.ts';
 import { seedLinks } from './links.ts';
 import { seedProfileViews } from './profileViews.ts';
 
-export { getArticleId } from './articles.ts';
-export { getCompanyId, getDemoId, getUserId } from './determinism.ts';
-
 export const DEMO_LOGINS = [
   { email: 'admin@nordwell.example', description: 'Admin of Nordwell Pumps' },
   { email: 'sales@nordwell.example', description: 'Member of Nordwell Pumps' },

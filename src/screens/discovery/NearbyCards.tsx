@@ -2,7 +2,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Schemas } from '@/api/types';
+import type { CompanySummary, Schemas } from '@/api/types';
 import { CompanyLink } from '@/components/companies/CompanyIdentity';
 import { SaveLeadButton } from '@/components/leads/SaveLeadButton';
 import { MatchReasons } from '@/components/matching/MatchReasons';
@@ -42,19 +42,17 @@ function DistanceLine({
   );
 }
 
+function BookmarkButton({ company }: { company: CompanySummary }): ReactNode {
+  return <SaveLeadButton company={company} isIconOnly variant="ghost" style={styles.bookmark} />;
+}
+
 export function NearbyCompanyCard({ nearby }: { nearby: Schemas['NearbyCompany'] }): ReactNode {
   const { company, distanceKm, memberCount, reasons } = nearby;
   return (
     <Card gap="md">
       <Row gap="sm">
         <CompanyLink company={company} />
-        <SaveLeadButton
-          key={company.id}
-          company={company}
-          isIconOnly
-          variant="ghost"
-          style={styles.bookmark}
-        />
+        <BookmarkButton key={company.id} company={company} />
       </Row>
       <DistanceLine
         distanceKm={distanceKm}
@@ -94,13 +92,7 @@ export function NearbyPersonCard({ nearby }: { nearby: Schemas['NearbyPerson'] }
             <Icon icon={MessageSquare} color="accentText" />
           </Row>
         </Touchable>
-        <SaveLeadButton
-          key={company.id}
-          company={company}
-          isIconOnly
-          variant="ghost"
-          style={styles.bookmark}
-        />
+        <BookmarkButton key={company.id} company={company} />
       </Row>
       <DistanceLine distanceKm={distanceKm} detail={isDecisionMaker && 'Decision maker'} />
       <MatchReasons reasons={reasons} />

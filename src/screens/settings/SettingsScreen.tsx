@@ -1,9 +1,9 @@
 import Bell from 'lucide-react-native/icons/bell';
-import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
+import MailCheck from 'lucide-react-native/icons/mail-check';
 import Star from 'lucide-react-native/icons/star';
 import Trash from 'lucide-react-native/icons/trash';
 import UserX from 'lucide-react-native/icons/user-x';
@@ -13,7 +13,6 @@ import { VerificationNotice } from '@/components/account/VerificationNotice';
 import { LeaveCompanyRow } from '@/components/companies/LeaveCompanyRow';
 import { CompanyLogo, UserAvatar } from '@/components/ui/Avatar';
 import { TouchableCard } from '@/components/ui/Card';
-import { Chip } from '@/components/ui/Chip';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow, RowGroup, SectionTitle } from '@/components/ui/RowGroup';
@@ -118,10 +117,9 @@ export function SettingsScreen(): ReactNode {
         </Column>
         <RowGroup title="Account">
           <ListRow
-            icon={Mail}
-            label="Email"
+            icon={user.isEmailVerified ? MailCheck : Mail}
+            label={user.isEmailVerified ? 'Verified email' : 'Email'}
             description={user.email}
-            trailing={user.isEmailVerified && <Chip label="Verified" tone="success" icon={Check} />}
           />
           <ListRow icon={KeyRound} label="Change password" href="/settings/password" />
           <ListRow icon={Bell} label="Notification preferences" href="/settings/notifications" />

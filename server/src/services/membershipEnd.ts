@@ -8,6 +8,7 @@ import { ApiError, createNotFoundError, createValidationError } from '../lib/err
 import type { SignedInUser } from './access.ts';
 import { emitCompanyChange, emitUserChange } from './changeEvents.ts';
 import { runInTransaction, type Context } from './context.ts';
+import { cancelObsoleteIntroductions } from './introductionCancellation.ts';
 import { unassignLeads } from './leadHandover.ts';
 import {
   assertActiveAdmin,
@@ -97,6 +98,8 @@ async function archiveCompany(
     .where(and(eq(companies.id, companyId), eq(companies.status, 'active')));
   for (const joinRequest of joinRequests) await closeMembership(context, joinRequest, userId);
 
+  // With one company in both positions, this matches every introduction in which it takes part.
+  await cancelObsoleteIntroductions(context, companyId, companyId);
   const cancelledLinks = await context.database
     .update(links)
     .set({ status: 'cancelled', decidedAt: context.clock.now() })
@@ -107,11 +110,11 @@ async function archiveCompany(
       ),
     )
     .returning();
-  const linkedCompanyIds = cancelledLinks.flatMap((link) => [
+  const affectedCompanyIds = cancelledLinks.flatMap((link) => [
     link.requesterCompanyId,
     link.targetCompanyId,
   ]);
-  await emitCompanyChange(context, linkedCompanyIds, ['links', 'companies']);
+  await emitCompanyChange(context, affectedCompanyIds, ['links', 'companies']);
 }
 
 async function promoteSuccessor(

@@ -56,7 +56,7 @@ export function CompanyForm({
   onSubmit,
 }: CompanyFormProps): ReactNode {
   const { control } = form;
-  const { errors, isDirty } = useFormState({ control });
+  const { errors, isDirty, isSubmitSuccessful } = useFormState({ control });
   const [name, logo] = useWatch({ control, name: ['name', 'logo'] });
   const { submit, isSubmitting } = useFormSubmit(form, (values) =>
     onSubmit(toCompanyFields(values)),
@@ -143,6 +143,7 @@ export function CompanyForm({
           limits={LIMITS.description}
           multiline
           hasCounter
+          style={styles.description}
         />
       </Column>
       <Divider />
@@ -181,9 +182,12 @@ export function CompanyForm({
           onPress={submit}
         />
       </Column>
-      <DiscardChangesSheet hasChanges={isDirty && !isSubmitting} />
+      <DiscardChangesSheet hasChanges={isDirty && !isSubmitting && !isSubmitSuccessful} />
     </>
   );
 }
 
-const styles = StyleSheet.create({ pairItem: { flexGrow: 1, flexBasis: 220 } });
+const styles = StyleSheet.create({
+  description: { minHeight: 136 },
+  pairItem: { flexGrow: 1, flexBasis: 220 },
+});

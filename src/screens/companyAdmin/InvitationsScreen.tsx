@@ -1,9 +1,8 @@
 import Mail from 'lucide-react-native/icons/mail';
 import MailPlus from 'lucide-react-native/icons/mail-plus';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { FIELD_LIMITS } from '@/api/generated/constants';
 import { FeatureGate } from '@/components/navigation/FeatureGate';
 import { Button } from '@/components/ui/Button';
@@ -12,7 +11,6 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { EMAIL_INPUT_PROPS, FormTextField } from '@/components/ui/FormTextField';
 import { Icon } from '@/components/ui/Icon';
-import { IconButton } from '@/components/ui/IconButton';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { RowSkeletons } from '@/components/ui/Skeleton';
@@ -70,24 +68,28 @@ function InvitationCard({
   const revocation = useRevokeInvitation();
   return (
     <Card>
-      <Row gap="md">
-        <Icon icon={Mail} />
-        <Column isFlexible>
-          <Text variant="label">{email}</Text>
-          <Text variant="small" color="mutedText">
-            Expires {formatDate(expiresAt)}
-          </Text>
-        </Column>
-        <Row>
-          <IconButton
-            icon={RotateCw}
-            label={`Send again to ${email}`}
+      <Row gap="md" wraps>
+        <Row gap="md" style={styles.recipient}>
+          <Icon icon={Mail} />
+          <Column isFlexible>
+            <Text variant="strong">{email}</Text>
+            <Text variant="small" color="mutedText">
+              Expires {formatDate(expiresAt)}
+            </Text>
+          </Column>
+        </Row>
+        <Row gap="sm">
+          <Button
+            label="Send again"
+            aria-label={`Send again to ${email}`}
+            variant="secondary"
             isLoading={resending.isPending}
             onPress={() => resending.run({ email })}
           />
-          <IconButton
-            icon={X}
-            label={`Revoke the invitation of ${email}`}
+          <Button
+            label="Revoke"
+            aria-label={`Revoke the invitation of ${email}`}
+            variant="ghost"
             onPress={() => setIsConfirming(true)}
           />
         </Row>
@@ -133,3 +135,5 @@ export function InvitationsScreen(): ReactNode {
     </FeatureGate>
   );
 }
+
+const styles = StyleSheet.create({ recipient: { flexGrow: 1, flexShrink: 1, flexBasis: 280 } });

@@ -1,0 +1,166 @@
+import { randomUUID } from 'node:crypto';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { createCompany, createMember, createUser, listEmails, requestAs } from '../../dev/testData';
+import { fillIn, press, renderApp, submitSignIn } from '../support/app';
+
+const EMPTY_FEED_TEXT = 'Link with companies to see their updates';
+
+const getMembership = async (user) => (await requestAs(user, 'GET', '/me')).membership;
+
+async function createTeam(memberValues = {}) {
+  const company = await createCompany();
+  const member = await createMember(company.id, { displayName: 'Jo Berg', ...memberValues });
+  return { company, admin: company.admin, member };
+}
+
+async function setSwitch(label, value) {
+  await fireEventAsync(await screen.findByLabelText(label), 'valueChange', value);
+}
+
+/** Returns the path of the link that a new company's admin has emailed to `email`. */
+async function sendInvitation(email) {
+  const { admin } = await createCompany();
+  await requestAs(admin, 'POST', '/invitations', { email });
+  return waitFor(async () => (await listEmails(email))[0].text.match(/\/invitation\?token=\S+/)[0]);
+}
+
+describe('join requests', () => {
+  test('approving an unverified address asks first', async () => {
+    const { admin, member } = await createTeam({ status: 'pending' });
+    await renderApp({ user: admin, path: '/company-admin' });
+
+    await press('Approve Jo Berg');
+    await press('Approve anyway');
+
+    await screen.findByText('Jo Berg is now a member.');
+    expect(await getMembership(member)).toMatchObject({ status: 'active' });
+  });
+
+  test('rejecting removes the request', async () => {
+    const { admin } = await createTeam({ status: 'pending' });
+    await renderApp({ user: admin, path: '/company-admin' });
+
+    await press('Reject Jo Berg');
+    await press('Reject request');
+
+    expect(await screen.findByText('No one is waiting')).toBeOnTheScreen();
+  });
+});
+
+describe('members', () => {
+  test.each([
+    ['Admin', { role: 'admin' }],
+    ['Decision maker', { isDecisionMaker: true }],
+  ])('the %s switch changes the membership', async (label, expectedValues) => {
+    const { admin, member } = await createTeam();
+    await renderApp({ user: admin, path: '/company-admin/members' });
+    await press(/Jo Berg/);
+
+    await setSwitch(label, true);
+
+    await waitFor(async () => expect(await getMembership(member)).toMatchObject(expectedValues));
+  });
+
+  test('the last admin is told why they cannot leave', async () => {
+    const { admin } = await createTeam();
+    await renderApp({ user: admin, path: '/company-admin' });
+
+    await press('Leave company');
+    await press('Leave');
+
+    expect(await screen.findByText(/Make someone else an admin first/)).toBeOnTheScreen();
+  });
+
+  test('a member who leaves lands on Company Setup', async () => {
+    const { company, member } = await createTeam();
+    await renderApp({ user: member, path: '/company-admin' });
+
+    await press('Leave company');
+    await press('Leave');
+
+    expect(await screen.findByText(`You left ${company.name}.`)).toBeOnTheScreen();
+  });
+
+  test("a removed member's open app lands on Company Setup", async () => {
+    const { company, admin, member } = await createTeam();
+    await renderApp({ user: member });
+    await screen.findByText(EMPTY_FEED_TEXT);
+
+    await requestAs(admin, 'DELETE', `/memberships/${member.membershipId}`);
+
+    expect(await screen.findByText(`An admin removed you from ${company.name}.`)).toBeOnTheScreen();
+  });
+});
+
+describe('editing the profile', () => {
+  test('saving keeps a field that another admin changed in the meantime', async () => {
+    const { id, admin } = await createCompany();
+    await renderApp({ user: admin, path: '/company-admin/profile' });
+    await fillIn('City', 'Kiel');
+    await requestAs(admin, 'PATCH', `/companies/${id}`, { description: 'Since 1921' });
+
+    await press('Save changes');
+
+    await screen.findByRole('heading', { name: 'Company Admin' });
+    expect(await requestAs(admin, 'GET', `/companies/${id}`)).toMatchObject({
+      city: 'Kiel',
+      description: 'Since 1921',
+    });
+  });
+
+  test('going back with unsaved changes asks first', async () => {
+    const { admin } = await createCompany();
+    await renderApp({ user: admin, path: '/company-admin' });
+    await press(/Edit profile/, 'link');
+    await fillIn('City', 'Kiel');
+
+    await press('Back');
+    await press('Keep editing');
+
+    expect(screen.getByLabelText('City')).toHaveDisplayValue('Kiel');
+  });
+});
+
+describe('invitations', () => {
+  test('a sent invitation can be revoked', async () => {
+    const { admin } = await createCompany();
+    await renderApp({ user: admin, path: '/company-admin/invitations' });
+    await fillIn('Colleague’s email', ' Jo@Example.com');
+    await press('Send invitation');
+
+    await press('Revoke the invitation of jo@example.com');
+    await press('Revoke');
+
+    expect(await screen.findByText('No open invitations')).toBeOnTheScreen();
+  });
+
+  test('someone without an account signs up and accepts', async () => {
+    await renderApp({ path: await sendInvitation(`${randomUUID()}@example.com`) });
+    await press('Create an account');
+    await fillIn('Full name', 'Jo Berg');
+    await fillIn('Password', 'a long passphrase');
+    await press('Create account');
+
+    await press('Accept invitation');
+
+    expect(await screen.findByText(EMPTY_FEED_TEXT)).toBeOnTheScreen();
+  });
+
+  test('someone who is signed in with another address switches accounts and accepts', async () => {
+    const invitee = await createUser();
+    await renderApp({ user: await createUser(), path: await sendInvitation(invitee.email) });
+    await press('Sign out');
+    await press('I already have an account');
+    await submitSignIn(invitee);
+
+    await press('Accept invitation');
+
+    expect(await screen.findByText(EMPTY_FEED_TEXT)).toBeOnTheScreen();
+  });
+
+  test('an unknown token is explained', async () => {
+    await renderApp({ path: '/invitation?token=unknown' });
+
+    expect(await screen.findByText('This invitation no longer works')).toBeOnTheScreen();
+  });
+});

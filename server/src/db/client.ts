@@ -65,6 +65,10 @@ export function createPool(
     client.on('error', (error) => logger.warn({ err: error }, 'database connection failed'));
   });
   pool.on('error', () => undefined);
+  // After a ROLLBACK that timed out, the client's next holder would continue the open transaction.
+  pool.on('release', (_error, client) => {
+    if (client.getTransactionStatus() !== 'I') void client.end();
+  });
   releaseEndedClients(pool);
   return pool;
 }

@@ -28,8 +28,17 @@ export function createApp(context: Context, corsOrigins: (string | RegExp)[]): E
   app.set('trust proxy', context.config.trustedProxyCount);
   app.set('etag', false);
   app.use(createRequestLogger(context.logger));
-  // Images are embedded by the web app, which can be on another origin of the same site.
-  app.use(helmet({ crossOriginResourcePolicy: { policy: 'same-site' } }));
+  app.use(
+    helmet({
+      // The API serves no page, so its policy allows nothing.
+      contentSecurityPolicy: {
+        useDefaults: false,
+        directives: { defaultSrc: "'none'", frameAncestors: "'none'" },
+      },
+      // Images are embedded by the web app, which can be on another origin of the same site.
+      crossOriginResourcePolicy: { policy: 'same-site' },
+    }),
+  );
   app.use(cors({ origin: corsOrigins, credentials: true, maxAge: PREFLIGHT_CACHE_SECONDS }));
   app.use(compression());
   app.use(express.json({ limit: MAX_JSON_BODY_BYTES }));

@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { createUser } from '../../dev/factories.ts';
 import { createDatabase, createPool } from '../../src/db/client.ts';
+import { rateLimits } from '../../src/db/tables/infrastructure.ts';
 import { createLogger } from '../../src/lib/logger.ts';
 import {
   createTestDatabase,
@@ -88,18 +89,41 @@ describe('once the database is back', () => {
 
     expect(await disconnection).toBe('transport close');
   });
+});
 
-  test('the pool has the slot of a connection that failed at BEGIN', async () => {
+describe('a pool of one connection', () => {
+  async function createDatabaseBehindProxy() {
     const proxy = await startDatabaseProxy((await createTestDatabase()).url);
-    const pool = createPool(proxy.url, createLogger('silent'), { max: 1 });
+    const pool = createPool(proxy.url, createLogger('silent'), {
+      max: 1,
+      statementTimeoutMs: 1000,
+    });
     onTestFinished(() => pool.end());
-    const database = createDatabase(pool);
+    return { proxy, pool, database: createDatabase(pool) };
+  }
+
+  test('replaces a connection that failed at BEGIN', async () => {
+    const { proxy, pool, database } = await createDatabaseBehindProxy();
     pool.once('acquire', proxy.cutConnections);
     await expect(database.transaction(async () => undefined)).rejects.toThrow('begin');
 
     proxy.restoreConnections();
 
     expect((await database.execute(sql`SELECT 1`)).rowCount).toBe(1);
+  });
+
+  test('never continues a transaction whose connection stalled', async () => {
+    const { proxy, database } = await createDatabaseBehindProxy();
+    const stalledTransaction = database.transaction(async (transaction) => {
+      await transaction.insert(rateLimits).values({ key: 'uncommitted' });
+      proxy.stallConnections();
+      await transaction.execute(sql`SELECT 1`);
+    });
+    await expect(stalledTransaction).rejects.toThrow('rollback');
+
+    proxy.restoreConnections();
+
+    expect(await database.$count(rateLimits)).toBe(0);
   });
 });
 

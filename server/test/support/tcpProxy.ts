@@ -38,5 +38,14 @@ export async function startDatabaseProxy(databaseUrl) {
 
   const url = new URL(databaseUrl);
   url.host = `127.0.0.1:${server.address().port}`;
-  return { url: url.href, cutConnections, restoreConnections: () => void (isCut = false) };
+  return {
+    url: url.href,
+    cutConnections,
+    /** Keeps the open connections but forwards nothing, like a network that drops packets. */
+    stallConnections: () => openSockets.forEach((socket) => socket.pause()),
+    restoreConnections() {
+      isCut = false;
+      openSockets.forEach((socket) => socket.resume());
+    },
+  };
 }

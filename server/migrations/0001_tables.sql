@@ -109,6 +109,7 @@ CREATE TABLE "company_tags" (
 	"kind" "tag_kind" NOT NULL,
 	"normalized_tag" text NOT NULL,
 	"label" text NOT NULL,
+	"list_length" smallint DEFAULT 1 NOT NULL,
 	CONSTRAINT "company_tags_company_id_kind_normalized_tag_pk" PRIMARY KEY("company_id","kind","normalized_tag")
 );
 --> statement-breakpoint
@@ -409,12 +410,12 @@ CREATE INDEX "comments_article_index" ON "comments" USING btree ("article_id","c
 CREATE INDEX "comments_user_index" ON "comments" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "likes_user_index" ON "likes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "companies_name_trigram_index" ON "companies" USING gin ("normalized_name" gin_trgm_ops);--> statement-breakpoint
-CREATE INDEX "companies_name_prefix_index" ON "companies" USING btree ("normalized_name" text_pattern_ops);--> statement-breakpoint
+CREATE INDEX "companies_name_prefix_index" ON "companies" USING btree ("normalized_name" text_pattern_ops,"id","status");--> statement-breakpoint
 CREATE INDEX "companies_logo_index" ON "companies" USING btree ("logo_image_id") WHERE logo_image_id IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "companies_suspended_index" ON "companies" USING btree ("id") WHERE status = 'suspended';--> statement-breakpoint
 CREATE INDEX "companies_industry_index" ON "companies" USING btree ("industry","id");--> statement-breakpoint
 CREATE INDEX "companies_city_index" ON "companies" USING btree ("country","normalized_city","id");--> statement-breakpoint
-CREATE INDEX "company_tags_tag_index" ON "company_tags" USING btree ("normalized_tag" text_pattern_ops,"kind","company_id");--> statement-breakpoint
+CREATE INDEX "company_tags_tag_index" ON "company_tags" USING btree ("normalized_tag" text_pattern_ops,"kind","company_id","list_length");--> statement-breakpoint
 CREATE INDEX "company_tags_trigram_index" ON "company_tags" USING gin ("normalized_tag" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "images_uploader_index" ON "images" USING btree ("uploader_user_id");--> statement-breakpoint
 CREATE INDEX "lead_events_lead_index" ON "lead_events" USING btree ("lead_id","created_at");--> statement-breakpoint

@@ -1,5 +1,14 @@
 import { sql } from 'drizzle-orm';
-import { char, index, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  char,
+  index,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instant } from '../columns.ts';
 import { images } from './images.ts';
 
@@ -56,7 +65,11 @@ export const companies = pgTable(
   },
   (table) => [
     index('companies_name_trigram_index').using('gin', table.normalizedName.op('gin_trgm_ops')),
-    index('companies_name_prefix_index').on(table.normalizedName.op('text_pattern_ops')),
+    index('companies_name_prefix_index').on(
+      table.normalizedName.op('text_pattern_ops'),
+      table.id,
+      table.status,
+    ),
     index('companies_logo_index')
       .on(table.logoImageId)
       .where(sql`logo_image_id IS NOT NULL`),
@@ -80,6 +93,8 @@ export const companyTags = pgTable(
     kind: tagKind().notNull(),
     normalizedTag: text().notNull(),
     label: text().notNull(),
+    /** The number of tags of this kind that the company lists. */
+    listLength: smallint().notNull().default(1),
   },
   (table) => [
     primaryKey({ columns: [table.companyId, table.kind, table.normalizedTag] }),
@@ -87,6 +102,7 @@ export const companyTags = pgTable(
       table.normalizedTag.op('text_pattern_ops'),
       table.kind,
       table.companyId,
+      table.listLength,
     ),
     index('company_tags_trigram_index').using('gin', table.normalizedTag.op('gin_trgm_ops')),
   ],

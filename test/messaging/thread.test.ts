@@ -21,9 +21,6 @@ import {
   waitUntilStored,
 } from '../support/app';
 
-// Under Node, Socket.IO opens its connection with `ws`, which airplane mode would not close.
-jest.mock('ws', () => ({ WebSocket: jest.requireActual('../support/connection').AppWebSocket }));
-
 afterEach(() => jest.restoreAllMocks());
 
 /** Opens the thread as Ana, after Ben has sent "Hello". */
@@ -169,6 +166,20 @@ describe('send queue', () => {
     setAirplaneMode(phone, false);
 
     await waitForStoredTexts(conversationId, ['One', 'Two', 'Three']);
+  });
+
+  test('a thread that was never opened accepts a message offline', async () => {
+    const { ana, conversationId, threadPath } = await createCompanyPair();
+    const { phone } = await renderApp({ user: ana, path: '/messages' });
+    await waitUntilStored(ana.email);
+    setAirplaneMode(phone, true);
+    await restartApp(phone, threadPath);
+    await screen.findByText('You can write offline');
+
+    await sendText('Hello');
+    setAirplaneMode(phone, false);
+
+    await waitForStoredTexts(conversationId, ['Hello']);
   });
 
   test('more than a page of messages that arrive while disconnected leaves no gap', async () => {

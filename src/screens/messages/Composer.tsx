@@ -130,7 +130,7 @@ export function Composer({ conversation, initialRecipientUserId }: ComposerProps
 
 const styles = StyleSheet.create({
   recipient: { flexWrap: 'wrap', rowGap: 0, paddingBottom: SPACING.xs },
-  audience: { flexShrink: 1 },
+  audience: { flexShrink: 1, paddingVertical: SPACING.xs },
   // The icon, not its touch target, aligns with the messages.
   meetingButton: { marginLeft: -SPACING.sm },
   recipientButton: { alignSelf: 'flex-end' },

@@ -6,7 +6,7 @@ import { useScreenMetrics } from '@/components/ui/ScreenContext';
 import { SPACING } from '@/constants/theme';
 import { useConversation, useConversations } from '@/hooks/useConversations';
 import { useSendQueueStore } from '@/store/sendQueue';
-import { ConversationRow } from './ConversationRow';
+import { ConversationRow, ConversationSkeletons } from './ConversationRow';
 
 interface ConversationListProps {
   /** The thread that is open beside the list. */
@@ -36,6 +36,7 @@ export function ConversationList({ openConversationId }: ConversationListProps):
       renderItem={(conversation) => (
         <ConversationRow {...conversation} openConversationId={openConversationId} />
       )}
+      skeleton={<ConversationSkeletons />}
       ItemSeparatorComponent={null}
       ListHeaderComponent={
         <>

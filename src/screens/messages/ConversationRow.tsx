@@ -8,7 +8,7 @@ import type { CompanySummary, Schemas } from '@/api/types';
 import { CompanyLogo } from '@/components/ui/Avatar';
 import { CountBadge } from '@/components/ui/CountBadge';
 import { Icon } from '@/components/ui/Icon';
-import { SkeletonBlock } from '@/components/ui/Skeleton';
+import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -22,6 +22,7 @@ import { useSendQueueStore, type QueuedMessage } from '@/store/sendQueue';
 import { previewQueuedMessage } from './threadRows';
 
 const LOGO_SIZE = 48;
+const SKELETON_NAME_WIDTHS = ['55%', '40%', '60%', '35%', '50%', '45%'] as const;
 
 function describeMessage(message: Schemas['MessagePreview'], ownUserId: string): string {
   if (message.hiddenReason) return HIDDEN_MESSAGE_LABELS[message.hiddenReason];
@@ -130,6 +131,25 @@ export const ConversationRow = memo(function ConversationRow({
     </Touchable>
   );
 });
+
+export function ConversationSkeletons(): ReactNode {
+  const styles = useStyles();
+  return (
+    <Skeleton>
+      <Column>
+        {SKELETON_NAME_WIDTHS.map((width) => (
+          <Row key={width} style={styles.row}>
+            <SkeletonBlock width={LOGO_SIZE} height={LOGO_SIZE} borderRadius={12} />
+            <Column gap="sm" isFlexible>
+              <SkeletonBlock width={width} height={14} />
+              <SkeletonBlock width="90%" height={12} />
+            </Column>
+          </Row>
+        ))}
+      </Column>
+    </Skeleton>
+  );
+}
 
 const useStyles = createStyles((colors) => ({
   row: {

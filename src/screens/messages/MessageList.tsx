@@ -1,7 +1,9 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import MessageSquare from 'lucide-react-native/icons/message-square';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { hasErrorCode } from '@/api/errors';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
@@ -34,6 +36,25 @@ function BubbleSkeletons(): ReactNode {
         </Row>
       ))}
     </Skeleton>
+  );
+}
+
+function EmptyThread({ query }: Pick<ThreadState, 'query'>): ReactNode {
+  if (query.data === undefined && hasErrorCode(query.error, 'offline')) {
+    return (
+      <EmptyState
+        icon={WifiOff}
+        title="You can write offline"
+        message="Your message is sent, and earlier ones appear, once you’re connected."
+      />
+    );
+  }
+  return (
+    <QueryView query={query} skeleton={<BubbleSkeletons />}>
+      {() => (
+        <EmptyState icon={MessageSquare} title="Start the conversation" message={AUDIENCE_NOTE} />
+      )}
+    </QueryView>
   );
 }
 
@@ -85,15 +106,7 @@ export function MessageList({ conversation, thread, canSend }: MessageListProps)
   if (rows.length === 0) {
     return (
       <ScrollView contentContainerStyle={[styles.placeholder, { paddingHorizontal: gutter }]}>
-        <QueryView query={query} skeleton={<BubbleSkeletons />}>
-          {() => (
-            <EmptyState
-              icon={MessageSquare}
-              title="Start the conversation"
-              message={AUDIENCE_NOTE}
-            />
-          )}
-        </QueryView>
+        <EmptyThread query={query} />
       </ScrollView>
     );
   }

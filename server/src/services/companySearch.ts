@@ -1,4 +1,4 @@
-import { and, desc, eq, like, not, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, like, not, or, sql, type SQL } from 'drizzle-orm';
 import { companies } from '../db/tables/companies.ts';
 import { createPage, type Page } from '../lib/pagination.ts';
 import {
@@ -56,6 +56,26 @@ function isAfterCompany(normalizedName: string, companyId: string): SQL | undefi
   );
 }
 
+/** The subquery selects only ids, so that it can skip names in the index without reading their rows. */
+function findSortedCompanies(
+  context: Context,
+  condition: SQL | undefined,
+  limit: number,
+): Promise<SearchRow[]> {
+  const order = [sql`${companies.normalizedName} USING ~<~`, companies.id];
+  const companyIds = context.database
+    .select({ id: companies.id })
+    .from(companies)
+    .where(condition)
+    .orderBy(...order)
+    .limit(limit);
+  return context.database
+    .select(searchColumns)
+    .from(companies)
+    .where(inArray(companies.id, companyIds))
+    .orderBy(...order);
+}
+
 /** Queries one rank after another, and stops once there are `limit + 1` rows. */
 async function findExactMatches(context: Context, search: Search): Promise<RankedRow[]> {
   const { cursor, limit, filter } = search;
@@ -63,12 +83,11 @@ async function findExactMatches(context: Context, search: Search): Promise<Ranke
   for (const [rank, condition] of listRankConditions(search).entries()) {
     if (cursor && rank < cursor[0]) continue;
     const isAfterCursor = cursor?.[0] === rank ? isAfterCompany(cursor[1], cursor[2]) : undefined;
-    const rows = await context.database
-      .select(searchColumns)
-      .from(companies)
-      .where(and(condition, filter, isAfterCursor))
-      .orderBy(sql`${companies.normalizedName} USING ~<~`, companies.id)
-      .limit(limit + 1 - rankedRows.length);
+    const rows = await findSortedCompanies(
+      context,
+      and(condition, filter, isAfterCursor),
+      limit + 1 - rankedRows.length,
+    );
     rankedRows.push(...rows.map((row) => ({ ...row, rank })));
     if (rankedRows.length > limit) break;
   }

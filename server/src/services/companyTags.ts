@@ -14,9 +14,14 @@ export async function replaceCompanyTags(
   database: Database,
   company: TaggedCompany,
 ): Promise<void> {
+  const { offerings, needs } = company;
   const rows = [
-    ...company.offerings.map((label) => ({ kind: 'offering' as const, label })),
-    ...company.needs.map((label) => ({ kind: 'need' as const, label })),
+    ...offerings.map((label) => ({
+      kind: 'offering' as const,
+      label,
+      listLength: offerings.length,
+    })),
+    ...needs.map((label) => ({ kind: 'need' as const, label, listLength: needs.length })),
   ].map((tag) => ({ ...tag, companyId: company.id, normalizedTag: normalizeText(tag.label) }));
 
   await database.delete(companyTags).where(eq(companyTags.companyId, company.id));

@@ -37,8 +37,15 @@ const sharedConnections = sql`(
   FROM connections WHERE connections.company_id = ${companies.id}
 ) AS shared_connections`;
 
+const tagPoints = selectTagPoints({
+  customerTagCount: sql`cardinality(customer_tags)`,
+  needCount: sql`cardinality(${companies.needs})`,
+  supplierTagCount: sql`cardinality(supplier_tags)`,
+  offeringCount: sql`cardinality(${companies.offerings})`,
+});
+
 const score = sql<number>`
-  ${selectTagPoints(sql`cardinality(customer_tags)`, sql`cardinality(supplier_tags)`)}
+  ${tagPoints}
   + ${SAME_INDUSTRY_POINTS} * ${isSameIndustry}::int
   + ${selectSharedConnectionPoints(sql`shared_connection_count`)}
   + ${SAME_CITY_POINTS} * ${isSameCity}::int`;

@@ -16,14 +16,24 @@ export const isSameCity = sql<boolean>`(
   AND ${companies.normalizedCity} = ${ownCompany.normalizedCity}
 )`;
 
-function selectMatchRatio(matchCount: SQLWrapper, needs: SQLWrapper, offerings: SQLWrapper): SQL {
-  return sql`${matchCount}::float / greatest(1, least(cardinality(${needs}), cardinality(${offerings})))`;
+interface TagCounts {
+  /** The other company's needs that `ownCompany` offers, and all of its needs. */
+  customerTagCount: SQL;
+  needCount: SQL;
+  /** The other company's offerings that `ownCompany` needs, and all of its offerings. */
+  supplierTagCount: SQL;
+  offeringCount: SQL;
+}
+
+function selectMatchRatio(matchCount: SQL, tagCount: SQL, ownTags: SQLWrapper): SQL {
+  return sql`${matchCount}::float / greatest(1, least(${tagCount}, cardinality(${ownTags})))`;
 }
 
 /** Up to 40 points for the needs of either company that the other one offers. */
-export function selectTagPoints(customerTagCount: SQLWrapper, supplierTagCount: SQLWrapper): SQL {
-  const customerRatio = selectMatchRatio(customerTagCount, companies.needs, ownCompany.offerings);
-  const supplierRatio = selectMatchRatio(supplierTagCount, ownCompany.needs, companies.offerings);
+export function selectTagPoints(counts: TagCounts): SQL {
+  const { customerTagCount, needCount, supplierTagCount, offeringCount } = counts;
+  const customerRatio = selectMatchRatio(customerTagCount, needCount, ownCompany.offerings);
+  const supplierRatio = selectMatchRatio(supplierTagCount, offeringCount, ownCompany.needs);
   return sql`round(40 * least(1, ${customerRatio} + ${supplierRatio}))::int`;
 }
 

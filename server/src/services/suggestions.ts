@@ -24,23 +24,24 @@ import { assertCompanyReachable } from './reachability.ts';
 const MAX_SUGGESTION_COUNT = 50;
 const MIN_SUGGESTION_SCORE = 10;
 
+const tagPoints = selectTagPoints({
+  customerTagCount: sql`count(*) FILTER (WHERE kind = 'need')`,
+  needCount: sql`max(list_length) FILTER (WHERE kind = 'need')`,
+  supplierTagCount: sql`count(*) FILTER (WHERE kind = 'offering')`,
+  offeringCount: sql`max(list_length) FILTER (WHERE kind = 'offering')`,
+});
+
 /** One row per company and term of the score. Each term reads an index, never every company. */
 function selectScoreTerms(ownCompanyId: string): SQL {
   const joinOwnCompany = sql`JOIN companies AS own_company ON own_company.id = ${ownCompanyId}`;
   return sql`
-    SELECT company_id, ${selectTagPoints(sql`customer_tag_count`, sql`supplier_tag_count`)} AS points
+    SELECT company_id, ${tagPoints} AS points
     FROM (
-      SELECT company_id,
-        count(*) FILTER (WHERE kind = 'need') AS customer_tag_count,
-        count(*) FILTER (WHERE kind = 'offering') AS supplier_tag_count
-      FROM (
-        SELECT company_id, kind FROM company_tags WHERE ${isMatchingTag(ownCompanyId, 'need')}
-        UNION ALL
-        SELECT company_id, kind FROM company_tags WHERE ${isMatchingTag(ownCompanyId, 'offering')}
-      ) AS matching_tags
-      GROUP BY company_id
-    ) AS tag_counts
-    JOIN companies ON companies.id = company_id ${joinOwnCompany}
+      SELECT company_id, kind, list_length FROM company_tags WHERE ${isMatchingTag(ownCompanyId, 'need')}
+      UNION ALL
+      SELECT company_id, kind, list_length FROM company_tags WHERE ${isMatchingTag(ownCompanyId, 'offering')}
+    ) AS matching_tags ${joinOwnCompany}
+    GROUP BY company_id, own_company.id
     UNION ALL
     SELECT companies.id, ${SAME_INDUSTRY_POINTS} FROM companies ${joinOwnCompany} WHERE ${isSameIndustry}
     UNION ALL

@@ -20,7 +20,12 @@ export function StagePicker({ lead }: { lead: Schemas['Lead'] }): ReactNode {
   const passedStageCount = lead.stage === 'lost' ? 0 : ENUM_VALUES.LeadStage.indexOf(lead.stage);
 
   return (
-    <Row role="radiogroup" aria-label="Stage" gap="xs" style={updateLead.isPending && styles.busy}>
+    <Row
+      role="radiogroup"
+      aria-label="Stage"
+      wraps
+      style={[styles.options, updateLead.isPending && styles.busy]}
+    >
       {ENUM_VALUES.LeadStage.map((stage, index) => {
         const isSelected = stage === lead.stage;
         const isFilled = isSelected || index < passedStageCount;
@@ -51,9 +56,9 @@ export function StagePicker({ lead }: { lead: Schemas['Lead'] }): ReactNode {
 }
 
 const useStyles = createStyles((colors) => ({
+  options: { columnGap: 2 },
   option: {
     flexGrow: 1,
-    flexShrink: 1,
     minWidth: SIZES.touchTarget,
     minHeight: SIZES.touchTarget,
     justifyContent: 'center',

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
+import { FIELD_LIMITS } from '@/api/generated/constants';
 import type { Schemas } from '@/api/types';
 import { CompanyIdentity } from '@/components/companies/CompanyIdentity';
 import { MatchingTags } from '@/components/matching/MatchingTags';
@@ -16,6 +17,9 @@ import { SPACING } from '@/constants/theme';
 import { hasSearchCriteria, useCompanySearch, type CompanySearch } from '@/hooks/useCompanySearch';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { parseFilters, SearchFilters, type Filters } from './SearchFilters';
+
+/** The length of the longest company name. The server refuses a longer query. */
+const MAX_QUERY_LENGTH = FIELD_LIMITS.CreateCompanyRequest.name.maxLength;
 
 const NO_FILTERS: Filters = { scope: undefined, industry: undefined, country: undefined };
 
@@ -93,6 +97,7 @@ export function SearchScreen(): ReactNode {
             label="Search companies"
             placeholder="Name, offering or need"
             value={query}
+            maxLength={MAX_QUERY_LENGTH}
             onChangeText={changeQuery}
             autoFocus={!params.query}
           />

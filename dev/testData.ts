@@ -33,7 +33,12 @@ async function requestJson<Result>(
   body?: unknown,
   token?: string,
 ): Promise<Result> {
-  const headers = { 'Content-Type': 'application/json', Authorization: `Bearer ${token}` };
+  // A kept-alive connection can close unnoticed while jest blocks the event loop to transform files.
+  const headers = {
+    'Content-Type': 'application/json',
+    Authorization: `Bearer ${token}`,
+    Connection: 'close',
+  };
   const response = await directFetch(url, { method, headers, body: JSON.stringify(body) });
   const text = await response.text();
   if (!response.ok) throw new Error(`${method} ${url} responded with ${response.status}: ${text}`);

@@ -1,5 +1,6 @@
 import { ExpoRoot } from 'expo-router';
 import type { ComponentProps, ComponentType, ReactNode } from 'react';
+import { startApp } from '@/hooks/startApp';
 import { setPlatformServices, type PlatformServices } from '@/platform/services';
 
 type RouteContext = ComponentProps<typeof ExpoRoot>['context'];
@@ -10,6 +11,7 @@ export function createRoot(
   routeContext: RouteContext,
 ): ComponentType {
   setPlatformServices(platformServices);
+  void startApp();
   return function Root(): ReactNode {
     return <ExpoRoot context={routeContext} />;
   };

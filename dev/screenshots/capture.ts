@@ -1,11 +1,13 @@
 // Writes a picture of each scene to screenshots/. Usage:
 //   npm run capture:screenshots -- [name pattern] [--sizes=phone,desktop] [--themes=dark,light] [--state=filled]
+//     [--long-text] [--large-text]
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { chromium, type Browser, type Page } from '@playwright/test';
 import { API_URL, getLaunchOptions, startBrowserServer } from '../browser';
 import { seedDemoData } from '../testData';
+import { doubleTextSize, lengthenStoredText } from './extremeText';
 import { loadScenes, openScene } from './openScene';
 import type { Scene } from './scene';
 
@@ -25,6 +27,7 @@ interface Variant {
   theme: 'dark' | 'light';
   /** Any state but `filled` replaces the response to every read except that of the account. */
   state: string;
+  hasLargeText?: boolean;
 }
 
 async function interceptReads(page: Page, state: string): Promise<void> {
@@ -40,7 +43,7 @@ async function interceptReads(page: Page, state: string): Promise<void> {
 async function captureScene(
   browser: Browser,
   scene: Scene,
-  { size, theme, state }: Variant,
+  { size, theme, state, hasLargeText }: Variant,
 ): Promise<void> {
   const { build, viewport } = SIZES[size];
   const fileName = `${[scene.name, size, theme, ...(state === 'filled' ? [] : [state])].join('-')}.png`;
@@ -57,6 +60,7 @@ async function captureScene(
   try {
     if (state !== 'filled') await interceptReads(page, state);
     await openScene(page, scene, build, state === 'loading' ? 'load' : 'networkidle');
+    if (hasLargeText) await doubleTextSize(page);
     await page.waitForTimeout(SETTLE_TIME_MS);
   } catch (error) {
     console.error(`${fileName}: ${String(error)}`);
@@ -73,13 +77,19 @@ async function captureScreenshots(): Promise<void> {
       sizes: { type: 'string', default: 'phone,desktop' },
       themes: { type: 'string', default: 'dark,light' },
       state: { type: 'string', default: 'filled' },
+      'long-text': { type: 'boolean' },
+      'large-text': { type: 'boolean' },
     },
   });
   const sizes = values.sizes.split(',') as Variant['size'][];
   const themes = values.themes.split(',') as Variant['theme'][];
   const variants = values.state
     .split(',')
-    .flatMap((state) => sizes.flatMap((size) => themes.map((theme) => ({ size, theme, state }))));
+    .flatMap((state) =>
+      sizes.flatMap((size) =>
+        themes.map((theme) => ({ size, theme, state, hasLargeText: values['large-text'] })),
+      ),
+    );
   const scenes = loadScenes().filter(({ name }) => new RegExp(positionals[0] ?? '').test(name));
 
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
@@ -87,6 +97,7 @@ async function captureScreenshots(): Promise<void> {
   const browser = await chromium.launch(getLaunchOptions());
   try {
     await seedDemoData();
+    if (values['long-text']) await lengthenStoredText();
     for (const scene of scenes) {
       const sceneVariants = variants.filter(
         ({ size, state }) =>

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { createContext, use, useMemo } from 'react';
 import type { CompanySummary, Schemas } from '@/api/types';
-import { useApiQuery } from './useApiQuery';
+import { prefetchApiQuery, useApiQuery, type QueryOptions } from './useApiQuery';
 
 export type Account = Schemas['Account'];
 
@@ -15,11 +15,17 @@ export interface CurrentMember {
 export const AccountContext = createContext<Account | null>(null);
 export const MemberContext = createContext<CurrentMember | null>(null);
 
+const ACCOUNT_OPTIONS: QueryOptions<'/me'> = {
+  dependsOn: ['account', 'companies', 'memberships'],
+  isPersisted: true,
+};
+
 export function useAccountQuery(): UseQueryResult<Account> {
-  return useApiQuery('/me', {
-    dependsOn: ['account', 'companies', 'memberships'],
-    isPersisted: true,
-  });
+  return useApiQuery('/me', ACCOUNT_OPTIONS);
+}
+
+export function prefetchAccount(): void {
+  prefetchApiQuery('/me', ACCOUNT_OPTIONS);
 }
 
 /** Returns null unless `account` has an active membership. */

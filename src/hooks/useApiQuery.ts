@@ -10,13 +10,13 @@ import {
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { callApi, type ApiInit, type ApiPath, type ApiResult } from '@/api/client';
-import { getQueryKey } from '@/api/queryClient';
+import { getQueryKey, queryClient } from '@/api/queryClient';
 import { CACHE_MAX_AGE_MS } from '@/api/queryPersistence';
 import type { Resource } from '@/api/types';
 
 type GetPath = ApiPath<'get'>;
 
-interface QueryOptions<Path extends GetPath> {
+export interface QueryOptions<Path extends GetPath> {
   params?: NonNullable<ApiInit<'get', Path>>['params'];
   /** The query is refetched when a mutation or the server reports a change to one of these. */
   dependsOn: Resource[];
@@ -51,6 +51,12 @@ interface SharedQueryOptions {
   placeholderData?: typeof keepPreviousData;
 }
 
+interface ListOptions extends SharedQueryOptions {
+  queryFn(context: { pageParam: string | null }): Promise<Page>;
+  initialPageParam: string | null;
+  getNextPageParam(page: Page): string | null;
+}
+
 // The public signatures check `params` against `path`; a generic path cannot be narrowed again here.
 const getResponse = callApi as (method: 'get', path: GetPath, init: object) => Promise<unknown>;
 
@@ -68,14 +74,37 @@ function getSharedOptions<Path extends GetPath>(
   };
 }
 
+function getQueryOptions<Path extends GetPath>(
+  path: Path,
+  options: QueryOptions<Path>,
+): SharedQueryOptions & { queryFn(): Promise<unknown> } {
+  return {
+    ...getSharedOptions(path, options),
+    queryFn: () => getResponse('get', path, { params: options.params }),
+  };
+}
+
+function getListOptions<Path extends GetPath>(
+  path: Path,
+  options: QueryOptions<Path>,
+): ListOptions {
+  const params: { query?: object } = options.params ?? {};
+  return {
+    ...getSharedOptions(path, options),
+    queryFn: ({ pageParam }) =>
+      getResponse('get', path, {
+        params: { ...params, query: { ...params.query, cursor: pageParam } },
+      }) as Promise<Page>,
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+  };
+}
+
 export function useApiQuery<Path extends GetPath>(
   path: Path,
   options: QueryOptions<Path>,
 ): UseQueryResult<ApiResult<'get', Path>> {
-  return useQuery({
-    ...getSharedOptions(path, options),
-    queryFn: () => getResponse('get', path, { params: options.params }),
-  }) as UseQueryResult<ApiResult<'get', Path>>;
+  return useQuery(getQueryOptions(path, options)) as UseQueryResult<ApiResult<'get', Path>>;
 }
 
 /** Loads a paginated list. Pass the result to `PagedList`. */
@@ -83,16 +112,23 @@ export function useApiList<Path extends GetPath>(
   path: Path,
   options: QueryOptions<Path>,
 ): ApiList<ItemOf<Path>, PageOf<Path>> {
-  const params: { query?: object } = options.params ?? {};
-  const query = useInfiniteQuery({
-    ...getSharedOptions(path, options),
-    queryFn: ({ pageParam }) =>
-      getResponse('get', path, {
-        params: { ...params, query: { ...params.query, cursor: pageParam } },
-      }) as Promise<Page>,
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
-  }) as UseInfiniteQueryResult<InfiniteData<PageOf<Path>>>;
+  const query = useInfiniteQuery(getListOptions(path, options)) as UseInfiniteQueryResult<
+    InfiniteData<PageOf<Path>>
+  >;
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
   return { items, query };
+}
+
+export function prefetchApiQuery<Path extends GetPath>(
+  path: Path,
+  options: QueryOptions<Path>,
+): void {
+  void queryClient.prefetchQuery(getQueryOptions(path, options));
+}
+
+export function prefetchApiList<Path extends GetPath>(
+  path: Path,
+  options: QueryOptions<Path>,
+): void {
+  void queryClient.prefetchInfiniteQuery(getListOptions(path, options));
 }

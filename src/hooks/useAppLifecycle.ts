@@ -1,19 +1,12 @@
 import { focusManager } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { monitorConnectivity } from '@/api/connectivity';
 import { queryClient } from '@/api/queryClient';
 import { useNetworkStore } from '@/store/network';
-import { restoreSession } from '@/store/sessionLifecycle';
 
-/** Restores the session, and refetches on return to the foreground or the network. */
-export function useAppLifecycle(): { isSessionRestored: boolean } {
-  const [isSessionRestored, setIsSessionRestored] = useState(false);
-
-  useEffect(() => {
-    void restoreSession().finally(() => setIsSessionRestored(true));
-  }, []);
-
+/** Refetches on return to the foreground or the network. */
+export function useAppLifecycle(): void {
   useEffect(() => monitorConnectivity(), []);
 
   useEffect(
@@ -30,6 +23,4 @@ export function useAppLifecycle(): { isSessionRestored: boolean } {
     );
     return () => subscription.remove();
   }, []);
-
-  return { isSessionRestored };
 }

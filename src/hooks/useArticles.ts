@@ -2,18 +2,30 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { callApi } from '@/api/client';
 import type { Schemas } from '@/api/types';
-import { useApiList, useApiQuery, type ApiList } from './useApiQuery';
+import {
+  prefetchApiList,
+  useApiList,
+  useApiQuery,
+  type ApiList,
+  type QueryOptions,
+} from './useApiQuery';
 
 export type Article = Schemas['Article'];
 export type ArticleSummary = Schemas['ArticleSummary'];
 
 const COMPANY_ARTICLES_PAGE_SIZE = 3;
 
+const FEED_OPTIONS: QueryOptions<'/feed'> = {
+  dependsOn: ['articles', 'links', 'blocks', 'companies'],
+  isPersisted: true,
+};
+
 export function useFeed(): ApiList<ArticleSummary> {
-  return useApiList('/feed', {
-    dependsOn: ['articles', 'links', 'blocks', 'companies'],
-    isPersisted: true,
-  });
+  return useApiList('/feed', FEED_OPTIONS);
+}
+
+export function prefetchFeed(): void {
+  prefetchApiList('/feed', FEED_OPTIONS);
 }
 
 export function useCompanyArticles(companyId: string): ApiList<ArticleSummary> {

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { subscribeToOtherTabs } from './otherTabs';
 import { createPersistedStore, type PersistedStore } from './persistedStore';
 import { useSessionStore } from './session';
 
@@ -37,6 +38,9 @@ export function createAccountStore<State extends object>(
 ): PersistedStore<State> {
   const store = createPersistedStore(name, initialState, accountStorage);
   accountStores.push(store.persist);
+  subscribeToOtherTabs((key) => {
+    if (key === getKey(name)) void store.persist.rehydrate();
+  });
   return store;
 }
 

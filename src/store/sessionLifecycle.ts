@@ -6,21 +6,30 @@ import { getPlatform } from '@/platform/services';
 import { deleteAccountData, loadAccountStores } from './accountStorage';
 import { useSessionStore } from './session';
 
-/** The user whose stored data is in memory. Screens render only once this is the session's user. */
-export const useLoadedUserStore = create<{ userId: string | null }>(() => ({ userId: null }));
+interface LoadedState {
+  isRestored: boolean;
+  /** The user whose stored data is in memory. Screens render once this is the session's user. */
+  userId: string | null;
+}
+
+export const useLoadedStore = create<LoadedState>(() => ({ isRestored: false, userId: null }));
 
 /** Loads what the device stores for the session's user. It needs no network. */
 async function loadAccountData(): Promise<void> {
   const { userId } = useSessionStore.getState();
   await Promise.all([loadQueryCache(userId), loadAccountStores()]);
-  useLoadedUserStore.setState({ userId });
+  useLoadedStore.setState({ isRestored: true, userId });
 }
 
 export async function restoreSession(): Promise<void> {
+  useLoadedStore.setState({ isRestored: false });
   await useSessionStore.persist.rehydrate();
   // The iOS keychain outlives an uninstall, so a token without a session is from an earlier install.
-  if (!useSessionStore.getState().userId) await getPlatform().tokenStorage.clear();
-  await loadAccountData();
+  try {
+    if (!useSessionStore.getState().userId) await getPlatform().tokenStorage.clear();
+  } finally {
+    await loadAccountData();
+  }
 }
 
 export async function startSession({ token, user }: Schemas['Session']): Promise<void> {

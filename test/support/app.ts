@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+import { startApp } from '@/hooks/startApp';
 import { setPlatformServices } from '@/platform/services';
 import { createFakePhone } from '../../dev/fakes';
 import { getUiTestApiUrl } from '../../dev/uiTestServer';
@@ -23,6 +24,7 @@ export async function renderApp({ user = null, path = '/', phone = createPhone()
     );
   }
   setPlatformServices(phone);
+  void startApp();
   const { getPathname } = renderRouter('./app', { initialUrl: path });
   jest.useRealTimers();
   return { phone, getPathname };

@@ -13,7 +13,7 @@ import {
 import { useLayout } from '@/hooks/useLayout';
 import { useSocketConnection } from '@/hooks/useSocketConnection';
 import { useSessionStore } from '@/store/session';
-import { trackMembership, useLoadedUserStore } from '@/store/sessionLifecycle';
+import { trackMembership, useLoadedStore } from '@/store/sessionLifecycle';
 import { LoadingScreen } from './LoadingScreen';
 import { MemberServices } from './MemberServices';
 import { Sidebar } from './Sidebar';
@@ -22,7 +22,7 @@ import { Sidebar } from './Sidebar';
 export function AuthenticatedLayout(): ReactNode {
   const userId = useSessionStore((state) => state.userId);
   const endReason = useSessionStore((state) => state.endReason);
-  const loadedUserId = useLoadedUserStore((state) => state.userId);
+  const loadedUserId = useLoadedStore((state) => state.userId);
   const [wasSignedIn] = useState(userId !== null);
 
   if (userId) return userId === loadedUserId ? <AccountLoader /> : <LoadingScreen />;

@@ -14,6 +14,7 @@ import { ThemeProvider } from '@/components/ui/ThemeProvider';
 import { FONTS } from '@/constants/theme';
 import { useAppLifecycle } from '@/hooks/useAppLifecycle';
 import { useLayout } from '@/hooks/useLayout';
+import { useLoadedStore } from '@/store/sessionLifecycle';
 
 /** Clears the tab bar and the message composer. */
 const SNACKBAR_OFFSET = 72;
@@ -28,7 +29,8 @@ void SplashScreen.preventAutoHideAsync();
 
 export function RootLayout(): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
-  const { isSessionRestored } = useAppLifecycle();
+  const isSessionRestored = useLoadedStore((state) => state.isRestored);
+  useAppLifecycle();
   const { isWeb, hasSidebar } = useLayout();
   // A browser swaps the fonts in when they arrive, so the web app does not wait for them.
   const isReady = isSessionRestored && (isWeb || areFontsLoaded || fontError !== null);

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Snackbar as PaperSnackbar } from 'react-native-paper';
+import { RADII } from '@/constants/theme';
+
+export interface SnackbarProps {
+  message: string;
+  action?: { label: string; onPress(): void };
+  durationMs: number;
+  bottomOffset: number;
+  onDismiss(): void;
+}
+
+export function Snackbar({
+  message,
+  action,
+  durationMs,
+  bottomOffset,
+  onDismiss,
+}: SnackbarProps): ReactNode {
+  return (
+    <PaperSnackbar
+      visible
+      action={action && { label: action.label, onPress: () => action.onPress() }}
+      duration={durationMs}
+      onDismiss={onDismiss}
+      wrapperStyle={{ bottom: bottomOffset }}
+      style={styles.snackbar}
+    >
+      {message}
+    </PaperSnackbar>
+  );
+}
+
+const styles = StyleSheet.create({ snackbar: { borderRadius: RADII.control } });

@@ -1,0 +1,4 @@
+/** Reports each key that another tab writes, so that this tab does not overwrite it with old state. */
+export function subscribeToOtherTabs(listener: (key: string | null) => void): void {
+  window.addEventListener('storage', (event) => listener(event.key));
+}

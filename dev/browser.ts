@@ -23,7 +23,7 @@ export const BUILDS = {
 export type BuildName = keyof typeof BUILDS;
 
 /** Expo exports only into the project's own directory. */
-export function getBuildDirectory(name: BuildName): string {
+function getBuildDirectory(name: BuildName): string {
   return path.join(BUILDS[name].projectDirectory, '.builds/web');
 }
 

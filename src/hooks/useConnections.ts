@@ -15,10 +15,10 @@ export function useConnections(query: string): ApiList<Connection> {
 }
 
 /** The caller's connections that `companyId` is also linked with. */
-export function useConnectionsSharedWith(companyId: string, enabled: boolean): ApiList<Connection> {
+export function useConnectionsSharedWith(companyId: string): ApiList<Connection> {
   return useApiList('/companies/{companyId}/shared-connections', {
     params: { path: { companyId }, query: { limit: SHARED_CONNECTION_PAGE_SIZE } },
     dependsOn: ['links'],
-    enabled,
+    isPersisted: true,
   });
 }

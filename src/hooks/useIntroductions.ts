@@ -38,15 +38,18 @@ export function useIntroductions(direction: RequestDirection): ApiList<Introduct
   return useApiList('/introductions', {
     params: { query: { direction } },
     dependsOn: ['introductions'],
+    isPersisted: true,
   });
 }
 
-/** Returns the company's latest unanswered request for an introduction to `targetCompanyId`. */
-export function usePendingIntroduction(targetCompanyId: string): Introduction | undefined {
-  return useApiList('/introductions', {
+/** Returns the companies that have yet to answer a request for an introduction to `targetCompanyId`. */
+export function usePendingIntroducers(targetCompanyId: string): Introduction['introducer'][] {
+  const { items } = useApiList('/introductions', {
     params: { query: { direction: 'outgoing', targetCompanyId } },
     dependsOn: ['introductions'],
-  }).items.find(({ status }) => status === 'pending');
+    isPersisted: true,
+  });
+  return items.filter(({ status }) => status === 'pending').map(({ introducer }) => introducer);
 }
 
 export function useRequestIntroduction(): ApiMutation<Schemas['CreateIntroductionRequest']> {

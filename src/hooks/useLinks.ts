@@ -36,7 +36,11 @@ function announceOutcome(link: Link): void {
 }
 
 export function useLinkRequests(direction: RequestDirection): ApiList<Link> {
-  return useApiList('/links', { params: { query: { direction } }, dependsOn: ['links'] });
+  return useApiList('/links', {
+    params: { query: { direction } },
+    dependsOn: ['links'],
+    isPersisted: true,
+  });
 }
 
 /** Returns undefined while the link loads, and when `linkId` is null. */
@@ -44,6 +48,7 @@ export function useLink(linkId: string | null): Link | undefined {
   return useApiQuery('/links/{linkId}', {
     params: { path: { linkId: linkId ?? '' } },
     dependsOn: ['links'],
+    isPersisted: true,
     enabled: linkId !== null,
   }).data;
 }

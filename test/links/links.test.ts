@@ -50,6 +50,19 @@ describe('Company Profile', () => {
     expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('We met at stand B12.');
   });
 
+  test('restores an unsent note after a restart', async () => {
+    const [own, other] = await createCompanies();
+    const { phone } = await openProfile(own.admin, other);
+    await press('Request link');
+    await fillIn('Note (optional)', 'We met at stand B12.');
+    await waitUntilStored('We met at stand B12.');
+
+    await restartApp(phone, `/companies/${other.id}`);
+    await press('Request link');
+
+    expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('We met at stand B12.');
+  });
+
   test('cancels an outgoing request after a confirmation', async () => {
     const [own, other] = await createCompanies();
     await createLink(own.id, other.id, { status: 'pending' });
@@ -74,7 +87,7 @@ describe('Company Profile', () => {
     expect(await screen.findByRole('button', { name: 'Request link' })).toBeOnTheScreen();
   });
 
-  test('offers a member who is no admin no answer to a request', async () => {
+  test('hides Accept from a non-admin', async () => {
     const [own, other] = await createCompanies();
     await createLink(other.id, own.id, { status: 'pending' });
 
@@ -150,6 +163,18 @@ describe('Network', () => {
     expect(await listLinkStatuses(own)).toEqual(['declined']);
   });
 
+  test('lists the requests from the cache after a restart in airplane mode', async () => {
+    const [own, other] = await createCompanies();
+    await createLink(other.id, own.id, { status: 'pending', note: 'We need two pumps.' });
+    const { phone } = await renderApp({ user: own.admin, path: '/network?tab=requests' });
+    await waitUntilStored('We need two pumps.');
+    setAirplaneMode(phone, true);
+
+    await restartApp(phone, '/network?tab=requests');
+
+    expect(await screen.findByText('We need two pumps.')).toBeOnTheScreen();
+  });
+
   test('searches the connections without regard to accents', async () => {
     const [own, other] = await createCompanies();
     await createLink(own.id, other.id);
@@ -186,6 +211,20 @@ describe('introductions', () => {
     ).toBeOnTheScreen();
   });
 
+  test('a company that was already asked is not offered again', async () => {
+    const { requester, introducer, target } = await createParties();
+    const otherIntroducer = await createCompany();
+    await createLink(requester.id, otherIntroducer.id);
+    await createLink(otherIntroducer.id, target.id);
+    const body = { introducerCompanyId: introducer.id, targetCompanyId: target.id, note: 'Please' };
+    await requestAs(requester.admin, 'POST', '/introductions', body);
+    await openProfile(requester.admin, target);
+
+    await press('Ask another company');
+
+    expect(screen.getByRole('radio')).toHaveTextContent(otherIntroducer.name, { exact: false });
+  });
+
   test("the introducer's words reach the target", async () => {
     const { requester, introducer, target } = await createParties();
     const body = { introducerCompanyId: introducer.id, targetCompanyId: target.id, note: 'Please' };
@@ -215,7 +254,7 @@ describe('safety', () => {
     expect(await screen.findByText(`Your company has blocked ${other.name}.`)).toBeOnTheScreen();
   });
 
-  test('a member who is no admin is not offered to block a company', async () => {
+  test('a non-admin is not offered to block a company', async () => {
     const [own, other] = await createCompanies();
     await openProfile(await createMember(own.id), other);
 

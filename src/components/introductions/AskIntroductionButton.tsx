@@ -3,11 +3,13 @@ import { useState, type ReactNode } from 'react';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { AskIntroductionSheet, type IntroductionParties } from './AskIntroductionSheet';
 
-type AskIntroductionButtonProps = IntroductionParties & Pick<ButtonProps, 'variant' | 'style'>;
+type AskIntroductionButtonProps = IntroductionParties &
+  Partial<Pick<ButtonProps, 'label' | 'variant' | 'style'>>;
 
 export function AskIntroductionButton({
   target,
   introducers,
+  label = 'Ask for introduction',
   ...buttonProps
 }: AskIntroductionButtonProps): ReactNode {
   // The id, not a flag, because a list reuses this component for other companies.
@@ -17,19 +19,19 @@ export function AskIntroductionButton({
   return (
     <>
       <Button
-        label="Ask for introduction"
+        label={label}
         icon={Handshake}
         variant="secondary"
         {...buttonProps}
         onPress={() => setSheetTargetId(target.id)}
       />
-      <AskIntroductionSheet
-        key={target.id}
-        target={target}
-        introducers={introducers}
-        isOpen={sheetTargetId === target.id}
-        onClose={() => setSheetTargetId(null)}
-      />
+      {sheetTargetId === target.id && (
+        <AskIntroductionSheet
+          target={target}
+          introducers={introducers}
+          onClose={() => setSheetTargetId(null)}
+        />
+      )}
     </>
   );
 }

@@ -11,7 +11,7 @@ export function AdminAnswerHint(): ReactNode {
   );
 }
 
-/** The row of buttons that answer a request. A member who is no admin is told who can. */
+/** The row of buttons that answer a request. A non-admin gets a hint instead. */
 export function AnswerButtons({ children }: { children: ReactNode }): ReactNode {
   if (!useMember().isAdmin) return <AdminAnswerHint />;
   return (

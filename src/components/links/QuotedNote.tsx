@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
+import type { Schemas } from '@/api/types';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import { createStyles } from '@/hooks/useTheme';
-import type { Schemas } from '@/api/types';
 import { joinDetails } from '@/lib/text';
 
 /** What a member wrote with a request. Renders nothing for an empty note. */

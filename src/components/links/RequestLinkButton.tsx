@@ -14,8 +14,8 @@ interface RequestLinkButtonProps extends Pick<ButtonProps, 'variant' | 'size' | 
   linkState?: LinkState;
 }
 
-/** Returns the button that stands in for Request link, or undefined when a request is possible. */
-function getStateButton({ linkStatus, canRequestAt }: LinkState): ButtonProps | undefined {
+/** Returns the props of the button that replaces Request link, or undefined when a request is possible. */
+function getStateButtonProps({ linkStatus, canRequestAt }: LinkState): ButtonProps | undefined {
   if (linkStatus === 'linked') return { label: 'Linked', icon: Check };
   if (linkStatus === 'outgoing') return { label: 'Requested', icon: Clock };
   if (linkStatus === 'incoming') return { label: 'View request', icon: Link2, variant: 'tinted' };
@@ -32,16 +32,16 @@ export function RequestLinkButton({
   // The id, not a flag, because a list reuses this component for other companies.
   const [sheetCompanyId, setSheetCompanyId] = useState<string | null>(null);
   if (linkState?.linkStatus === 'own') return null;
-  const stateButton = linkState && getStateButton(linkState);
+  const stateButtonProps = linkState && getStateButtonProps(linkState);
 
   return (
     <>
-      {stateButton ? (
+      {stateButtonProps ? (
         <Button
           {...buttonProps}
           variant="secondary"
           href={`/companies/${company.id}`}
-          {...stateButton}
+          {...stateButtonProps}
         />
       ) : (
         <Button
@@ -51,12 +51,9 @@ export function RequestLinkButton({
           onPress={() => setSheetCompanyId(company.id)}
         />
       )}
-      <RequestLinkSheet
-        key={company.id}
-        company={company}
-        isOpen={sheetCompanyId === company.id}
-        onClose={() => setSheetCompanyId(null)}
-      />
+      {sheetCompanyId === company.id && (
+        <RequestLinkSheet company={company} onClose={() => setSheetCompanyId(null)} />
+      )}
     </>
   );
 }

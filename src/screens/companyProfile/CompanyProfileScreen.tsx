@@ -18,7 +18,7 @@ function ProfileContent({ profile }: { profile: CompanyProfile }): ReactNode {
   return (
     <>
       <ProfileHeader profile={profile} />
-      {profile.match && <MatchSection profile={profile} match={profile.match} />}
+      <MatchSection profile={profile} />
       <AboutSection profile={profile} />
       <PeopleSection profile={profile} />
       {!isBlockedEitherWay && <CompanyArticles companyId={profile.id} />}

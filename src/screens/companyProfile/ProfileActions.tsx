@@ -74,7 +74,7 @@ function LinkActions({ profile }: ProfileProps): ReactNode {
   const { linkStatus, linkId, canRequestAt } = profile;
   const pendingLink = useLink(['incoming', 'outgoing'].includes(linkStatus) ? linkId : null);
   const linkProps = linkId !== null && { linkId, companyName: profile.name };
-  const hasLinkPrimaryAction = linkStatus === 'none' || (linkStatus === 'incoming' && isAdmin);
+  const isLinkActionPrimary = linkStatus === 'none' || (linkStatus === 'incoming' && isAdmin);
 
   return (
     <>
@@ -98,7 +98,7 @@ function LinkActions({ profile }: ProfileProps): ReactNode {
         <Button
           label="Message"
           icon={MessageSquare}
-          variant={hasLinkPrimaryAction ? 'secondary' : 'primary'}
+          variant={isLinkActionPrimary ? 'secondary' : 'primary'}
           href={getThreadHref(ownCompany.id, profile.id)}
           style={style}
         />

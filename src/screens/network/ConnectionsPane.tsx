@@ -2,6 +2,7 @@ import Link2 from 'lucide-react-native/icons/link-2';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
+import { FIELD_LIMITS } from '@/api/generated/constants';
 import type { CompanySummary } from '@/api/types';
 import { CompanyLink } from '@/components/companies/CompanyIdentity';
 import { Card } from '@/components/ui/Card';
@@ -20,7 +21,8 @@ import { getThreadHref } from '@/lib/conversationId';
 import { formatCount } from '@/lib/text';
 import { SUGGESTIONS_ACTION } from './suggestionsAction';
 
-const MAX_QUERY_LENGTH = 80;
+/** The length of the longest company name. The server refuses a longer query. */
+const MAX_QUERY_LENGTH = FIELD_LIMITS.CreateCompanyRequest.name.maxLength;
 
 function ConnectionRow({ company }: { company: CompanySummary }): ReactNode {
   const ownCompanyId = useMember().company.id;
@@ -68,7 +70,11 @@ export function ConnectionsPane(): ReactNode {
       icon={SearchX}
       title="No connections found"
       message={`None of your connections matches “${query}”.`}
-      action={{ label: 'Search all companies', variant: 'secondary', href: '/search' }}
+      action={{
+        label: 'Search all companies',
+        variant: 'secondary',
+        href: `/search?query=${encodeURIComponent(query)}`,
+      }}
     />
   ) : (
     <EmptyState
@@ -86,6 +92,7 @@ export function ConnectionsPane(): ReactNode {
       keyExtractor={({ linkId }) => linkId}
       renderItem={({ company }) => <ConnectionRow company={company} />}
       emptyState={emptyState}
+      keyboardDismissMode="on-drag"
     />
   );
 }

@@ -53,6 +53,15 @@ export function RequestsPane(): ReactNode {
           />
         </RowGroup>
       )}
+      {direction === 'outgoing' && (
+        <RowGroup>
+          <ListRow
+            icon={Handshake}
+            label="Introductions you asked for"
+            href="/introductions?direction=outgoing"
+          />
+        </RowGroup>
+      )}
     </>
   );
 

@@ -13,6 +13,7 @@ import {
 } from '../support/app';
 
 const NEW_PASSWORD = 'a new long passphrase';
+const MEMBER_PAGE_SIZE = 100;
 
 async function submitSignUp({ email, password = NEW_PASSWORD }) {
   await fillIn('Full name', 'Ana Berg');
@@ -61,6 +62,16 @@ describe('sign-up', () => {
 
     expect(openUrl).toHaveBeenCalledWith('https://firmkin.example/privacy');
   });
+});
+
+test('the reset form starts with the address typed on Sign in', async () => {
+  await renderApp({ path: '/sign-in' });
+  await fillIn('Email', 'ana+fair@example.com');
+
+  await press('Forgot password?', 'link');
+  await press('Send reset link');
+
+  expect(await screen.findByText(/If ana\+fair@example.com has an account/)).toBeOnTheScreen();
 });
 
 describe('links from email', () => {
@@ -117,6 +128,16 @@ describe('Settings', () => {
     expect(await screen.findByText('Head of Sales')).toBeOnTheScreen();
   });
 
+  test('asks before it discards an edited title', async () => {
+    await renderApp({ user: await createUser(), path: '/settings' });
+    await press(/edit name and title/, 'link');
+    await fillIn('Job title', 'Head of Sales');
+
+    await press('Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   test('stores the chosen theme', async () => {
     await renderApp({ user: await createUser(), path: '/settings' });
 
@@ -167,12 +188,26 @@ describe('account deletion', () => {
     expect(await screen.findByText('Choose a new admin.')).toBeOnTheScreen();
   });
 
+  test('offers a successor beyond the first page of members', async () => {
+    const company = await createCompany();
+    for (let index = 0; index < MEMBER_PAGE_SIZE; index += 1)
+      await createMember(company.id, { displayName: 'Ana Berg' });
+    await createMember(company.id, { displayName: 'Zoe Zander' });
+    await renderApp({ user: company.admin, path: '/settings/delete-account' });
+
+    await press('New admin');
+    await fillIn('Search the list', 'zander');
+
+    expect(await screen.findByRole('radio', { name: /Zoe Zander/ })).toBeOnTheScreen();
+  });
+
   test('hands the company to the successor and returns to Sign in', async () => {
     const company = await createCompany();
     const successor = await createMember(company.id, { displayName: 'Lena Brandt' });
     await renderApp({ user: company.admin, path: '/settings/delete-account' });
 
-    await press('Lena Brandt', 'radio');
+    await press('New admin');
+    await press(/Lena Brandt/, 'radio');
     await submitDeletion(company.admin);
 
     await screen.findByRole('heading', { name: 'Sign in' });

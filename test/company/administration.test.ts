@@ -61,14 +61,24 @@ describe('members', () => {
     await waitFor(async () => expect(await getMembership(member)).toMatchObject(expectedValues));
   });
 
-  test('the last admin is told why they cannot leave', async () => {
+  test('the last admin who wants to leave is led to Members', async () => {
     const { admin } = await createTeam();
     await renderApp({ user: admin, path: '/company-admin' });
 
     await press('Leave company');
-    await press('Leave');
+    await press('Choose an admin');
 
-    expect(await screen.findByText(/Make someone else an admin first/)).toBeOnTheScreen();
+    expect(await screen.findByRole('heading', { name: 'Members' })).toBeOnTheScreen();
+  });
+
+  test('the only member who wants to leave is led to Invitations', async () => {
+    const { admin } = await createCompany();
+    await renderApp({ user: admin, path: '/settings' });
+
+    await press('Leave company');
+    await press('Invite a colleague');
+
+    expect(await screen.findByRole('heading', { name: 'Invitations' })).toBeOnTheScreen();
   });
 
   test('a member who leaves lands on Company Setup', async () => {
@@ -156,6 +166,24 @@ describe('invitations', () => {
     await press('Accept invitation');
 
     expect(await screen.findByText(EMPTY_FEED_TEXT)).toBeOnTheScreen();
+  });
+
+  test('Sign in starts with the invited address', async () => {
+    const { email } = await createUser();
+    await renderApp({ path: await sendInvitation(email) });
+
+    await press('I already have an account');
+
+    expect(await screen.findByLabelText('Email')).toHaveDisplayValue(email);
+  });
+
+  test('a signed-in invitee can leave without accepting', async () => {
+    const invitee = await createUser();
+    await renderApp({ user: invitee, path: await sendInvitation(invitee.email) });
+
+    await press('Not now');
+
+    expect(await screen.findByRole('heading', { name: 'Company Setup' })).toBeOnTheScreen();
   });
 
   test('an unknown token is explained', async () => {

@@ -61,7 +61,7 @@ export const scenes: Scene[] = [
     name: 'accounts-delete-last-admin',
     user: createLastAdmin,
     path: '/settings/delete-account',
-    interact: clickControl('radio', 'Lena Brandt'),
+    interact: clickControl('button', 'New admin'),
   },
   { name: 'accounts-notifications', path: '/notifications' },
   { name: 'accounts-notifications-empty', user: createSoleMember, path: '/notifications' },

@@ -132,6 +132,15 @@ export const scenes: Scene[] = [
     path: '/company-admin',
     interact: (page) => clickButton(page, 'Leave company'),
   },
+  {
+    name: 'company-leave-sole-member',
+    user: createAdmin,
+    path: '/company-admin',
+    async interact(page) {
+      await clickButton(page, 'Leave company');
+      await page.getByRole('button', { name: 'Invite a colleague', exact: true }).waitFor();
+    },
+  },
   { name: 'company-invitation-signed-out', user: null, path: createInvitationPath },
   {
     name: 'company-invitation',

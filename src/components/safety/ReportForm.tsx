@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller, type UseFormReturn } from 'react-hook-form';
 import { ENUM_VALUES, FIELD_LIMITS } from '@/api/generated/constants';
 import type { Schemas } from '@/api/types';
 import { Button } from '@/components/ui/Button';
@@ -11,6 +11,11 @@ import { useCreateReport } from '@/hooks/useReports';
 export interface ReportSubject {
   type: Schemas['ReportSubjectType'];
   id: string;
+}
+
+export interface ReportFormValues {
+  reason: Schemas['ReportReason'];
+  details: string;
 }
 
 const REASON_LABELS: Record<Schemas['ReportReason'], string> = {
@@ -27,15 +32,14 @@ const REASON_OPTIONS = ENUM_VALUES.ReportReason.map((value) => ({
 }));
 
 export function ReportForm({
+  form,
   subject,
   onSent,
 }: {
+  form: UseFormReturn<ReportFormValues>;
   subject: ReportSubject;
   onSent(): void;
 }): ReactNode {
-  const form = useForm<{ reason: Schemas['ReportReason']; details: string }>({
-    defaultValues: { details: '' },
-  });
   const createReport = useCreateReport();
   const { submit, isSubmitting } = useFormSubmit(form, async (values) => {
     await createReport.runAsync({ ...values, subjectType: subject.type, subjectId: subject.id });

@@ -3,7 +3,9 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Flag from 'lucide-react-native/icons/flag';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
 import { ActionMenu, type ActionMenuItem } from '@/components/ui/ActionMenu';
+import { ConfirmPrompt } from '@/components/ui/ConfirmPrompt';
 import { IconButton } from '@/components/ui/IconButton';
 import { useMember, type CurrentMember } from '@/hooks/useAccount';
 import {
@@ -12,7 +14,7 @@ import {
   type BlockableCompany,
   type BlockableUser,
 } from '@/hooks/useBlocks';
-import { ReportForm, type ReportSubject } from './ReportForm';
+import { ReportForm, type ReportFormValues, type ReportSubject } from './ReportForm';
 
 interface SafetyOptions {
   /** What Report reports. */
@@ -48,13 +50,31 @@ export function SafetySheet({
   const member = useMember();
   const blockCompany = useCompanyBlockAction('block');
   const blockUser = useUserBlockAction('block');
+  const reportForm = useForm<ReportFormValues>({ defaultValues: { details: '' } });
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const items = [...(options.items ?? [])];
+
+  function requestClose(): void {
+    if (isConfirmingDiscard) setIsConfirmingDiscard(false);
+    else if (reportForm.getValues('details').trim() !== '') setIsConfirmingDiscard(true);
+    else onClose();
+  }
 
   if (!isOwnSubject(options, member)) {
     items.push({
       label: `Report ${SUBJECT_LABELS[subject.type]}`,
       icon: Flag,
-      content: <ReportForm subject={subject} onSent={onClose} />,
+      content: isConfirmingDiscard ? (
+        <ConfirmPrompt
+          message="Discard this report? What you wrote hasn’t been sent."
+          confirmLabel="Discard"
+          cancelLabel="Keep editing"
+          onConfirm={onClose}
+          onCancel={() => setIsConfirmingDiscard(false)}
+        />
+      ) : (
+        <ReportForm form={reportForm} subject={subject} onSent={onClose} />
+      ),
     });
   }
   if (user && user.id !== member.user.id) {
@@ -86,7 +106,7 @@ export function SafetySheet({
     });
   }
 
-  return <ActionMenu title="Options" items={items} onClose={onClose} />;
+  return <ActionMenu title="Options" items={items} onClose={requestClose} />;
 }
 
 /** An overflow button with Report and Block. It renders nothing when it would have no item. */

@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -12,7 +13,8 @@ import { useRequestPasswordReset } from '@/hooks/usePasswords';
 
 export function ForgotPasswordScreen(): ReactNode {
   const [requestedEmail, setRequestedEmail] = useState<string | null>(null);
-  const form = useForm({ defaultValues: { email: '' } });
+  const { email = '' } = useLocalSearchParams<{ email?: string }>();
+  const form = useForm({ defaultValues: { email } });
   const requestReset = useRequestPasswordReset();
   const { submit, isSubmitting } = useFormSubmit(form, async (values) => {
     await requestReset.runAsync(values);

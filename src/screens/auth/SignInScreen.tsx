@@ -1,5 +1,6 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { FIELD_LIMITS } from '@/api/generated/constants';
 import { AuthScreen } from '@/components/auth/AuthScreen';
 import { Button } from '@/components/ui/Button';
@@ -15,7 +16,9 @@ const LIMITS = FIELD_LIMITS.SignInRequest;
 
 export function SignInScreen(): ReactNode {
   const hasExpired = useSessionStore((state) => state.endReason === 'expired');
-  const form = useForm({ defaultValues: { email: '', password: '' } });
+  const { email = '' } = useLocalSearchParams<{ email?: string }>();
+  const form = useForm({ defaultValues: { email, password: '' } });
+  const typedEmail = useWatch({ control: form.control, name: 'email' });
   const signIn = useSignIn();
   const { submit, isSubmitting } = useFormSubmit(form, signIn.runAsync, {
     invalid_credentials: 'password',
@@ -55,7 +58,11 @@ export function SignInScreen(): ReactNode {
       </Column>
       <Column gap="sm">
         <Button label="Sign in" size="large" isLoading={isSubmitting} onPress={submit} />
-        <Button label="Forgot password?" variant="ghost" href="/forgot-password" />
+        <Button
+          label="Forgot password?"
+          variant="ghost"
+          href={`/forgot-password?email=${encodeURIComponent(typedEmail)}`}
+        />
         <Row justify="center" wraps>
           <Text variant="small" color="mutedText">
             New to Firmkin?

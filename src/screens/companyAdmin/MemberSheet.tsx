@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import type { Schemas } from '@/api/types';
 import { Button } from '@/components/ui/Button';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { ConfirmPrompt } from '@/components/ui/ConfirmPrompt';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { goBack } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
@@ -42,6 +42,38 @@ export function MemberSheet({
     else applyChange({ role: isAdmin ? 'admin' : 'member' });
   }
 
+  function cancelConfirmation(): void {
+    setConfirmation(null);
+  }
+
+  if (confirmation === 'removal') {
+    return (
+      <Sheet title={`Remove ${user.displayName}?`} isOpen onClose={cancelConfirmation}>
+        <ConfirmPrompt
+          message="They lose access at once. Links, conversations and articles stay with the company, and their leads become unassigned."
+          confirmLabel="Remove"
+          isLoading={removal.isPending}
+          onConfirm={() => removal.run(id, () => showSnackbar(`${user.displayName} was removed.`))}
+          onCancel={cancelConfirmation}
+        />
+      </Sheet>
+    );
+  }
+
+  if (confirmation === 'ownDemotion') {
+    return (
+      <Sheet title="Give up your admin role?" isOpen onClose={cancelConfirmation}>
+        <ConfirmPrompt
+          message="Only another admin can give it back, and the invitations that you sent stop working."
+          confirmLabel="Become a member"
+          isLoading={update.isPending}
+          onConfirm={() => applyChange({ role: 'member' }, () => goBack('/company-admin'))}
+          onCancel={cancelConfirmation}
+        />
+      </Sheet>
+    );
+  }
+
   return (
     <Sheet title="Member" isOpen onClose={onClose}>
       <Row>
@@ -70,24 +102,6 @@ export function MemberSheet({
           onPress={() => setConfirmation('removal')}
         />
       )}
-      <ConfirmSheet
-        title={`Remove ${user.displayName}?`}
-        message="They lose access at once. Links, conversations and articles stay with the company, and their leads become unassigned."
-        confirmLabel="Remove"
-        isOpen={confirmation === 'removal'}
-        isLoading={removal.isPending}
-        onConfirm={() => removal.run(id, () => showSnackbar(`${user.displayName} was removed.`))}
-        onClose={() => setConfirmation(null)}
-      />
-      <ConfirmSheet
-        title="Give up your admin role?"
-        message="Only another admin can give it back, and the invitations that you sent stop working."
-        confirmLabel="Become a member"
-        isOpen={confirmation === 'ownDemotion'}
-        isLoading={update.isPending}
-        onConfirm={() => applyChange({ role: 'member' }, () => goBack('/company-admin'))}
-        onClose={() => setConfirmation(null)}
-      />
     </Sheet>
   );
 }

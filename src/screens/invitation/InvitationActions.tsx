@@ -1,6 +1,6 @@
 import { Redirect, router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Button } from '@/components/ui/Button';
+import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { QueryView } from '@/components/ui/QueryView';
 import { Spinner } from '@/components/ui/Spinner';
@@ -34,6 +34,16 @@ export function SignedOutActions({ token, invitation }: ActionsProps): ReactNode
   );
 }
 
+/** The main action, and a way into the app, since the screen has no Back. */
+function AnswerButtons(props: ButtonProps): ReactNode {
+  return (
+    <Column gap="sm">
+      <Button size="large" {...props} />
+      <Button label="Not now" variant="ghost" onPress={() => router.replace('/')} />
+    </Column>
+  );
+}
+
 function AccountActions({
   token,
   invitation,
@@ -51,9 +61,8 @@ function AccountActions({
           tone="warning"
           message={`You’re signed in as ${user.email}. Sign out to accept with the invited address.`}
         />
-        <Button
+        <AnswerButtons
           label="Sign out"
-          size="large"
           isLoading={signOut.isPending}
           onPress={() => signOut.run()}
         />
@@ -67,7 +76,7 @@ function AccountActions({
           tone="warning"
           message={`You’re a member of ${membership.company.name}. Leave it in Settings, then open this invitation again.`}
         />
-        <Button label="Open Settings" size="large" href="/settings" />
+        <AnswerButtons label="Open Settings" href="/settings" />
       </>
     );
   }
@@ -77,9 +86,8 @@ function AccountActions({
       {membership && !isInvitingCompany && (
         <Notice message={`Accepting withdraws your request to join ${membership.company.name}.`} />
       )}
-      <Button
+      <AnswerButtons
         label="Accept invitation"
-        size="large"
         isLoading={acceptance.isPending}
         onPress={() => acceptance.run(token)}
       />

@@ -39,7 +39,7 @@ function BlockedCompanyList(): ReactNode {
         )
       }
       keyExtractor={({ company }) => company.id}
-      renderItem={(block) => <BlockedCompanyRow {...block} />}
+      renderItem={(block) => <BlockedCompanyRow key={block.company.id} {...block} />}
       emptyState={
         <EmptyState
           icon={ShieldCheck}

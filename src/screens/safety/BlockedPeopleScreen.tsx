@@ -37,7 +37,7 @@ export function BlockedPeopleScreen(): ReactNode {
           )
         }
         keyExtractor={({ user }) => user.id}
-        renderItem={(block) => <BlockedPersonRow {...block} />}
+        renderItem={(block) => <BlockedPersonRow key={block.user.id} {...block} />}
         emptyState={
           <EmptyState
             icon={ShieldCheck}

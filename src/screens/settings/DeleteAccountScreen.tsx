@@ -21,7 +21,7 @@ import { showSnackbar } from '@/store/snackbar';
 import { ResetLinkButton } from './ResetLinkButton';
 import { SuccessorField } from './SuccessorField';
 
-function DeletionForm({ companyEffect, successors }: Schemas['DeletionPreview']): ReactNode {
+function DeletionForm({ companyEffect }: Schemas['DeletionPreview']): ReactNode {
   const companyName = useAccount().membership?.company.name;
   const form = useForm<Schemas['DeleteAccountRequest']>({ defaultValues: { password: '' } });
   const deleteAccount = useDeleteAccount();
@@ -59,8 +59,7 @@ function DeletionForm({ companyEffect, successors }: Schemas['DeletionPreview'])
             shouldUnregister
             render={({ field, fieldState }) => (
               <SuccessorField
-                successors={successors}
-                value={field.value}
+                value={field.value ?? ''}
                 error={fieldState.error?.message}
                 onChange={field.onChange}
               />

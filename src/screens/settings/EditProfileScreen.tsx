@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { FIELD_LIMITS } from '@/api/generated/constants';
 import { DisplayNameField } from '@/components/account/DisplayNameField';
+import { DiscardChangesSheet } from '@/components/companyForm/DiscardChangesSheet';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { goBack, Screen, ScreenScroll } from '@/components/ui/Screen';
@@ -17,6 +18,7 @@ const LIMITS = FIELD_LIMITS.UpdateProfileRequest;
 export function EditProfileScreen(): ReactNode {
   const { displayName, title } = useAccount().user;
   const form = useForm({ defaultValues: { displayName, title } });
+  const { isDirty, isSubmitSuccessful } = form.formState;
   const updateProfile = useUpdateProfile();
   const { submit, isSubmitting } = useFormSubmit(form, async (values) => {
     await updateProfile.runAsync(values);
@@ -51,6 +53,7 @@ export function EditProfileScreen(): ReactNode {
         </Column>
         <Button label="Save" size="large" isLoading={isSubmitting} onPress={submit} />
       </ScreenScroll>
+      <DiscardChangesSheet hasChanges={isDirty && !isSubmitting && !isSubmitSuccessful} />
     </Screen>
   );
 }

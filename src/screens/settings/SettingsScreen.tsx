@@ -63,7 +63,7 @@ function CompanyRows({ member }: { member: CurrentMember }): ReactNode {
         label="Decision maker"
         description="Set by an admin"
         value={membership.isDecisionMaker ? 'Yes' : 'No'}
-        href={isAdmin ? '/company-admin' : undefined}
+        href={isAdmin ? '/company-admin/members' : undefined}
       />
       <LeaveCompanyRow />
     </RowGroup>

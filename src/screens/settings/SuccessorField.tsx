@@ -1,55 +1,38 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import type { Schemas } from '@/api/types';
-import { UserAvatar } from '@/components/ui/Avatar';
-import { Field } from '@/components/ui/Field';
-import { Icon } from '@/components/ui/Icon';
-import { ListRow, RowGroup } from '@/components/ui/RowGroup';
+import { useEffect, type ReactNode } from 'react';
+import { QueryView } from '@/components/ui/QueryView';
+import { SelectField, type SelectFieldProps } from '@/components/ui/SelectField';
+import { RowSkeletons } from '@/components/ui/Skeleton';
+import { useAccount } from '@/hooks/useAccount';
+import { useMemberships } from '@/hooks/useMemberships';
+import { joinDetails } from '@/lib/text';
 
-interface SuccessorFieldProps {
-  successors: Schemas['DeletionPreview']['successors'];
-  /** A membership id. */
-  value: string | undefined;
-  error?: string;
-  onChange(membershipId: string): void;
-}
+/** Its value is the id of another active membership of the admin's company. */
+export function SuccessorField(
+  props: Omit<SelectFieldProps<string>, 'label' | 'options'>,
+): ReactNode {
+  const ownUserId = useAccount().user.id;
+  const { items, query } = useMemberships('active');
+  const { hasNextPage, isFetching, isError, fetchNextPage } = query;
 
-export function SuccessorField({
-  successors,
-  value,
-  error,
-  onChange,
-}: SuccessorFieldProps): ReactNode {
+  // The field searches its options on the device, so it needs every page.
+  useEffect(() => {
+    if (hasNextPage && !isFetching && !isError) void fetchNextPage();
+  }, [hasNextPage, isFetching, isError, fetchNextPage, items]);
+
+  const options = items
+    .filter(({ user }) => user.id !== ownUserId)
+    .map(({ id, user }) => ({
+      value: id,
+      label: joinDetails(user.displayName, user.title || user.email),
+      keywords: [user.email],
+    }));
+
   return (
-    <Field label="New admin" error={error}>
-      <View role="radiogroup" aria-label="New admin">
-        <RowGroup>
-          {successors.map(({ membershipId, user }) => {
-            const isSelected = membershipId === value;
-            return (
-              <ListRow
-                key={membershipId}
-                role="radio"
-                aria-label={user.displayName}
-                aria-checked={isSelected}
-                leading={<UserAvatar user={user} size={36} />}
-                label={user.displayName}
-                description={user.title}
-                trailing={
-                  <Icon
-                    icon={isSelected ? CircleCheck : Circle}
-                    size={22}
-                    color={isSelected ? 'accentText' : 'mutedText'}
-                  />
-                }
-                onPress={() => onChange(membershipId)}
-              />
-            );
-          })}
-        </RowGroup>
-      </View>
-    </Field>
+    <QueryView
+      query={{ ...query, data: hasNextPage ? undefined : query.data }}
+      skeleton={<RowSkeletons rowCount={1} />}
+    >
+      {() => <SelectField label="New admin" options={options} {...props} />}
+    </QueryView>
   );
 }

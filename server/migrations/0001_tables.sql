@@ -292,7 +292,8 @@ CREATE TABLE "push_tokens" (
 CREATE TABLE "unread_emails" (
 	"unsubscribe_token_hash" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
-	"sent_at" timestamp (3) with time zone NOT NULL
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	"is_accepted" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "presence_pings" (
@@ -406,7 +407,7 @@ CREATE INDEX "articles_feed_index" ON "articles" USING btree ("company_id","publ
 CREATE INDEX "articles_company_index" ON "articles" USING btree ("company_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "articles_author_index" ON "articles" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "articles_cover_index" ON "articles" USING btree ("cover_image_id") WHERE cover_image_id IS NOT NULL;--> statement-breakpoint
-CREATE INDEX "comments_article_index" ON "comments" USING btree ("article_id","created_at","id") WHERE NOT deleted;--> statement-breakpoint
+CREATE INDEX "comments_article_index" ON "comments" USING btree ("article_id","created_at","id","company_id","user_id") WHERE NOT deleted;--> statement-breakpoint
 CREATE INDEX "comments_user_index" ON "comments" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "likes_user_index" ON "likes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "companies_name_trigram_index" ON "companies" USING gin ("normalized_name" gin_trgm_ops);--> statement-breakpoint
@@ -455,6 +456,7 @@ CREATE INDEX "profile_views_viewed_index" ON "profile_views" USING btree ("viewe
 CREATE INDEX "profile_views_user_index" ON "profile_views" USING btree ("viewer_user_id");--> statement-breakpoint
 CREATE INDEX "company_blocks_blocked_index" ON "company_blocks" USING btree ("blocked_company_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "reports_open_index" ON "reports" USING btree ("reporter_user_id","subject_id") WHERE resolved_at IS NULL;--> statement-breakpoint
+CREATE INDEX "reports_open_subject_index" ON "reports" USING btree ("subject_id") WHERE resolved_at IS NULL;--> statement-breakpoint
 CREATE INDEX "user_blocks_blocked_index" ON "user_blocks" USING btree ("blocked_user_id");--> statement-breakpoint
 CREATE VIEW "public"."connections" AS (
   SELECT requester_company_id AS company_id, target_company_id AS connected_company_id, id AS link_id

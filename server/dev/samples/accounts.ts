@@ -74,6 +74,7 @@ export const accountSamples: Record<string, Sample> = {
     params: { category: 'messages', channel: 'email' },
     body: { isEnabled: false },
   }),
+  openUnsubscribePage: () => ({ query: { token: generateToken() } }),
   async unsubscribe({ context, caller }) {
     const token = generateToken();
     await context.database.insert(unreadEmails).values({

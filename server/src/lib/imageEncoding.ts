@@ -16,7 +16,7 @@ const BRIGHTNESS_SAMPLE_SIZE = 64;
 const LIGHT_BACKGROUND = '#ffffff';
 const DARK_BACKGROUND = '#0f172a';
 
-export interface EncodedImage {
+interface EncodedImage {
   width: number;
   height: number;
   variants: { width: number; content: Buffer }[];

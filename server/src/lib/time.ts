@@ -11,3 +11,8 @@ export const systemClock: Clock = { now: () => new Date() };
 export function addMilliseconds(date: Date, durationMs: number): Date {
   return new Date(date.getTime() + durationMs);
 }
+
+/** Returns the UTC day of `date` as YYYY-MM-DD. */
+export function formatUtcDay(date: Date): string {
+  return date.toISOString().slice(0, 10);
+}

@@ -1,8 +1,8 @@
 import { inspect } from 'node:util';
 import { z } from 'zod';
 import { emailSchema, idSchema } from '../schemas/primitives.ts';
-import { getUser } from '../services/accounts.ts';
-import { appointAdmin, getUserIdByEmail } from '../services/adminAppointment.ts';
+import { getUser, getUserIdByEmail } from '../services/accounts.ts';
+import { appointAdmin } from '../services/adminAppointment.ts';
 import type { Context } from '../services/context.ts';
 import {
   listOpenReports,
@@ -41,6 +41,7 @@ function formatReport({ id, createdAt, reason, details, subject, ...report }: Op
     companyId: subject?.companyId ?? null,
     userId: subject?.userId ?? null,
     content: subject?.text ?? null,
+    isDeleted: subject ? Boolean(subject.isDeleted) : true,
   });
 }
 

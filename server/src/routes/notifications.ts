@@ -12,6 +12,7 @@ import {
 import { createPageSchema, timePageQuerySchema } from '../schemas/pagination.ts';
 import {
   getPreferences,
+  getUnsubscribePageUrl,
   unsubscribe,
   updatePreference,
 } from '../services/notificationPreferences.ts';
@@ -103,6 +104,21 @@ export const notificationRoutes: Route[] = [
       errors: { invalid_token: 410 },
     },
     ({ context, query }) => unsubscribe(context, query.token),
+  ),
+  defineRoute(
+    {
+      method: 'get',
+      path: '/unsubscribe',
+      operationId: 'openUnsubscribePage',
+      summary: 'Redirect a mail client without one-click support to the page that unsubscribes',
+      access: 'public',
+      query: unsubscribeQuerySchema,
+      status: 303,
+    },
+    ({ context, query, response }) => {
+      response.location(getUnsubscribePageUrl(context.config, query.token));
+      return Promise.resolve();
+    },
   ),
   defineRoute(
     {

@@ -3,6 +3,7 @@ import { membershipEndReason, membershipRole, membershipStatus } from '../db/tab
 import {
   createSingleLineSchema,
   emailSchema,
+  emailTokenSchema,
   idOutputSchema,
   idSchema,
   storableStringSchema,
@@ -23,8 +24,6 @@ export const signInRequestSchema = z
   .object({ email: emailSchema, password: currentPasswordSchema })
   .meta({ id: 'SignInRequest' });
 export type SignInRequest = z.infer<typeof signInRequestSchema>;
-
-export const emailTokenSchema = storableStringSchema.min(1).max(200);
 
 export const verifyEmailRequestSchema = z
   .object({ token: emailTokenSchema })

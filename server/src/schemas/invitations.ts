@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import {
   emailSchema,
+  emailTokenSchema,
   idOutputSchema,
   idSchema,
-  storableStringSchema,
   timestampSchema,
 } from './primitives.ts';
 import { companySummarySchema } from './summaries.ts';
@@ -15,7 +15,7 @@ export const createInvitationRequestSchema = z
   .meta({ id: 'CreateInvitationRequest' });
 
 export const invitationTokenRequestSchema = z
-  .object({ token: storableStringSchema.trim().min(1).max(200) })
+  .object({ token: emailTokenSchema })
   .meta({ id: 'InvitationTokenRequest' });
 
 export const invitationSchema = z

@@ -5,8 +5,7 @@ import {
   notificationType,
   pushPlatform,
 } from '../db/tables/notifications.ts';
-import { emailTokenSchema } from './accounts.ts';
-import { idOutputSchema, idSchema, timestampSchema } from './primitives.ts';
+import { emailTokenSchema, idOutputSchema, idSchema, timestampSchema } from './primitives.ts';
 import { companySummarySchema, userSummarySchema } from './summaries.ts';
 
 const categorySchema = z.enum(notificationCategory.enumValues).meta({ id: 'NotificationCategory' });

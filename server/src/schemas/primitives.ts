@@ -15,11 +15,19 @@ export function createMultilineSchema(minLength: number, maxLength: number): z.Z
   return storableStringSchema.normalize().trim().min(minLength).max(maxLength);
 }
 
-/** Trimmed text in which each run of whitespace becomes one space. Lengths count code points. */
+/**
+ * Trimmed text in which each run of whitespace becomes one space. It has no control characters,
+ * since names reach terminals, email headers and spreadsheets. Lengths count code points.
+ */
 export function createSingleLineSchema(minLength: number, maxLength: number): z.ZodString {
-  return storableStringSchema
+  return z
+    .string()
     .normalize()
     .overwrite((text) => text.replace(/\s+/g, ' ').trim())
+    .refine((text) => !/\p{Control}/u.test(text) && text.isWellFormed(), {
+      message: 'must not contain a control character or a lone surrogate',
+      params: { code: 'invalid_character' },
+    })
     .min(minLength)
     .max(maxLength);
 }
@@ -27,6 +35,9 @@ export function createSingleLineSchema(minLength: number, maxLength: number): z.
 export const idSchema = z.uuid().toLowerCase();
 
 export const emailSchema = z.string().trim().toLowerCase().min(1).max(254).check(z.email());
+
+/** The token of a link in an email. */
+export const emailTokenSchema = storableStringSchema.trim().min(1).max(200);
 
 /** An ISO 8601 timestamp, parsed to a Date within the years that PostgreSQL and Date share. */
 export const timestampInputSchema = z.iso

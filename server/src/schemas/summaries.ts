@@ -27,4 +27,3 @@ export type CompanySummary = z.infer<typeof companySummarySchema>;
 export const userSummarySchema = z
   .object({ id: idOutputSchema, displayName: z.string(), title: z.string() })
   .meta({ id: 'UserSummary' });
-export type UserSummary = z.infer<typeof userSummarySchema>;

@@ -4,7 +4,7 @@ import { memberships } from '../db/tables/memberships.ts';
 import type { DeleteAccountRequest, DeletionPreview } from '../schemas/accounts.ts';
 import type { SignedInUser } from './access.ts';
 import { runInTransaction, type Context } from './context.ts';
-import { releaseMembershipForDeletion } from './membershipEnd.ts';
+import { releaseMembershipForDeletion } from './membershipRelease.ts';
 import { findCurrentMembership, isLastAdmin } from './membershipRules.ts';
 import { assertPasswordCorrect } from './passwords.ts';
 import { revokeSessions } from './sessions.ts';

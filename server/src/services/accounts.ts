@@ -22,6 +22,15 @@ export async function getUser(context: Context, userId: string): Promise<User> {
   return user;
 }
 
+export async function getUserIdByEmail(context: Context, email: string): Promise<string> {
+  const [user] = await context.database
+    .select({ id: users.id })
+    .from(users)
+    .where(eq(users.email, email));
+  if (!user) throw createNotFoundError('user', email);
+  return user.id;
+}
+
 export async function getAccount(context: Context, userId: string): Promise<Account> {
   const user = await getUser(context, userId);
   const [latestMembership = null] = await context.database

@@ -1,21 +1,12 @@
-import { and, eq, sql } from 'drizzle-orm';
-import { users } from '../db/tables/accounts.ts';
+import { eq, sql } from 'drizzle-orm';
 import { companies } from '../db/tables/companies.ts';
 import { memberships } from '../db/tables/memberships.ts';
-import { ApiError, createNotFoundError } from '../lib/errors.ts';
+import { ApiError } from '../lib/errors.ts';
 import { emitCompanyChange, emitUserChange } from './changeEvents.ts';
+import { getCompany } from './companies.ts';
 import { lockCompanies } from './companyLocks.ts';
 import { runInTransaction, type Context } from './context.ts';
 import { refreshVerifiedDomain } from './verifiedDomains.ts';
-
-export async function getUserIdByEmail(context: Context, email: string): Promise<string> {
-  const [user] = await context.database
-    .select({ id: users.id })
-    .from(users)
-    .where(eq(users.email, email));
-  if (!user) throw createNotFoundError('user', email);
-  return user.id;
-}
 
 /**
  * Makes the user an active admin of the company, whether they are its member, wait for its approval
@@ -29,8 +20,7 @@ export async function appointAdmin(
   await runInTransaction(context, async (context) => {
     const { database } = context;
     await lockCompanies(context, [companyId]);
-    if ((await database.$count(companies, eq(companies.id, companyId))) === 0)
-      throw createNotFoundError('company', companyId);
+    const company = await getCompany(context, companyId);
 
     const adminValues = { role: 'admin', status: 'active' } as const;
     const appointedRows = await database
@@ -48,10 +38,9 @@ export async function appointAdmin(
       throw new ApiError(409, 'membership_exists', detail);
     }
 
-    await database
-      .update(companies)
-      .set({ status: 'active' })
-      .where(and(eq(companies.id, companyId), eq(companies.status, 'archived')));
+    if (company.status === 'archived') {
+      await database.update(companies).set({ status: 'active' }).where(eq(companies.id, companyId));
+    }
     await refreshVerifiedDomain(context, companyId);
     emitUserChange(context, [userId], ['account']);
     await emitCompanyChange(context, [companyId], ['memberships', 'companies']);

@@ -9,6 +9,7 @@ import { loadArticle } from './articles.ts';
 import { emitCompanyChange } from './changeEvents.ts';
 import { runInTransaction, type Context } from './context.ts';
 import { assertImageUsable } from './images.ts';
+import { eraseDeletedText } from './textErasure.ts';
 
 /** Short rows are padded to the header's width, so a small body can hold a huge table. */
 const MAX_TABLE_CELL_COUNT = 1000;
@@ -60,41 +61,35 @@ export async function createArticle(
   return article;
 }
 
-/**
- * Locks an article of the caller's company and applies the changes that `getChanges` returns for
- * it. Null means that the article is already in the requested state.
- */
-function changeArticle(
+/** Locks and returns an article of the caller's company, in any status. */
+async function lockArticle(
   context: Context,
   caller: Member,
   articleId: string,
-  getChanges: (
-    article: ArticleRow,
-    context: Context,
-  ) => Promise<Partial<ArticleRow> | null> | Partial<ArticleRow> | null,
-): Promise<Article> {
-  return runInTransaction(context, async (context) => {
-    const [article] = await context.database
-      .select()
-      .from(articles)
-      .where(and(eq(articles.id, articleId), eq(articles.companyId, caller.companyId)))
-      .for('no key update');
-    if (!article) throw createNotFoundError('article', articleId);
-
-    const changes = await getChanges(article, context);
-    if (changes) {
-      await context.database
-        .update(articles)
-        .set({ ...changes, version: article.version + 1, updatedAt: context.clock.now() })
-        .where(eq(articles.id, articleId));
-      await emitCompanyChange(context, [caller.companyId], ['articles']);
-    }
-    return loadArticle(context, caller, articleId);
-  });
+): Promise<ArticleRow> {
+  const [article] = await context.database
+    .select()
+    .from(articles)
+    .where(and(eq(articles.id, articleId), eq(articles.companyId, caller.companyId)))
+    .for('no key update');
+  if (!article) throw createNotFoundError('article', articleId);
+  return article;
 }
 
 function assertNotDeleted(article: ArticleRow): void {
   if (article.status === 'deleted') throw createNotFoundError('article', article.id);
+}
+
+async function saveChanges(
+  context: Context,
+  article: ArticleRow,
+  changes: Partial<ArticleRow>,
+): Promise<void> {
+  await context.database
+    .update(articles)
+    .set({ ...changes, version: article.version + 1, updatedAt: context.clock.now() })
+    .where(eq(articles.id, article.id));
+  await emitCompanyChange(context, [article.companyId], ['articles']);
 }
 
 export function updateArticle(
@@ -105,13 +100,16 @@ export function updateArticle(
 ): Promise<Article> {
   if (request.bodyMd) assertTableSize(request.bodyMd);
 
-  return changeArticle(context, caller, articleId, async (article, context) => {
+  return runInTransaction(context, async (context) => {
+    const article = await lockArticle(context, caller, articleId);
     assertNotDeleted(article);
     const { title, bodyMd, coverImageId, version } = { ...article, ...request };
     const hasNewCover = coverImageId !== article.coverImageId;
-    // Checked before the version, so that the retry of a committed save is not a conflict.
-    if (title === article.title && bodyMd === article.bodyMd && !hasNewCover) return null;
 
+    // Checked before the version, so that the retry of a committed save is not a conflict.
+    if (title === article.title && bodyMd === article.bodyMd && !hasNewCover) {
+      return loadArticle(context, caller, articleId);
+    }
     if (version !== article.version) {
       const detail = `version must be ${article.version}; received ${version}`;
       throw new ApiError(409, 'article_edit_conflict', detail);
@@ -119,7 +117,14 @@ export function updateArticle(
     if (coverImageId && hasNewCover) {
       await assertImageUsable(context, caller, coverImageId, 'coverImageId');
     }
-    return { title, bodyMd, coverImageId, excerpt: createExcerpt(bodyMd) };
+
+    await saveChanges(context, article, {
+      title,
+      bodyMd,
+      coverImageId,
+      excerpt: createExcerpt(bodyMd),
+    });
+    return loadArticle(context, caller, articleId);
   });
 }
 
@@ -128,20 +133,29 @@ export function publishArticle(
   caller: Member,
   articleId: string,
 ): Promise<Article> {
-  return changeArticle(context, caller, articleId, (article) => {
+  return runInTransaction(context, async (context) => {
+    const article = await lockArticle(context, caller, articleId);
     assertNotDeleted(article);
-    if (article.status === 'published') return null;
-    return { status: 'published', publishedAt: context.clock.now() };
+    if (article.status === 'draft') {
+      await saveChanges(context, article, {
+        status: 'published',
+        publishedAt: context.clock.now(),
+      });
+    }
+    return loadArticle(context, caller, articleId);
   });
 }
 
 /** Keeps the row, so that the article's views, likes and comments stay in the statistics. */
-export function deleteArticle(
+export async function deleteArticle(
   context: Context,
   caller: Member,
   articleId: string,
 ): Promise<Article> {
-  return changeArticle(context, caller, articleId, (article) =>
-    article.status === 'deleted' ? null : { status: 'deleted' },
-  );
+  await runInTransaction(context, async (context) => {
+    const article = await lockArticle(context, caller, articleId);
+    if (article.status !== 'deleted') await saveChanges(context, article, { status: 'deleted' });
+  });
+  await eraseDeletedText(context, articleId);
+  return loadArticle(context, caller, articleId);
 }

@@ -1,11 +1,11 @@
 import { and, eq, ne } from 'drizzle-orm';
 import { articles, articleViews, likes } from '../db/tables/articles.ts';
 import { companies } from '../db/tables/companies.ts';
-import { ApiError, createNotFoundError } from '../lib/errors.ts';
-import { formatUtcDay } from '../lib/utcDay.ts';
+import { createNotFoundError } from '../lib/errors.ts';
+import { formatUtcDay } from '../lib/time.ts';
 import type { Member } from './access.ts';
 import type { Context } from './context.ts';
-import { isCompanyUnblocked } from './reachability.ts';
+import { createCompanyUnavailableError, isCompanyUnblocked } from './reachability.ts';
 
 interface PublishedArticle {
   companyId: string;
@@ -37,8 +37,7 @@ export async function loadPublishedArticle(
 }
 
 export function assertCanInteract({ companyId, isUnblocked }: PublishedArticle): void {
-  if (isUnblocked) return;
-  throw new ApiError(409, 'company_unavailable', `company ${companyId} cannot be contacted`);
+  if (!isUnblocked) throw createCompanyUnavailableError(companyId);
 }
 
 /** Counts one view per user and UTC day, and none by the members of the article's own company. */

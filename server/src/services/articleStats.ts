@@ -12,18 +12,20 @@ import {
 } from 'drizzle-orm';
 import { range } from 'es-toolkit';
 import { getOnlyRow } from '../db/client.ts';
+import { isAfterCursor, isBeforeCursor } from '../db/cursors.ts';
 import { articles, articleViews } from '../db/tables/articles.ts';
 import { createPage, type Page } from '../lib/pagination.ts';
-import { addMilliseconds, DAY_MS } from '../lib/time.ts';
-import { formatUtcDay } from '../lib/utcDay.ts';
+import { addMilliseconds, DAY_MS, formatUtcDay } from '../lib/time.ts';
 import type { ArticleStatsPage, ArticleStatsQuery, DailyViews } from '../schemas/statistics.ts';
 import type { Member } from './access.ts';
-import { articleCountColumns } from './articleSummaries.ts';
+import { likeCount } from './articleSummaries.ts';
 import type { Context } from './context.ts';
 
 const countColumns = {
   viewCount: sql<number>`(SELECT count(*)::int FROM article_views WHERE article_id = articles.id)`,
-  ...articleCountColumns,
+  likeCount,
+  // Counts for the company, so no reader's blocks apply.
+  commentCount: sql<number>`(SELECT count(*)::int FROM comments WHERE article_id = articles.id AND NOT deleted)`,
 };
 
 /** Each key is an integer, so that one cursor format serves every sort. */
@@ -47,13 +49,13 @@ export async function listArticleStats(
     isNotNull(articles.publishedAt),
   );
   const sortKey = sql`${sortKeys[sort]}::bigint`.mapWith(Number);
-  const [sortBy, cursorOperator] = order === 'asc' ? [asc, sql`>`] : [desc, sql`<`];
+  const [sortBy, isPastCursor] = order === 'asc' ? [asc, isAfterCursor] : [desc, isBeforeCursor];
   const { id, title, status, publishedAt } = articles;
 
   const rows = await context.database
     .select({ article: { id, title, status, publishedAt }, ...countColumns, sortKey })
     .from(articles)
-    .where(and(wasPublished, cursor && sql`(${sortKey}, ${id}) ${cursorOperator} ${cursor}`))
+    .where(and(wasPublished, isPastCursor([sortKey, id], cursor)))
     .orderBy(sortBy(sortKey), sortBy(id))
     .limit(limit + 1);
   const totals = await context.database

@@ -1,14 +1,17 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { articles } from '../db/tables/articles.ts';
+import { isUserUnblocked } from './reachability.ts';
 import { companySummaryColumns, selectImageUrl, userSummaryColumns } from './summaries.ts';
 
-/** Index-only counts for the `articles` row of the enclosing query. */
-export const articleCountColumns = {
-  likeCount: sql<number>`(SELECT count(*)::int FROM likes WHERE article_id = articles.id)`,
-  commentCount: sql<number>`(
-    SELECT count(*)::int FROM comments WHERE article_id = articles.id AND NOT deleted
-  )`,
-};
+/** An index-only count for the `articles` row of the enclosing query. */
+export const likeCount = sql<number>`(SELECT count(*)::int FROM likes WHERE article_id = articles.id)`;
+
+/** True for the `comments` rows that are not deleted, of a suspended company or of a blocked person. */
+export function isCommentVisible(readerUserId: string | SQLWrapper): SQL {
+  return sql`(NOT comments.deleted
+    AND comments.company_id NOT IN (SELECT id FROM companies WHERE status = 'suspended')
+    AND ${isUserUnblocked(readerUserId, sql`comments.user_id`)})`;
+}
 
 /** For `articles` joined with its company and left-joined with its author. Never reads the body. */
 export const articleSummaryColumns = {
@@ -21,10 +24,24 @@ export const articleSummaryColumns = {
   updatedAt: articles.updatedAt,
   company: companySummaryColumns,
   author: userSummaryColumns,
-  ...articleCountColumns,
+  likeCount,
+  commentCount: sql<number>`(SELECT count(*)::int FROM comments WHERE article_id = articles.id AND NOT deleted)`,
 };
 
 /** A scalar subquery, because PostgreSQL can plan EXISTS as a scan of all of the user's likes. */
 export function selectIsLiked(userId: string | SQLWrapper): SQL<boolean> {
   return sql`(SELECT true FROM likes WHERE article_id = articles.id AND user_id = ${userId}) IS NOT NULL`;
+}
+
+/** The columns of an article summary that depend on its reader. */
+export function selectReaderColumns(readerUserId: string | SQLWrapper): {
+  isLiked: SQL<boolean>;
+  commentCount: SQL<number>;
+} {
+  return {
+    isLiked: selectIsLiked(readerUserId),
+    commentCount: sql`(
+      SELECT count(*)::int FROM comments WHERE article_id = articles.id AND ${isCommentVisible(readerUserId)}
+    )`,
+  };
 }

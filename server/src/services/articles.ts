@@ -1,4 +1,5 @@
 import { and, desc, eq, ne, sql } from 'drizzle-orm';
+import { isBeforeCursor } from '../db/cursors.ts';
 import { users } from '../db/tables/accounts.ts';
 import { articles } from '../db/tables/articles.ts';
 import { companies } from '../db/tables/companies.ts';
@@ -6,7 +7,7 @@ import { createNotFoundError } from '../lib/errors.ts';
 import { createPage, type Page } from '../lib/pagination.ts';
 import type { Article, ArticleSummary, OwnArticlesQuery } from '../schemas/articles.ts';
 import type { Member } from './access.ts';
-import { articleSummaryColumns, selectIsLiked } from './articleSummaries.ts';
+import { articleSummaryColumns, selectReaderColumns } from './articleSummaries.ts';
 import type { Context } from './context.ts';
 import { isCompanyUnblocked } from './reachability.ts';
 
@@ -20,7 +21,7 @@ export async function loadArticle(
   const [article] = await context.database
     .select({
       ...articleSummaryColumns,
-      isLiked: selectIsLiked(caller.userId),
+      ...selectReaderColumns(caller.userId),
       bodyMd: articles.bodyMd,
       coverImageId: articles.coverImageId,
       version: articles.version,
@@ -57,7 +58,7 @@ export async function listOwnArticles(
   { status, limit, cursor }: OwnArticlesQuery,
 ): Promise<Page<ArticleSummary>> {
   const rows = await context.database
-    .select({ ...articleSummaryColumns, isLiked: selectIsLiked(caller.userId) })
+    .select({ ...articleSummaryColumns, ...selectReaderColumns(caller.userId) })
     .from(articles)
     .innerJoin(companies, eq(companies.id, articles.companyId))
     .leftJoin(users, eq(users.id, articles.authorId))
@@ -65,7 +66,7 @@ export async function listOwnArticles(
       and(
         eq(articles.companyId, caller.companyId),
         status ? eq(articles.status, status) : ne(articles.status, 'deleted'),
-        cursor && sql`(${articles.updatedAt}, ${articles.id}) < ${cursor}`,
+        isBeforeCursor([articles.updatedAt, articles.id], cursor),
       ),
     )
     .orderBy(desc(articles.updatedAt), desc(articles.id))

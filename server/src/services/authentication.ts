@@ -1,7 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { once } from 'es-toolkit';
 import { sessions, users } from '../db/tables/accounts.ts';
-import { presencePings } from '../db/tables/presence.ts';
 import { ApiError } from '../lib/errors.ts';
 import type { RateLimit } from '../lib/rateLimiter.ts';
 import { generateToken, hashPassword, verifyPassword } from '../lib/secrets.ts';
@@ -11,6 +10,7 @@ import { authorizeCaller, type SignedInUser } from './access.ts';
 import { getUser, userColumns } from './accounts.ts';
 import { runInTransaction, type Context } from './context.ts';
 import { enqueueVerificationEmail } from './emailVerification.ts';
+import { deletePing } from './presence.ts';
 import { createSession, revokeSessions } from './sessions.ts';
 
 /** High because every visitor of a trade fair can share one IP address. */
@@ -92,6 +92,6 @@ export async function restoreSession(context: Context, token: string): Promise<S
 export async function signOut(context: Context, caller: SignedInUser): Promise<void> {
   await runInTransaction(context, async (context) => {
     await revokeSessions(context, eq(sessions.id, caller.sessionId));
-    await context.database.delete(presencePings).where(eq(presencePings.userId, caller.userId));
+    await deletePing(context, caller.userId);
   });
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { and, desc, eq, ne, not, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, type SQL } from 'drizzle-orm';
+import { isBeforeCursor } from '../db/cursors.ts';
 import { users } from '../db/tables/accounts.ts';
 import { articles, comments } from '../db/tables/articles.ts';
 import { companies } from '../db/tables/companies.ts';
@@ -11,13 +12,16 @@ import type { Comment, CreateCommentRequest } from '../schemas/comments.ts';
 import type { PageQuery, TimeCursor } from '../schemas/pagination.ts';
 import type { Member } from './access.ts';
 import { assertCanInteract, loadPublishedArticle } from './articleEngagement.ts';
+import { isCommentVisible } from './articleSummaries.ts';
 import { emitCompanyChange } from './changeEvents.ts';
 import { runInTransaction, type Context } from './context.ts';
 import { createNotifications } from './notificationCreation.ts';
-import { isUserUnblocked } from './reachability.ts';
 import { companySummaryColumns, userSummaryColumns } from './summaries.ts';
+import { eraseDeletedText } from './textErasure.ts';
 
 const COMMENT_RATE_LIMIT: RateLimit = { name: 'comments', maxCount: 120, windowMs: MINUTE_MS };
+
+type CommentRow = Comment & { publisherCompanyId: string };
 
 /** Loads the newest `rowLimit` comments that match `condition`, with no access check. */
 async function loadComments(
@@ -25,7 +29,7 @@ async function loadComments(
   caller: Member,
   condition: SQL | undefined,
   rowLimit: number,
-): Promise<Comment[]> {
+): Promise<CommentRow[]> {
   const rows = await context.database
     .select({
       id: comments.id,
@@ -44,21 +48,25 @@ async function loadComments(
     .orderBy(desc(comments.createdAt), desc(comments.id))
     .limit(rowLimit);
 
-  return rows.map(({ publisherCompanyId, ...comment }) => ({
+  return rows.map((comment) => ({
     ...comment,
     canDelete:
       comment.user?.id === caller.userId ||
-      (caller.role === 'admin' && caller.companyId === publisherCompanyId),
+      (caller.role === 'admin' && caller.companyId === comment.publisherCompanyId),
   }));
 }
 
-async function loadComment(context: Context, caller: Member, commentId: string): Promise<Comment> {
+async function loadComment(
+  context: Context,
+  caller: Member,
+  commentId: string,
+): Promise<CommentRow> {
   const [comment] = await loadComments(context, caller, eq(comments.id, commentId), 1);
   if (!comment) throw createNotFoundError('comment', commentId);
   return comment;
 }
 
-/** Lists newest first, without the comments of blocked people and suspended companies. */
+/** Lists the comments that are visible to the caller, newest first. */
 export async function listComments(
   context: Context,
   caller: Member,
@@ -68,10 +76,8 @@ export async function listComments(
   await loadPublishedArticle(context, caller, articleId);
   const condition = and(
     eq(comments.articleId, articleId),
-    not(comments.deleted),
-    ne(companies.status, 'suspended'),
-    isUserUnblocked(caller.userId, comments.userId),
-    cursor && sql`(${comments.createdAt}, ${comments.id}) < ${cursor}`,
+    isCommentVisible(caller.userId),
+    isBeforeCursor([comments.createdAt, comments.id], cursor),
   );
   const rows = await loadComments(context, caller, condition, limit + 1);
   return createPage(rows, limit, (row) => [row.createdAt, row.id]);
@@ -125,5 +131,7 @@ export async function deleteComment(
     throw new ApiError(403, 'admin_required', detail);
   }
   await context.database.update(comments).set({ deleted: true }).where(eq(comments.id, commentId));
+  await eraseDeletedText(context, commentId);
+  await emitCompanyChange(context, [comment.publisherCompanyId], ['articles']);
   return comment;
 }

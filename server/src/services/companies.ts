@@ -1,5 +1,5 @@
-import { and, eq, sql } from 'drizzle-orm';
-import { getOnlyRow } from '../db/client.ts';
+import { and, eq } from 'drizzle-orm';
+import { isAfterCursor } from '../db/cursors.ts';
 import { companies } from '../db/tables/companies.ts';
 import { ApiError, createNotFoundError } from '../lib/errors.ts';
 import { createPage, type Page } from '../lib/pagination.ts';
@@ -28,13 +28,14 @@ const companyColumns = {
   createdAt: companies.createdAt,
 };
 
-async function getCompany(context: Context, companyId: string): Promise<Company> {
-  return getOnlyRow(
-    await context.database
-      .select(companyColumns)
-      .from(companies)
-      .where(eq(companies.id, companyId)),
-  );
+/** Loads a company of any status, with no access check. Throws a 404 for a missing one. */
+export async function getCompany(context: Context, companyId: string): Promise<Company> {
+  const [company] = await context.database
+    .select(companyColumns)
+    .from(companies)
+    .where(eq(companies.id, companyId));
+  if (!company) throw createNotFoundError('company', companyId);
+  return company;
 }
 
 function getNormalizedColumns({ name, city }: Pick<Company, 'name' | 'city'>): {
@@ -121,7 +122,7 @@ export async function listSameNameCompanies(
         eq(companies.normalizedName, normalizeText(name)),
         eq(companies.country, country),
         eq(companies.status, 'active'),
-        cursor && sql`(${companies.createdAt}, ${companies.id}) > ${cursor}`,
+        isAfterCursor([companies.createdAt, companies.id], cursor),
       ),
     )
     .orderBy(companies.createdAt, companies.id)

@@ -1,12 +1,14 @@
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
+import { isBeforeCursor } from '../db/cursors.ts';
 import { companies } from '../db/tables/companies.ts';
 import { companyBlocks } from '../db/tables/safety.ts';
-import { ApiError, createNotFoundError } from '../lib/errors.ts';
+import { ApiError } from '../lib/errors.ts';
 import { createPage, type Page } from '../lib/pagination.ts';
 import type { PageQuery, TimeCursor } from '../schemas/pagination.ts';
 import type { CompanyBlock } from '../schemas/safety.ts';
 import type { Member } from './access.ts';
 import { emitCompanyChange } from './changeEvents.ts';
+import { getCompany } from './companies.ts';
 import { lockCompanies } from './companyLocks.ts';
 import { runInTransaction, type Context } from './context.ts';
 import { closeOpenLink } from './linkDecisions.ts';
@@ -21,12 +23,10 @@ export async function blockCompany(
   if (blockedCompanyId === caller.companyId) {
     throw new ApiError(409, 'own_company', 'companyId must not be the company of the caller');
   }
-  if ((await context.database.$count(companies, eq(companies.id, blockedCompanyId))) === 0) {
-    throw createNotFoundError('company', blockedCompanyId);
-  }
+  const blockedCompany = await getCompany(context, blockedCompanyId);
 
   await runInTransaction(context, async (context) => {
-    const companyIds = [caller.companyId, blockedCompanyId];
+    const companyIds = [caller.companyId, blockedCompany.id];
     await lockCompanies(context, companyIds);
     await context.database
       .insert(companyBlocks)
@@ -69,7 +69,7 @@ export async function listCompanyBlocks(
     .where(
       and(
         eq(companyBlocks.companyId, caller.companyId),
-        cursor && sql`(${createdAt}, ${companies.id}) < (${cursor[0]}, ${cursor[1]})`,
+        isBeforeCursor([createdAt, companies.id], cursor),
       ),
     )
     .orderBy(desc(createdAt), desc(companies.id))

@@ -1,4 +1,5 @@
-import { and, eq, inArray, like, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, like, ne, or, type SQL } from 'drizzle-orm';
+import { isAfterCursor } from '../db/cursors.ts';
 import { companies } from '../db/tables/companies.ts';
 import { connections } from '../db/tables/links.ts';
 import { createPage, type Page } from '../lib/pagination.ts';
@@ -13,7 +14,7 @@ import type { Context } from './context.ts';
 import { isCompanyUnblocked } from './reachability.ts';
 import { companySummaryColumns } from './summaries.ts';
 
-async function selectConnections(
+async function loadConnections(
   context: Context,
   caller: Member,
   condition: SQL | undefined,
@@ -28,7 +29,7 @@ async function selectConnections(
       and(
         eq(connections.companyId, caller.companyId),
         condition,
-        cursor && sql`(${normalizedName}, ${companies.id}) > (${cursor[0]}, ${cursor[1]})`,
+        isAfterCursor([normalizedName, companies.id], cursor),
       ),
     )
     .orderBy(normalizedName, companies.id)
@@ -49,7 +50,7 @@ export function listConnections(
       or(like(companies.normalizedName, pattern), like(companies.normalizedCity, pattern)),
     );
   const condition = and(ne(companies.status, 'suspended'), ...wordConditions);
-  return selectConnections(context, caller, condition, pageQuery);
+  return loadConnections(context, caller, condition, pageQuery);
 }
 
 /** Lists the caller's connections that `companyId` is also linked with. */
@@ -68,5 +69,5 @@ export function listConnectionsSharedWith(
     inArray(companies.id, connectedCompanyIds),
     isCompanyUnblocked(caller.companyId, companyId),
   );
-  return selectConnections(context, caller, condition, pageQuery);
+  return loadConnections(context, caller, condition, pageQuery);
 }

@@ -4,13 +4,13 @@ import { emitCompanyChange } from './changeEvents.ts';
 import type { Context } from './context.ts';
 
 /**
- * Cancels the pending introductions in which both companies take part. Call it when they link,
- * unlink or block: the introduction is then needless, or its introducer no longer links both sides.
+ * Cancels the pending introductions in which all of `companyIds` take part. Call it for a company
+ * that is archived, and for a pair that links, unlinks or blocks: the introduction is then needless,
+ * or its introducer no longer links both sides.
  */
 export async function cancelObsoleteIntroductions(
   context: Context,
-  companyId: string,
-  otherCompanyId: string,
+  companyIds: string[],
 ): Promise<void> {
   const { requesterCompanyId, introducerCompanyId, targetCompanyId } = introductions;
   const participantIds = sql`(${requesterCompanyId}, ${introducerCompanyId}, ${targetCompanyId})`;
@@ -20,12 +20,15 @@ export async function cancelObsoleteIntroductions(
     .where(
       and(
         eq(introductions.status, 'pending'),
-        sql`${companyId} IN ${participantIds} AND ${otherCompanyId} IN ${participantIds}`,
+        ...companyIds.map((companyId) => sql`${companyId} IN ${participantIds}`),
       ),
     )
     .returning({ requesterCompanyId, introducerCompanyId });
   if (cancelledRows.length === 0) return;
 
-  const companyIds = cancelledRows.flatMap((row) => Object.values(row));
-  await emitCompanyChange(context, companyIds, ['introductions']);
+  const affectedCompanyIds = cancelledRows.flatMap((row) => [
+    row.requesterCompanyId,
+    row.introducerCompanyId,
+  ]);
+  await emitCompanyChange(context, affectedCompanyIds, ['introductions']);
 }

@@ -1,6 +1,7 @@
 import { and, desc, eq, inArray, ne, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { keyBy } from 'es-toolkit';
+import { isBeforeCursor } from '../db/cursors.ts';
 import { users } from '../db/tables/accounts.ts';
 import { companies } from '../db/tables/companies.ts';
 import { introductions } from '../db/tables/links.ts';
@@ -27,7 +28,7 @@ function hasActiveParticipants(context: Context): SQL {
     )}`;
 }
 
-async function selectIntroductions(
+async function loadIntroductions(
   context: Context,
   condition: SQL | undefined,
   limit: number,
@@ -71,7 +72,7 @@ export async function getIntroduction(
     eq(introductions.id, introductionId),
     or(eq(requesterCompanyId, ownCompanyId), eq(introducerCompanyId, ownCompanyId)),
   );
-  const [introduction] = await selectIntroductions(context, condition, 1);
+  const [introduction] = await loadIntroductions(context, condition, 1);
   if (!introduction) throw createNotFoundError('introduction', introductionId);
   return introduction;
 }
@@ -88,9 +89,9 @@ export async function listIntroductions(
       ? isAwaitingAnswer(caller.companyId)
       : and(eq(requesterCompanyId, caller.companyId), ne(introductions.status, 'cancelled')),
     query.targetCompanyId ? eq(targetCompanyId, query.targetCompanyId) : undefined,
-    cursor && sql`(${introductions.createdAt}, ${introductions.id}) < (${cursor[0]}, ${cursor[1]})`,
+    isBeforeCursor([introductions.createdAt, introductions.id], cursor),
   );
-  const rows = await selectIntroductions(context, condition, limit + 1);
+  const rows = await loadIntroductions(context, condition, limit + 1);
   return createPage(rows, limit, (introduction) => [introduction.createdAt, introduction.id]);
 }
 
@@ -98,8 +99,7 @@ function isAwaitingAnswer(companyId: string): SQL | undefined {
   return and(eq(introducerCompanyId, companyId), eq(introductions.status, 'pending'));
 }
 
-/** Returns a scalar subquery. */
-export function countIncomingIntroductions(context: Context, companyId: string): SQL<number> {
+export function selectIncomingIntroductionCount(context: Context, companyId: string): SQL<number> {
   return sql`${context.database
     .select({ count: sql`count(*)::int` })
     .from(introductions)

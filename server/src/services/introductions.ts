@@ -6,7 +6,8 @@ import type { RateLimit } from '../lib/rateLimiter.ts';
 import { DAY_MS } from '../lib/time.ts';
 import type { CreateIntroductionRequest, Introduction } from '../schemas/introductions.ts';
 import type { Member } from './access.ts';
-import { emitCompanyChange, listActiveUserIds } from './changeEvents.ts';
+import { isActiveMember } from './activeMembers.ts';
+import { emitCompanyChange } from './changeEvents.ts';
 import { lockCompanies } from './companyLocks.ts';
 import { runInTransaction, type Context } from './context.ts';
 import { getIntroduction } from './introductionQueries.ts';
@@ -123,13 +124,13 @@ async function notifyRequester(
   { id, requester, requestedBy }: Introduction,
   decision: 'accepted' | 'declined',
 ): Promise<void> {
-  const memberIds = await listActiveUserIds(context, [requester.id]);
-  const userIds = memberIds.filter((userId) => userId === requestedBy?.id);
+  const isSenderMember =
+    requestedBy && (await isActiveMember(context, requester.id, requestedBy.id));
   await createNotifications(context, {
     type: `introduction_${decision}`,
     subjectId: id,
     companyId: requester.id,
-    recipients: userIds.length > 0 ? { userIds } : 'admins',
+    recipients: isSenderMember ? { userIds: [requestedBy.id] } : 'admins',
     actor: caller,
   });
 }

@@ -12,8 +12,8 @@ import { companySummaryColumns } from './summaries.ts';
 
 export const INVITATION_LIFETIME_DAYS = 7;
 
-export const INVITATION_EMAIL_JOB: JobType<{ invitationId: string }> = {
-  name: 'send_invitation_email',
+export const invitationEmailJobType: JobType<{ invitationId: string }> = {
+  name: 'invitation_email',
   payloadSchema: z.object({ invitationId: z.uuid() }),
 };
 
@@ -78,3 +78,5 @@ export async function sendInvitationEmail(context: Context, invitationId: string
     }),
   });
 }
+
+export { invitationEmailJobType as INVITATION_EMAIL_JOB };

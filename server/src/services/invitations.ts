@@ -1,5 +1,6 @@
-import { and, desc, eq, gt, sql } from 'drizzle-orm';
+import { and, desc, eq, gt } from 'drizzle-orm';
 import { getOnlyRow } from '../db/client.ts';
+import { isBeforeCursor } from '../db/cursors.ts';
 import { users } from '../db/tables/accounts.ts';
 import { invitations, memberships } from '../db/tables/memberships.ts';
 import { ApiError, createNotFoundError } from '../lib/errors.ts';
@@ -12,7 +13,7 @@ import type { Member } from './access.ts';
 import { emitCompanyChange } from './changeEvents.ts';
 import { lockCompanies } from './companyLocks.ts';
 import { runInTransaction, type Context } from './context.ts';
-import { INVITATION_EMAIL_JOB, INVITATION_LIFETIME_DAYS } from './invitationEmail.ts';
+import { INVITATION_LIFETIME_DAYS, invitationEmailJobType } from './invitationEmail.ts';
 import { enqueueJob } from './jobQueue.ts';
 import { assertActiveAdmin } from './membershipRules.ts';
 
@@ -69,7 +70,7 @@ export async function createInvitation(
     );
     await enqueueJob(
       context,
-      INVITATION_EMAIL_JOB,
+      invitationEmailJobType,
       { invitationId: invitation.id },
       { deduplicationKey: `invitation:${invitation.id}` },
     );
@@ -91,7 +92,7 @@ export async function listInvitations(
       and(
         eq(invitations.companyId, caller.companyId),
         gt(invitations.expiresAt, context.clock.now()),
-        cursor && sql`(${invitations.createdAt}, ${invitations.id}) < ${cursor}`,
+        isBeforeCursor([invitations.createdAt, invitations.id], cursor),
       ),
     )
     .orderBy(desc(invitations.createdAt), desc(invitations.id))

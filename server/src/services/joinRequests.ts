@@ -1,12 +1,12 @@
 import { and, eq } from 'drizzle-orm';
-import { companies } from '../db/tables/companies.ts';
 import { invitations, memberships } from '../db/tables/memberships.ts';
-import { ApiError, createNotFoundError } from '../lib/errors.ts';
+import { ApiError } from '../lib/errors.ts';
 import type { RateLimit } from '../lib/rateLimiter.ts';
 import { DAY_MS } from '../lib/time.ts';
 import type { Membership } from '../schemas/memberships.ts';
 import type { Member, SignedInUser } from './access.ts';
 import { emitCompanyChange, emitUserChange } from './changeEvents.ts';
+import { getCompany } from './companies.ts';
 import { lockCompanies } from './companyLocks.ts';
 import { runInTransaction, type Context } from './context.ts';
 import {
@@ -16,19 +16,10 @@ import {
 } from './membershipRules.ts';
 import { getMembership } from './memberships.ts';
 import { createNotifications } from './notificationCreation.ts';
+import { createCompanyUnavailableError } from './reachability.ts';
 
 /** Each request notifies admins, so requesting and withdrawing in a loop must end. */
 const JOIN_REQUEST_LIMIT: RateLimit = { name: 'join_requests', maxCount: 20, windowMs: DAY_MS };
-
-async function assertCompanyJoinable(context: Context, companyId: string): Promise<void> {
-  const [company] = await context.database
-    .select({ status: companies.status })
-    .from(companies)
-    .where(eq(companies.id, companyId));
-  if (!company) throw createNotFoundError('company', companyId);
-  if (company.status !== 'active')
-    throw new ApiError(409, 'company_unavailable', `company ${companyId} takes no join requests`);
-}
 
 /** A repeated request for the same company returns the existing membership. */
 export async function requestToJoin(
@@ -40,7 +31,8 @@ export async function requestToJoin(
 
   return runInTransaction(context, async (context) => {
     await lockCompanies(context, [companyId]);
-    await assertCompanyJoinable(context, companyId);
+    const company = await getCompany(context, companyId);
+    if (company.status !== 'active') throw createCompanyUnavailableError(companyId);
     const currentMembership = await findCurrentMembership(context, userId);
     if (currentMembership?.companyId === companyId)
       return getMembership(context, currentMembership.id);

@@ -7,7 +7,8 @@ import { ApiError, createValidationError } from '../lib/errors.ts';
 import { normalizeText } from '../lib/text.ts';
 import type { CreateLeadRequest, Lead, UpdateLeadRequest } from '../schemas/leads.ts';
 import type { Member } from './access.ts';
-import { emitCompanyChange, listActiveUserIds } from './changeEvents.ts';
+import { listActiveUserIds } from './activeMembers.ts';
+import { emitCompanyChange } from './changeEvents.ts';
 import { lockCompanies } from './companyLocks.ts';
 import { runInTransaction, type Context } from './context.ts';
 import { findLeads, getLead } from './leadQueries.ts';
@@ -164,15 +165,13 @@ export function updateLead(
       })
       .where(eq(leads.id, leadId));
     if (stage && stage !== lead.stage) {
-      await context.database
-        .insert(leadEvents)
-        .values({
-          leadId,
-          type: 'stage_changed',
-          stage,
-          actorUserId: caller.userId,
-          createdAt: now,
-        });
+      await context.database.insert(leadEvents).values({
+        leadId,
+        type: 'stage_changed',
+        stage,
+        actorUserId: caller.userId,
+        createdAt: now,
+      });
     }
     return getLead(context, caller, leadId);
   });

@@ -3,7 +3,8 @@ import { links } from '../db/tables/links.ts';
 import { ApiError } from '../lib/errors.ts';
 import type { Link } from '../schemas/links.ts';
 import type { Member } from './access.ts';
-import { emitCompanyChange, listActiveUserIds } from './changeEvents.ts';
+import { listActiveUserIds } from './activeMembers.ts';
+import { emitCompanyChange } from './changeEvents.ts';
 import { lockCompanies } from './companyLocks.ts';
 import { runInTransaction, type Context } from './context.ts';
 import { cancelObsoleteIntroductions } from './introductionCancellation.ts';
@@ -48,7 +49,7 @@ export async function activateLink(
 ): Promise<void> {
   const { requesterCompanyId, targetCompanyId } = link;
   await applyTransition(context, [requesterCompanyId, targetCompanyId], TRANSITIONS.accept);
-  await cancelObsoleteIntroductions(context, requesterCompanyId, targetCompanyId);
+  await cancelObsoleteIntroductions(context, [requesterCompanyId, targetCompanyId]);
 
   const adminIds = await listActiveUserIds(context, [requesterCompanyId], 'admin');
   const memberIds = await listActiveUserIds(context, [requesterCompanyId]);
@@ -70,7 +71,7 @@ export async function closeOpenLink(
 ): Promise<void> {
   await applyTransition(context, [companyId, otherCompanyId], TRANSITIONS.cancel);
   await applyTransition(context, [companyId, otherCompanyId], TRANSITIONS.unlink);
-  await cancelObsoleteIntroductions(context, companyId, otherCompanyId);
+  await cancelObsoleteIntroductions(context, [companyId, otherCompanyId]);
 }
 
 /** Repeating an action that has succeeded returns the link unchanged. */

@@ -1,6 +1,7 @@
 import { and, desc, eq, getTableColumns, notInArray, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { getOnlyRow } from '../db/client.ts';
+import { isBeforeCursor } from '../db/cursors.ts';
 import { users } from '../db/tables/accounts.ts';
 import { companies } from '../db/tables/companies.ts';
 import { connections, links } from '../db/tables/links.ts';
@@ -9,7 +10,7 @@ import { createPage, type Page } from '../lib/pagination.ts';
 import type { Link, NetworkCounts, RequestListQuery } from '../schemas/links.ts';
 import type { Member } from './access.ts';
 import type { Context } from './context.ts';
-import { countIncomingIntroductions } from './introductionQueries.ts';
+import { selectIncomingIntroductionCount } from './introductionQueries.ts';
 import { companySummaryColumns, userSummaryColumns } from './summaries.ts';
 
 const introducers = alias(companies, 'introducers');
@@ -33,10 +34,14 @@ function isListedRequest(
   direction: RequestListQuery['direction'],
 ): SQL | undefined {
   const ownSide = direction === 'incoming' ? links.targetCompanyId : links.requesterCompanyId;
-  return and(eq(ownSide, ownCompanyId), eq(links.status, 'pending'), eq(companies.status, 'active'));
+  return and(
+    eq(ownSide, ownCompanyId),
+    eq(links.status, 'pending'),
+    eq(companies.status, 'active'),
+  );
 }
 
-function selectLinks(
+function loadLinks(
   context: Context,
   ownCompanyId: string,
   condition: SQL | undefined,
@@ -68,7 +73,7 @@ export async function getLink(
     eq(links.id, linkId),
     or(eq(links.requesterCompanyId, ownCompanyId), eq(links.targetCompanyId, ownCompanyId)),
   );
-  const [link] = await selectLinks(context, ownCompanyId, condition, 1);
+  const [link] = await loadLinks(context, ownCompanyId, condition, 1);
   if (!link) throw createNotFoundError('link', linkId);
   return link;
 }
@@ -81,9 +86,9 @@ export async function listLinkRequests(
 ): Promise<Page<Link>> {
   const condition = and(
     isListedRequest(caller.companyId, direction),
-    cursor && sql`(${links.createdAt}, ${links.id}) < (${cursor[0]}, ${cursor[1]})`,
+    isBeforeCursor([links.createdAt, links.id], cursor),
   );
-  const rows = await selectLinks(context, caller.companyId, condition, limit + 1);
+  const rows = await loadLinks(context, caller.companyId, condition, limit + 1);
   return createPage(rows, limit, (link) => [link.createdAt, link.id]);
 }
 
@@ -95,7 +100,7 @@ export async function getNetworkCounts(context: Context, caller: Member): Promis
     .from(companies)
     .where(eq(companies.status, 'suspended'));
 
-  function countRequests(direction: RequestListQuery['direction']): SQL<number> {
+  function selectRequestCount(direction: RequestListQuery['direction']): SQL<number> {
     return sql`${database
       .select(rowCount)
       .from(links)
@@ -107,9 +112,9 @@ export async function getNetworkCounts(context: Context, caller: Member): Promis
     await database
       .select({
         connectionCount: rowCount.count,
-        incomingRequestCount: countRequests('incoming'),
-        outgoingRequestCount: countRequests('outgoing'),
-        incomingIntroductionCount: countIncomingIntroductions(context, caller.companyId),
+        incomingRequestCount: selectRequestCount('incoming'),
+        outgoingRequestCount: selectRequestCount('outgoing'),
+        incomingIntroductionCount: selectIncomingIntroductionCount(context, caller.companyId),
       })
       .from(connections)
       .where(

@@ -8,7 +8,7 @@ import type { Context } from './context.ts';
 const DECLINE_COOLDOWN_MS = 30 * DAY_MS;
 
 const OWN_STATE: LinkState = { linkStatus: 'own', linkId: null, canRequestAt: null };
-const UNLINKED_STATE: LinkState = { linkStatus: 'none', linkId: null, canRequestAt: null };
+const NO_LINK_STATE: LinkState = { linkStatus: 'none', linkId: null, canRequestAt: null };
 
 type LinkRowStatus = (typeof links.$inferSelect)['status'];
 
@@ -70,7 +70,7 @@ export function toLinkState(
     const canRequestAt = addMilliseconds(link.decidedAt, DECLINE_COOLDOWN_MS);
     if (canRequestAt > now) return { linkStatus: 'cooldown', linkId: null, canRequestAt };
   }
-  return UNLINKED_STATE;
+  return NO_LINK_STATE;
 }
 
 /** Returns an entry for every id in `companyIds`, using one statement. */
@@ -86,7 +86,7 @@ export async function loadLinkStates(
 
 /** Returns the state of a company in the result of `loadLinkStates`. */
 export function getLinkState(states: Map<string, LinkState>, companyId: string): LinkState {
-  return states.get(companyId) ?? UNLINKED_STATE;
+  return states.get(companyId) ?? NO_LINK_STATE;
 }
 
 export async function loadLinkState(

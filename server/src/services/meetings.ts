@@ -1,5 +1,6 @@
 import { and, eq, gt, inArray, isNull, sql } from 'drizzle-orm';
 import { definePreparedQuery } from '../db/client.ts';
+import { bindCursor, CURSOR_PLACEHOLDERS, isAfterCursor } from '../db/cursors.ts';
 import { users } from '../db/tables/accounts.ts';
 import { companies } from '../db/tables/companies.ts';
 import { conversations, messages } from '../db/tables/messages.ts';
@@ -92,12 +93,9 @@ const getUpcomingMeetingsQuery = definePreparedQuery((database) => {
     .innerJoin(messages, eq(messages.id, upcoming.id))
     .innerJoin(companies, eq(companies.id, upcoming.otherCompanyId))
     .leftJoin(users, eq(users.id, messages.senderUserId))
-    .where(
-      sql`(${messages.meetingAt}, ${messages.id})
-        > (${sql.placeholder('cursorTime')}, ${sql.placeholder('cursorId')})`,
-    )
+    .where(isAfterCursor([messages.meetingAt, messages.id], CURSOR_PLACEHOLDERS))
     .orderBy(messages.meetingAt, messages.id)
-    .limit(sql.placeholder('rowCount'))
+    .limit(sql.placeholder('rowLimit'))
     .prepare('list_upcoming_meetings');
 });
 
@@ -113,9 +111,8 @@ export async function listUpcomingMeetings(
     earliestStart: addMilliseconds(context.clock.now(), -MEETING_DURATION_MS),
     // The window's bounds are inclusive, and back-to-back meetings do not overlap.
     overlapRangeMs: MEETING_DURATION_MS - 1,
-    cursorTime: cursor?.[0] ?? '-infinity',
-    cursorId: cursor?.[1] ?? null,
-    rowCount: limit + 1,
+    ...bindCursor(cursor, '-infinity'),
+    rowLimit: limit + 1,
   });
   const page = createPage(rows, limit, ({ startsAt, id }) => [startsAt, id]);
   const items = page.items.map(({ company, hasOverlap, ...message }) => ({

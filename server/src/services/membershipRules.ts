@@ -12,13 +12,13 @@ export async function lockMembership(
   context: Context,
   membershipId: string,
 ): Promise<MembershipRow | undefined> {
-  const selectMembership = (): Promise<MembershipRow[]> =>
+  const loadMembership = (): Promise<MembershipRow[]> =>
     context.database.select().from(memberships).where(eq(memberships.id, membershipId));
 
-  const [unlockedMembership] = await selectMembership();
+  const [unlockedMembership] = await loadMembership();
   if (!unlockedMembership) return undefined;
   await lockCompanies(context, [unlockedMembership.companyId]);
-  return (await selectMembership())[0];
+  return (await loadMembership())[0];
 }
 
 /** Returns the user's pending or active membership. */
@@ -61,11 +61,6 @@ export async function lockManagedMembership(
   return membership;
 }
 
-function createMembershipExistsError(userId: string): ApiError {
-  const detail = `user ${userId} already has a pending or active membership`;
-  return new ApiError(409, 'membership_exists', detail);
-}
-
 /** Throws a 409 if the user already has a pending or active membership. */
 export async function insertMembership(
   context: Context,
@@ -76,7 +71,10 @@ export async function insertMembership(
     .values({ ...values, createdAt: context.clock.now() })
     .onConflictDoNothing()
     .returning();
-  if (!membership) throw createMembershipExistsError(values.userId);
+  if (!membership) {
+    const detail = `user ${values.userId} already has a pending or active membership`;
+    throw new ApiError(409, 'membership_exists', detail);
+  }
   return membership;
 }
 

@@ -1,5 +1,6 @@
-import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
 import { getOnlyRow } from '../db/client.ts';
+import { isAfterCursor } from '../db/cursors.ts';
 import { users } from '../db/tables/accounts.ts';
 import { memberships } from '../db/tables/memberships.ts';
 import { ApiError } from '../lib/errors.ts';
@@ -20,7 +21,7 @@ import {
 } from './membershipRules.ts';
 import { refreshVerifiedDomain } from './verifiedDomains.ts';
 
-function selectMemberships(
+function loadMemberships(
   context: Context,
   condition: SQL | undefined,
   limit: number,
@@ -35,7 +36,7 @@ function selectMemberships(
 }
 
 export async function getMembership(context: Context, membershipId: string): Promise<Membership> {
-  return getOnlyRow(await selectMemberships(context, eq(memberships.id, membershipId), 1));
+  return getOnlyRow(await loadMemberships(context, eq(memberships.id, membershipId), 1));
 }
 
 /** Lists the members or the join requests of the caller's company, oldest first. */
@@ -47,9 +48,9 @@ export async function listMemberships(
   const condition = and(
     eq(memberships.companyId, caller.companyId),
     eq(memberships.status, status),
-    cursor && sql`(${memberships.createdAt}, ${memberships.id}) > ${cursor}`,
+    isAfterCursor([memberships.createdAt, memberships.id], cursor),
   );
-  const rows = await selectMemberships(context, condition, limit + 1);
+  const rows = await loadMemberships(context, condition, limit + 1);
   return createPage(rows, limit, ({ createdAt, id }) => [createdAt, id]);
 }
 

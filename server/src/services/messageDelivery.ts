@@ -48,8 +48,8 @@ export async function broadcastMessage(
   message: Message,
 ): Promise<void> {
   const participants = await listParticipants(context, sender, otherCompanyId);
-  const [viewers, blockers] = partition(participants, ({ isSenderVisible }) => isSenderVisible);
-  context.realtime.emitToUsers(getUserIds(viewers), 'message:new', message);
+  const [readers, blockers] = partition(participants, ({ isSenderVisible }) => isSenderVisible);
+  context.realtime.emitToUsers(getUserIds(readers), 'message:new', message);
   context.realtime.emitToUsers(
     getUserIds(blockers),
     'message:new',

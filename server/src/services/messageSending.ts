@@ -1,12 +1,12 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { getOnlyRow } from '../db/client.ts';
-import { memberships } from '../db/tables/memberships.ts';
 import { messages } from '../db/tables/messages.ts';
 import { ApiError, createNotFoundError } from '../lib/errors.ts';
 import type { RateLimit } from '../lib/rateLimiter.ts';
 import { MINUTE_MS } from '../lib/time.ts';
 import type { Message, MessageRequest } from '../schemas/messages.ts';
 import type { Member } from './access.ts';
+import { isActiveMember } from './activeMembers.ts';
 import { runInTransaction, type Context } from './context.ts';
 import { getOtherCompanyId } from './conversationAccess.ts';
 import { allocateSequence } from './conversationSequence.ts';
@@ -36,7 +36,10 @@ export async function sendMessage(
 
     const { replacedMeetingId, recipientUserId } = request;
     await assertCompanyReachable(context, caller.companyId, otherCompanyId);
-    if (recipientUserId) await assertActiveMember(context, otherCompanyId, recipientUserId);
+    if (recipientUserId && !(await isActiveMember(context, otherCompanyId, recipientUserId))) {
+      const detail = `recipientUserId ${recipientUserId} is not an active member of company ${otherCompanyId}`;
+      throw new ApiError(409, 'recipient_unavailable', detail);
+    }
     const message = await insertMessage(context, caller, otherCompanyId, request);
     if (replacedMeetingId) {
       await markMeetingRescheduled(context, caller, request.conversationId, replacedMeetingId);
@@ -68,25 +71,6 @@ async function findStoredMessage(
     );
   }
   return message;
-}
-
-async function assertActiveMember(
-  context: Context,
-  companyId: string,
-  userId: string,
-): Promise<void> {
-  const membershipCount = await context.database.$count(
-    memberships,
-    and(
-      eq(memberships.userId, userId),
-      eq(memberships.companyId, companyId),
-      eq(memberships.status, 'active'),
-    ),
-  );
-  if (membershipCount === 0) {
-    const detail = `recipientUserId ${userId} is not an active member of company ${companyId}`;
-    throw new ApiError(409, 'recipient_unavailable', detail);
-  }
 }
 
 async function insertMessage(

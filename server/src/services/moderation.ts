@@ -7,6 +7,7 @@ import { createNotFoundError } from '../lib/errors.ts';
 import { emitCompanyChange } from './changeEvents.ts';
 import { runInTransaction, type Context } from './context.ts';
 import { findReportSubject, type ReportSubject } from './reportSubjects.ts';
+import { eraseDeletedText } from './textErasure.ts';
 
 export const REMOVABLE_TYPES = ['article', 'comment', 'message'] as const;
 type RemovableType = (typeof REMOVABLE_TYPES)[number];
@@ -35,12 +36,13 @@ export async function listOpenReports(context: Context, limit: number): Promise<
 }
 
 export async function resolveReport(context: Context, reportId: string): Promise<void> {
-  const resolvedRows = await context.database
+  const [report] = await context.database
     .update(reports)
     .set({ resolvedAt: context.clock.now() })
     .where(and(eq(reports.id, reportId), isNull(reports.resolvedAt)))
-    .returning({ id: reports.id });
-  if (resolvedRows.length === 0) throw createNotFoundError('open report', reportId);
+    .returning({ subjectId: reports.subjectId });
+  if (!report) throw createNotFoundError('open report', reportId);
+  await eraseDeletedText(context, report.subjectId);
 }
 
 export async function resolveReportsOfSubject(context: Context, subjectId: string): Promise<void> {
@@ -70,7 +72,7 @@ const REMOVALS: Record<RemovableType, (context: Context, id: string) => Promise<
       .where(eq(messages.id, id)),
 };
 
-/** Removes the content for everyone and resolves its reports. */
+/** Removes the content for everyone, erases its text and resolves its reports. */
 export async function removeContent(
   context: Context,
   type: RemovableType,
@@ -84,4 +86,5 @@ export async function removeContent(
     if (subject.readerCompanyIds)
       await emitCompanyChange(context, subject.readerCompanyIds, ['conversations', 'meetings']);
   });
+  await eraseDeletedText(context, id);
 }

@@ -1,8 +1,9 @@
 import { and, inArray, ne } from 'drizzle-orm';
 import { users } from '../db/tables/accounts.ts';
 import { notifications, type NotificationType } from '../db/tables/notifications.ts';
+import { listActiveUserIds } from './activeMembers.ts';
 import { enqueueUnreadCheck, notificationPushJobType } from './alertQueue.ts';
-import { emitUserChange, listActiveUserIds } from './changeEvents.ts';
+import { emitUserChange } from './changeEvents.ts';
 import type { Context } from './context.ts';
 import { enqueueJob } from './jobQueue.ts';
 import { NOTIFICATION_DEFINITIONS } from './notificationTypes.ts';

@@ -1,4 +1,5 @@
 import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { Config } from '../config.ts';
 import {
   notificationCategory,
   notificationChannel,
@@ -76,6 +77,10 @@ export async function updatePreference(
       .onConflictDoNothing();
   }
   emitUserChange(context, [userId], ['notifications']);
+}
+
+export function getUnsubscribePageUrl(config: Config, token: string): string {
+  return `${config.webUrl}/unsubscribe?token=${encodeURIComponent(token)}`;
 }
 
 /** Turns email off in every category for the recipient of the email that carried `token`. */

@@ -94,7 +94,7 @@ type NotificationLoader = (
  */
 export function defineNotificationLoader(
   channel: NotificationChannel,
-  conditions: SQL[],
+  conditions: (SQL | undefined)[],
 ): NotificationLoader {
   const getQuery = definePreparedQuery((database) =>
     database

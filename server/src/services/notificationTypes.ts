@@ -5,7 +5,7 @@ import {
 } from '../db/tables/notifications.ts';
 
 /** What the text of a notification is built from. A field is empty when it does not apply. */
-export interface NotificationFacts {
+interface NotificationParameters {
   subjectId: string;
   /** The recipient's company. */
   companyName: string;
@@ -19,7 +19,7 @@ export interface NotificationFacts {
   subjectText: string;
 }
 
-export interface NotificationContent {
+interface NotificationContent {
   title: string;
   body: string;
   /** The route of the subject in the app. */
@@ -30,7 +30,7 @@ interface NotificationDefinition {
   category: NotificationCategory;
   /** Whether an email reports the notification when it stays unread. */
   isEmailed?: true;
-  describe(facts: NotificationFacts): NotificationContent;
+  describe(parameters: NotificationParameters): NotificationContent;
 }
 
 function defineMeetingNotification(action: string): NotificationDefinition {

@@ -1,5 +1,6 @@
 import { and, eq, isNull, lt, sql } from 'drizzle-orm';
 import { definePreparedQuery } from '../db/client.ts';
+import { bindCursor, CURSOR_PLACEHOLDERS, isBeforeCursor } from '../db/cursors.ts';
 import { notifications, unreadEmails } from '../db/tables/notifications.ts';
 import { createNotFoundError } from '../lib/errors.ts';
 import { createPage, type Page } from '../lib/pagination.ts';
@@ -9,19 +10,17 @@ import type { PageQuery, TimeCursor } from '../schemas/pagination.ts';
 import type { SignedInUser } from './access.ts';
 import { emitUserChange } from './changeEvents.ts';
 import type { Context } from './context.ts';
-import { isDeliverable, isUnread, defineNotificationLoader } from './notificationQueries.ts';
+import { defineNotificationLoader, isDeliverable, isUnread } from './notificationQueries.ts';
 
 /** The badge shows "99+" from here on. */
 const MAX_UNREAD_COUNT = 100;
 const RETENTION_MS = 90 * DAY_MS;
 
-const FIRST_PAGE_CURSOR = ['infinity', '00000000-0000-0000-0000-000000000000'];
-
 const isOwn = eq(notifications.userId, sql.placeholder('userId'));
 
 const loadPageRows = defineNotificationLoader('in_app', [
   isOwn,
-  sql`(${notifications.createdAt}, ${notifications.id}) < (${sql.placeholder('createdAt')}, ${sql.placeholder('id')})`,
+  isBeforeCursor([notifications.createdAt, notifications.id], CURSOR_PLACEHOLDERS),
 ]);
 
 const getUnreadQuery = definePreparedQuery((database) =>
@@ -38,11 +37,9 @@ export async function listNotifications(
   caller: SignedInUser,
   { limit, cursor }: PageQuery<TimeCursor>,
 ): Promise<Page<Notification>> {
-  const [createdAt, id] = cursor ?? FIRST_PAGE_CURSOR;
   const rows = await loadPageRows(context, {
     userId: caller.userId,
-    createdAt,
-    id,
+    ...bindCursor(cursor, 'infinity'),
     limit: limit + 1,
   });
   return createPage(rows, limit, (row) => [row.createdAt, row.id]);

@@ -1,15 +1,15 @@
 import { and, count, countDistinct, desc, eq, gt, sql } from 'drizzle-orm';
 import { getOnlyRow } from '../db/client.ts';
+import { isBeforeCursor } from '../db/cursors.ts';
 import { companies } from '../db/tables/companies.ts';
 import { profileViews } from '../db/tables/profileViews.ts';
-import { createNotFoundError } from '../lib/errors.ts';
 import { createPage } from '../lib/pagination.ts';
 import { addMilliseconds, DAY_MS } from '../lib/time.ts';
 import type { ProfileViewerPage, ProfileViewersQuery } from '../schemas/statistics.ts';
 import type { Member } from './access.ts';
 import type { Context } from './context.ts';
 import { getLinkState, loadLinkStates } from './linkStatus.ts';
-import { isCompanyReachable } from './reachability.ts';
+import { checkCompanyReachable, isCompanyReachable } from './reachability.ts';
 import { companySummaryColumns } from './summaries.ts';
 
 /**
@@ -21,12 +21,8 @@ export async function recordProfileView(
   caller: Member,
   companyId: string,
 ): Promise<void> {
-  const [company] = await context.database
-    .select({ isReachable: isCompanyReachable(caller.companyId) })
-    .from(companies)
-    .where(eq(companies.id, companyId));
-  if (!company) throw createNotFoundError('company', companyId);
-  if (!company.isReachable || companyId === caller.companyId) return;
+  const isReachable = await checkCompanyReachable(context, caller.companyId, companyId);
+  if (!isReachable || companyId === caller.companyId) return;
 
   const viewedAt = context.clock.now();
   await context.database
@@ -60,7 +56,7 @@ export async function listProfileViewers(
     .innerJoin(companies, eq(companies.id, profileViews.viewerCompanyId))
     .where(isListed)
     .groupBy(companies.id)
-    .having(cursor && sql`(${lastViewedAt}, ${companies.id}) < ${cursor}`)
+    .having(isBeforeCursor([lastViewedAt, companies.id], cursor))
     .orderBy(desc(lastViewedAt), desc(companies.id))
     .limit(limit + 1);
   const totals = await context.database

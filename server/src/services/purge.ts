@@ -8,7 +8,7 @@ import { invitations } from '../db/tables/memberships.ts';
 import { presencePings } from '../db/tables/presence.ts';
 import { addMilliseconds, DAY_MS } from '../lib/time.ts';
 import type { Context } from './context.ts';
-import { PING_LIFETIME_MS } from './presence.ts';
+import { getPingCutoff } from './presence.ts';
 import { isSessionExpired, revokeSessions } from './sessions.ts';
 
 /** Long enough for an upload to wait in an unsaved form or draft. */
@@ -17,9 +17,7 @@ const UNUSED_IMAGE_RETENTION_MS = 30 * DAY_MS;
 export async function purgeExpiredRows(context: Context): Promise<void> {
   const { database } = context;
   const now = context.clock.now();
-  await database
-    .delete(presencePings)
-    .where(lt(presencePings.updatedAt, addMilliseconds(now, -PING_LIFETIME_MS)));
+  await database.delete(presencePings).where(lt(presencePings.updatedAt, getPingCutoff(context)));
   await revokeSessions(context, isSessionExpired(now));
   await database.delete(accountTokens).where(lt(accountTokens.expiresAt, now));
   await database.delete(invitations).where(lt(invitations.expiresAt, now));

@@ -33,18 +33,34 @@ export function isUserUnblocked(userId: IdExpression, otherUserId: IdExpression)
   )`;
 }
 
+export function createCompanyUnavailableError(companyId: string): ApiError {
+  return new ApiError(
+    409,
+    'company_unavailable',
+    `company ${companyId} is archived, suspended or blocked`,
+  );
+}
+
+/** Returns the value of `isCompanyReachable` for `companyId`. Throws a 404 for a missing company. */
+export async function checkCompanyReachable(
+  context: Context,
+  ownCompanyId: string,
+  companyId: string,
+): Promise<boolean> {
+  const [company] = await context.database
+    .select({ isReachable: isCompanyReachable(ownCompanyId) })
+    .from(companies)
+    .where(eq(companies.id, companyId));
+  if (!company) throw createNotFoundError('company', companyId);
+  return company.isReachable;
+}
+
 /** Throws a 404 for a missing company, and a 409 for one that is archived, suspended or blocked. */
 export async function assertCompanyReachable(
   context: Context,
   ownCompanyId: string,
   companyId: string,
 ): Promise<void> {
-  const [company] = await context.database
-    .select({ isReachable: isCompanyReachable(ownCompanyId) })
-    .from(companies)
-    .where(eq(companies.id, companyId));
-  if (!company) throw createNotFoundError('company', companyId);
-  if (!company.isReachable) {
-    throw new ApiError(409, 'company_unavailable', `company ${companyId} cannot be contacted`);
-  }
+  const isReachable = await checkCompanyReachable(context, ownCompanyId, companyId);
+  if (!isReachable) throw createCompanyUnavailableError(companyId);
 }

@@ -1,9 +1,9 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import type { Database } from '../db/client.ts';
 import { users } from '../db/tables/accounts.ts';
 import { articles, comments } from '../db/tables/articles.ts';
 import { companies } from '../db/tables/companies.ts';
 import { conversations, messages } from '../db/tables/messages.ts';
-import type { Database } from '../db/client.ts';
 import type { CreateReportRequest } from '../schemas/safety.ts';
 
 export interface ReportSubject {
@@ -11,6 +11,8 @@ export interface ReportSubject {
   companyId?: string;
   userId?: string | null;
   text: string;
+  /** A deleted article or comment keeps its text only while it has an open report. */
+  isDeleted?: boolean;
   /** The only companies that can read the subject. Absent when every company can. */
   readerCompanyIds?: string[];
 }
@@ -41,14 +43,20 @@ const SUBJECT_QUERIES: Record<SubjectType, SubjectQuery> = {
         companyId: articles.companyId,
         userId: articles.authorId,
         text: sql<string>`concat_ws(E'\n', ${articles.title}, ${articles.bodyMd})`,
+        isDeleted: sql<boolean>`${articles.status} = 'deleted'`,
       })
       .from(articles)
-      .where(and(eq(articles.id, id), eq(articles.status, 'published'))),
+      .where(and(eq(articles.id, id), isNotNull(articles.publishedAt))),
   comment: (database, id) =>
     database
-      .select({ companyId: comments.companyId, userId: comments.userId, text: comments.body })
+      .select({
+        companyId: comments.companyId,
+        userId: comments.userId,
+        text: comments.body,
+        isDeleted: comments.deleted,
+      })
       .from(comments)
-      .where(and(eq(comments.id, id), eq(comments.deleted, false))),
+      .where(eq(comments.id, id)),
   message: (database, id) =>
     database
       .select({
@@ -64,7 +72,7 @@ const SUBJECT_QUERIES: Record<SubjectType, SubjectQuery> = {
       .where(eq(messages.id, id)),
 };
 
-/** Returns undefined for a subject that is missing, deleted or an unpublished draft. */
+/** Returns undefined for a subject that is missing or was never published. */
 export async function findReportSubject(
   database: Database,
   subjectType: SubjectType,

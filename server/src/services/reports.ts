@@ -10,7 +10,11 @@ import { findReportSubject, type ReportSubject } from './reportSubjects.ts';
 
 const REPORT_LIMIT: RateLimit = { name: 'reports', maxCount: 30, windowMs: HOUR_MS };
 
-function canReadSubject(caller: SignedInUser, { readerCompanyIds }: ReportSubject): boolean {
+function canReadSubject(
+  caller: SignedInUser,
+  { isDeleted, readerCompanyIds }: ReportSubject,
+): boolean {
+  if (isDeleted) return false;
   return !readerCompanyIds || readerCompanyIds.some((id) => id === caller.companyId);
 }
 

@@ -3,9 +3,11 @@ import { sessions, users } from '../db/tables/accounts.ts';
 import { companies } from '../db/tables/companies.ts';
 import { presencePings } from '../db/tables/presence.ts';
 import { createNotFoundError } from '../lib/errors.ts';
-import { emitCompanyChange, listActiveUserIds } from './changeEvents.ts';
+import { listActiveUserIds } from './activeMembers.ts';
+import { emitCompanyChange } from './changeEvents.ts';
 import { runInTransaction, type Context } from './context.ts';
 import { resolveReportsOfSubject } from './moderation.ts';
+import { deletePing } from './presence.ts';
 import { revokeSessions } from './sessions.ts';
 
 async function updateSuspendedAt(
@@ -26,7 +28,7 @@ export async function suspendUser(context: Context, userId: string): Promise<voi
   await runInTransaction(context, async (context) => {
     await updateSuspendedAt(context, userId, context.clock.now());
     await revokeSessions(context, eq(sessions.userId, userId));
-    await context.database.delete(presencePings).where(eq(presencePings.userId, userId));
+    await deletePing(context, userId);
     await resolveReportsOfSubject(context, userId);
   });
 }

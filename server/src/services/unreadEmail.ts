@@ -1,11 +1,11 @@
-import { and, eq, isNotNull, isNull, max, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, max, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
+import type { Config } from '../config.ts';
 import { getOnlyRow } from '../db/client.ts';
 import { users } from '../db/tables/accounts.ts';
 import { companies } from '../db/tables/companies.ts';
 import { memberships } from '../db/tables/memberships.ts';
 import { unreadEmails } from '../db/tables/notifications.ts';
-import type { Config } from '../config.ts';
 import { renderEmail } from '../lib/emailLayout.ts';
 import type { Email } from '../lib/mailer.ts';
 import { generateToken, hashToken } from '../lib/secrets.ts';
@@ -13,6 +13,7 @@ import { HOUR_MS } from '../lib/time.ts';
 import { UNREAD_EMAIL_DELAY_MS } from './alertQueue.ts';
 import { runInTransaction, type Context } from './context.ts';
 import { enqueueJob, type JobType } from './jobQueue.ts';
+import { getUnsubscribePageUrl } from './notificationPreferences.ts';
 import { loadUnreadItems, type UnreadItem } from './unreadItems.ts';
 
 const MIN_EMAIL_INTERVAL_MS = HOUR_MS;
@@ -22,6 +23,9 @@ export const unreadEmailJobType: JobType<{ userId: string }> = {
   name: 'unread_email',
   payloadSchema: z.object({ userId: z.uuid() }),
 };
+
+const lastAcceptedEmailTime: SQL<Date | null> =
+  sql`max(sent_at) FILTER (WHERE is_accepted)`.mapWith(unreadEmails.sentAt);
 
 interface Recipient {
   userId: string;
@@ -77,7 +81,7 @@ function renderUnreadEmail(
     action: { label: 'Open Firmkin', url: config.webUrl + oldestItem.path },
     footerLink: {
       label: 'Unsubscribe from these emails',
-      url: `${config.webUrl}/unsubscribe?token=${token}`,
+      url: getUnsubscribePageUrl(config, token),
     },
   });
   const headers = {
@@ -104,9 +108,10 @@ async function claimUnreadEmail(
   const [recipient] = await listRecipients(context, eq(users.id, userId));
   if (!recipient) return undefined;
 
-  const { lastSentAt } = getOnlyRow(
+  // The items of an email that was never accepted are reported again, within the hourly limit.
+  const { lastSentAt, lastAcceptedAt } = getOnlyRow(
     await context.database
-      .select({ lastSentAt: max(unreadEmails.sentAt) })
+      .select({ lastSentAt: max(unreadEmails.sentAt), lastAcceptedAt: lastAcceptedEmailTime })
       .from(unreadEmails)
       .where(eq(unreadEmails.userId, userId)),
   );
@@ -114,7 +119,7 @@ async function claimUnreadEmail(
   const [oldestItem, ...otherItems] = await loadUnreadItems(
     context,
     recipient,
-    lastSentAt ?? recipient.memberSince,
+    lastAcceptedAt ?? recipient.memberSince,
   );
   if (!oldestItem) return undefined;
 
@@ -143,13 +148,14 @@ export async function sendUnreadEmail(context: Context, userId: string): Promise
     claimUnreadEmail(context, userId, token),
   );
   if (!email) return;
+
+  const isOwnRecord = eq(unreadEmails.unsubscribeTokenHash, hashToken(token));
   try {
     await context.mailer.send(email);
   } catch (error) {
-    // Without its record, the job's retry finds the same items due again.
-    await context.database
-      .delete(unreadEmails)
-      .where(eq(unreadEmails.unsubscribeTokenHash, hashToken(token)));
+    // Without its record, the job's retry does not wait for the hourly limit.
+    await context.database.delete(unreadEmails).where(isOwnRecord);
     throw error;
   }
+  await context.database.update(unreadEmails).set({ isAccepted: true }).where(isOwnRecord);
 }

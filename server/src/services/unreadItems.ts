@@ -1,10 +1,11 @@
-import { and, count, eq, gt, inArray, isNull, or, sql } from 'drizzle-orm';
+import { and, count, eq, gt, inArray, isNull, sql } from 'drizzle-orm';
 import { companies } from '../db/tables/companies.ts';
 import { conversations, messages } from '../db/tables/messages.ts';
 import { notifications } from '../db/tables/notifications.ts';
 import type { Context } from './context.ts';
+import { isConversationOf } from './conversationAccess.ts';
 import { isChannelEnabled } from './notificationPreferences.ts';
-import { isUnread, defineNotificationLoader } from './notificationQueries.ts';
+import { defineNotificationLoader, isUnread } from './notificationQueries.ts';
 import { EMAILED_TYPES } from './notificationTypes.ts';
 import { isCompanyReachable } from './reachability.ts';
 import { isMessageUnread } from './unreadMessages.ts';
@@ -49,7 +50,7 @@ async function loadUnreadConversations(
     .innerJoin(companies, eq(companies.id, messages.senderCompanyId))
     .where(
       and(
-        or(eq(conversations.companyAId, companyId), eq(conversations.companyBId, companyId)),
+        isConversationOf(companyId),
         gt(conversations.lastMessageAt, since),
         gt(messages.sentAt, since),
         isNull(messages.meetingAt),

@@ -1,4 +1,5 @@
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
+import { isBeforeCursor } from '../db/cursors.ts';
 import { users } from '../db/tables/accounts.ts';
 import { userBlocks } from '../db/tables/safety.ts';
 import { ApiError } from '../lib/errors.ts';
@@ -22,7 +23,11 @@ export async function blockUser(
   const blockedUser = await getUser(context, blockedUserId);
   await context.database
     .insert(userBlocks)
-    .values({ userId: caller.userId, blockedUserId: blockedUser.id, createdAt: context.clock.now() })
+    .values({
+      userId: caller.userId,
+      blockedUserId: blockedUser.id,
+      createdAt: context.clock.now(),
+    })
     .onConflictDoNothing();
   emitUserChange(context, [caller.userId], ['blocks']);
 }
@@ -48,12 +53,7 @@ export async function listUserBlocks(
     .select({ user: userSummaryColumns, createdAt })
     .from(userBlocks)
     .innerJoin(users, eq(users.id, userBlocks.blockedUserId))
-    .where(
-      and(
-        eq(userBlocks.userId, caller.userId),
-        cursor && sql`(${createdAt}, ${users.id}) < (${cursor[0]}, ${cursor[1]})`,
-      ),
-    )
+    .where(and(eq(userBlocks.userId, caller.userId), isBeforeCursor([createdAt, users.id], cursor)))
     .orderBy(desc(createdAt), desc(users.id))
     .limit(limit + 1);
   return createPage(rows, limit, (block) => [block.createdAt, block.user.id]);

@@ -128,6 +128,7 @@ export const authorizationTable = {
   getNotificationPreferences: SIGNED_IN,
   updateNotificationPreference: SIGNED_IN,
   unsubscribe: PUBLIC,
+  openUnsubscribePage: PUBLIC,
   registerPushToken: SIGNED_IN,
   requestPasswordReset: PUBLIC,
   confirmPasswordReset: PUBLIC,

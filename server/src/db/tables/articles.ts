@@ -101,8 +101,9 @@ export const comments = pgTable(
     createdAt: instant().notNull(),
   },
   (table) => [
+    // The last two columns keep the count of visible comments index-only.
     index('comments_article_index')
-      .on(table.articleId, table.createdAt, table.id)
+      .on(table.articleId, table.createdAt, table.id, table.companyId, table.userId)
       .where(sql`NOT deleted`),
     index('comments_user_index').on(table.userId),
   ],

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { index, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../columns.ts';
 import { sessions, users } from './accounts.ts';
 import { companies } from './companies.ts';
@@ -94,6 +94,8 @@ export const unreadEmails = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     sentAt: instant().notNull(),
+    /** False until the SMTP server accepts the email, and for good if the process dies first. */
+    isAccepted: boolean().notNull().default(false),
   },
   (table) => [index('unread_emails_user_index').on(table.userId, table.sentAt)],
 );

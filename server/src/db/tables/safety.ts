@@ -53,15 +53,24 @@ export const reportReason = pgEnum('report_reason', [
   'other',
 ]);
 
-export const reports = pgTable('reports', {
-  id: uuid().primaryKey().defaultRandom(),
-  reporterUserId: uuid().references(() => users.id, { onDelete: 'set null' }),
-  subjectType: reportSubjectType().notNull(),
-  subjectId: uuid().notNull(),
-  reason: reportReason().notNull(),
-  details: text().notNull(),
-  createdAt: instant().notNull(),
-  resolvedAt: instant(),
-}, (table) => [
-  uniqueIndex('reports_open_index').on(table.reporterUserId, table.subjectId).where(sql`resolved_at IS NULL`),
-]);
+export const reports = pgTable(
+  'reports',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    reporterUserId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    subjectType: reportSubjectType().notNull(),
+    subjectId: uuid().notNull(),
+    reason: reportReason().notNull(),
+    details: text().notNull(),
+    createdAt: instant().notNull(),
+    resolvedAt: instant(),
+  },
+  (table) => [
+    uniqueIndex('reports_open_index')
+      .on(table.reporterUserId, table.subjectId)
+      .where(sql`resolved_at IS NULL`),
+    index('reports_open_subject_index')
+      .on(table.subjectId)
+      .where(sql`resolved_at IS NULL`),
+  ],
+);

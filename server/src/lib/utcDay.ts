@@ -1,4 +1,0 @@
-/** Returns the UTC day of `date` as YYYY-MM-DD. */
-export function formatUtcDay(date: Date): string {
-  return date.toISOString().slice(0, 10);
-}

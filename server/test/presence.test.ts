@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { DEFAULT_VENUE } from '../dev/demoPresence.ts';
 import { createCompany } from '../dev/factories.ts';
@@ -66,4 +67,50 @@ test("DELETE /presence deletes only the caller's ping", async () => {
   await createClient(own.admin).delete('/presence').expect(204);
 
   expect(await listPings()).toMatchObject([{ userId: other.admin.userId }]);
+});
+
+describe('a ping with an id', () => {
+  const sendPingWithId = (user, id) => sendPing(user, { ...DEFAULT_VENUE, id }).expect(204);
+  const deletePingWithId = (user, id) =>
+    createClient(user).delete('/presence').query({ id }).expect(204);
+
+  test('is ignored when it arrives after its deletion', async () => {
+    const { admin } = await createCompany(context);
+    const pingId = randomUUID();
+    await deletePingWithId(admin, pingId);
+
+    await sendPingWithId(admin, pingId);
+
+    expect(await listPings()).toEqual([]);
+  });
+
+  test('is still ignored after the deletion of a later ping', async () => {
+    const { admin } = await createCompany(context);
+    const pingId = randomUUID();
+    await deletePingWithId(admin, pingId);
+    await deletePingWithId(admin, randomUUID());
+
+    await sendPingWithId(admin, pingId);
+
+    expect(await listPings()).toEqual([]);
+  });
+
+  test('is stored after the deletion of another id', async () => {
+    const { admin } = await createCompany(context);
+    await deletePingWithId(admin, randomUUID());
+
+    await sendPingWithId(admin, randomUUID());
+
+    expect(await listPings()).toHaveLength(1);
+  });
+
+  test('is not stored when it races with its deletion', async () => {
+    for (let trialIndex = 0; trialIndex < RACE_TRIAL_COUNT; trialIndex++) {
+      const { admin } = await createCompany(context);
+      const pingId = randomUUID();
+      await Promise.all([sendPingWithId(admin, pingId), deletePingWithId(admin, pingId)]);
+    }
+
+    expect(await listPings()).toEqual([]);
+  });
 });

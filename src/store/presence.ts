@@ -1,4 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
 import { callApi } from '@/api/client';
 import { queryClient } from '@/api/queryClient';
 import { getPlatform } from '@/platform/services';
@@ -15,6 +16,8 @@ interface PresenceState {
   isVisible: boolean;
   /** True from turning visibility off until the server has confirmed the deletion of the ping. */
   isDeletionPending: boolean;
+  /** Shared by all pings until their deletion, after which the server ignores a delayed one. */
+  pingId?: string;
   /** In milliseconds since the epoch; 0 without a ping. */
   lastPingTime: number;
   radiusKm: RadiusKm;
@@ -37,24 +40,26 @@ export function setVisible(isVisible: boolean): void {
 
 let lastRequest = Promise.resolve();
 
-/** Runs requests one at a time, so that a ping in flight cannot arrive after its deletion. */
+/** Runs requests one at a time, so that their results update the state in order. */
 function enqueueRequest(sendRequest: () => Promise<void>): Promise<void> {
   lastRequest = lastRequest.then(sendRequest, sendRequest);
   return lastRequest;
 }
 
 async function deletePingIfPending(): Promise<void> {
-  if (!usePresenceStore.getState().isDeletionPending) return;
-  await callApi('delete', '/presence');
-  usePresenceStore.setState({ isDeletionPending: false, lastPingTime: 0 });
+  const { isDeletionPending, pingId } = usePresenceStore.getState();
+  if (!isDeletionPending) return;
+  await callApi('delete', '/presence', { params: { query: { id: pingId } } });
+  usePresenceStore.setState({ isDeletionPending: false, pingId: undefined, lastPingTime: 0 });
 }
 
 function isPingDue(): boolean {
-  const { isVisible, lastPingTime } = usePresenceStore.getState();
+  const { isVisible, isDeletionPending, lastPingTime } = usePresenceStore.getState();
   // The difference is negative after the device's clock has been set back.
   const hasIntervalElapsed = Math.abs(Date.now() - lastPingTime) >= PING_INTERVAL_MS;
   return (
     isVisible &&
+    !isDeletionPending &&
     hasIntervalElapsed &&
     focusManager.isFocused() &&
     !useNetworkStore.getState().isOffline
@@ -67,7 +72,9 @@ async function sendPingIfDue(): Promise<void> {
   await enqueueRequest(async () => {
     // Visibility can have been turned off while the position was pending.
     if (!isPingDue()) return;
-    await callApi('post', '/presence', { body: { lat, lng } });
+    const pingId = usePresenceStore.getState().pingId ?? randomUUID();
+    usePresenceStore.setState({ pingId });
+    await callApi('post', '/presence', { body: { id: pingId, lat, lng } });
     usePresenceStore.setState({ lastPingTime: Date.now() });
   });
 }

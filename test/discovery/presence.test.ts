@@ -115,6 +115,36 @@ test('turning visibility off while a ping is in flight deletes that ping', async
   expect(await countPings(user)).toBe(0);
 });
 
+test('a ping that timed out and arrives after its deletion is not stored', async () => {
+  const { user } = await arrangeVisibleUser();
+  let deliverPing;
+  interceptRequests((request, sendRequest) => {
+    if (request.method !== 'POST' || !request.url.endsWith('/presence')) return sendRequest();
+    deliverPing = sendRequest;
+    return Promise.reject(new Error('the request timed out'));
+  });
+  await expect(syncPresence()).rejects.toThrow();
+  setVisible(false);
+  await syncPresence();
+
+  const response = await deliverPing();
+
+  expect(response.status).toBe(204);
+  expect(await countPings(user)).toBe(0);
+});
+
+test('turning visibility on again stores a new ping', async () => {
+  const { user } = await arrangeVisibleUser();
+  await syncPresence();
+  setVisible(false);
+  await syncPresence();
+
+  setVisible(true);
+  await syncPresence();
+
+  expect(await countPings(user)).toBe(1);
+});
+
 test('a position request that never settles times out, and the next one succeeds', async () => {
   const { user, phone } = await arrangeVisibleUser();
   jest.spyOn(phone.location, 'getPosition').mockReturnValueOnce(new Promise(() => undefined));

@@ -4,7 +4,8 @@ import {
   discoveryQuerySchema,
   nearbyCompanyPageSchema,
   nearbyPersonPageSchema,
-  positionSchema,
+  pingDeletionQuerySchema,
+  pingRequestSchema,
 } from '../schemas/presence.ts';
 import { listNearbyCompanies, listNearbyPeople } from '../services/discovery.ts';
 import { deletePing, savePing } from '../services/presence.ts';
@@ -25,7 +26,7 @@ export const presenceRoutes: Route[] = [
       operationId: 'savePing',
       summary: 'Be visible at a position for 30 minutes',
       access: 'member',
-      body: positionSchema,
+      body: pingRequestSchema,
       errors: { rate_limited: 429 },
     },
     ({ context, caller, body }) => savePing(context, caller, body),
@@ -37,8 +38,9 @@ export const presenceRoutes: Route[] = [
       operationId: 'deletePing',
       summary: "Delete the caller's ping",
       access: 'user',
+      query: pingDeletionQuerySchema,
     },
-    ({ context, caller }) => deletePing(context, caller.userId),
+    ({ context, caller, query }) => deletePing(context, caller, query.id),
   ),
   defineRoute(
     {

@@ -23,6 +23,8 @@ export const sessions = pgTable(
     tokenHash: text().notNull().unique('sessions_token_hash_unique'),
     createdAt: instant().notNull(),
     lastUsedAt: instant().notNull(),
+    /** The latest first. A delayed request with one of these ids does not recreate its ping. */
+    deletedPingIds: uuid().array().notNull().default([]),
   },
   (table) => [index('sessions_user_index').on(table.userId)],
 );

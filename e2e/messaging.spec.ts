@@ -1,6 +1,15 @@
 import { runSql } from '../dev/testData';
-import { createCompanyPair, insertMessages, sendMessageAs } from '../dev/testMessages';
+import {
+  createCompanyPair,
+  insertMessages,
+  listStoredTexts,
+  sendMessageAs,
+} from '../dev/testMessages';
+import { pressByKeyboard } from './support/keyboard';
 import { expect, test } from './support/test';
+
+/** Longer than the socket's largest delay between attempts. */
+const RECONNECT_TIMEOUT_MS = 20_000;
 
 const getComposer = (page) => page.getByRole('textbox', { name: 'Message' });
 const getBubble = (page, text) => page.getByText(text, { exact: true });
@@ -22,6 +31,72 @@ test('two users talk live', async ({ openAs }) => {
   await sendText(benPage, 'Yes, in all sizes.');
 
   await expect(getBubble(anaPage, 'Yes, in all sizes.')).toBeVisible();
+});
+
+test.describe('two tabs', () => {
+  /** Opens the thread in two tabs whose sockets are refused, and queues a message in each. */
+  async function queueInTwoTabs(openAs) {
+    const { ana, conversationId, threadPath } = await createCompanyPair();
+    const context = (await openAs(ana, 'about:blank')).context();
+    let isConnected = false;
+    await context.routeWebSocket(/socket\.io/, (socket) =>
+      isConnected ? socket.connectToServer() : socket.close(),
+    );
+    const tabs = [await context.newPage(), await context.newPage()];
+    for (const tab of tabs) {
+      await tab.goto(threadPath);
+      await expect(tab.getByText('Start the conversation')).toBeVisible();
+    }
+    await sendText(tabs[0], 'First tab');
+    await expect(getBubble(tabs[1], 'First tab')).toBeVisible();
+    await sendText(tabs[1], 'Second tab');
+    await expect(getBubble(tabs[0], 'Second tab')).toBeVisible();
+    return { tabs, conversationId, allowSockets: () => (isConnected = true) };
+  }
+
+  async function waitUntilSent(tab) {
+    await expect(tab.getByRole('img', { name: 'Sent', exact: true })).toHaveCount(2, {
+      timeout: RECONNECT_TIMEOUT_MS,
+    });
+  }
+
+  test('a message queued in each tab is delivered once', async ({ openAs }) => {
+    const { tabs, conversationId, allowSockets } = await queueInTwoTabs(openAs);
+
+    allowSockets();
+
+    await Promise.all(tabs.map(waitUntilSent));
+    expect(await listStoredTexts(conversationId)).toEqual(['First tab', 'Second tab']);
+  });
+
+  test('a message queued in a closed tab is delivered by the other', async ({ openAs }) => {
+    const { tabs, conversationId, allowSockets } = await queueInTwoTabs(openAs);
+
+    await tabs[0].close();
+    allowSockets();
+
+    await waitUntilSent(tabs[1]);
+    expect(await listStoredTexts(conversationId)).toEqual(['First tab', 'Second tab']);
+  });
+});
+
+test('a thread is opened and a meeting is proposed by keyboard alone', async ({ openAs }) => {
+  const { ana, ben, benCompanyName } = await createCompanyPair();
+  await sendMessageAs(ben, ana, { text: 'When can we meet?' });
+  const page = await openAs(ana, '/messages');
+
+  await pressByKeyboard(page.getByRole('link', { name: benCompanyName }));
+  await pressByKeyboard(page.getByRole('button', { name: 'Propose meeting' }));
+  await pressByKeyboard(page.getByRole('radio', { name: 'Later' }));
+  await pressByKeyboard(page.getByRole('button', { name: 'Next day' }));
+  await pressByKeyboard(page.getByRole('radio', { name: 'Hour 09' }));
+  await pressByKeyboard(page.getByRole('radio', { name: '09:30' }));
+  await page.keyboard.press('Tab');
+  await page.keyboard.press('Tab');
+  await page.keyboard.type('Hall 3');
+  await page.keyboard.press('Enter');
+
+  await expect(page.getByText('09:30–10:00')).toBeVisible();
 });
 
 test('only a web address in a message is a link', async ({ openAs }) => {
@@ -76,9 +151,8 @@ test('10:00 in Berlin on the day that the clocks change is 05:00 in New York', a
 
   await berlinPage.getByRole('button', { name: 'Propose meeting' }).click();
   await berlinPage.getByRole('radio', { name: 'Later' }).click();
-  await berlinPage.getByRole('button', { name: 'Day: Today' }).click();
-  await berlinPage.getByRole('radio', { name: 'Tomorrow' }).click();
-  await berlinPage.getByRole('textbox', { name: 'Time' }).fill('10:00');
+  await berlinPage.getByRole('button', { name: 'Next day' }).click();
+  await berlinPage.getByRole('radio', { name: 'Hour 10' }).click();
   await berlinPage.getByRole('textbox', { name: 'Place' }).fill('Hall 3');
   await berlinPage.getByRole('button', { name: 'Send proposal' }).click();
 

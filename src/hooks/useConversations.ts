@@ -1,5 +1,5 @@
-import type { InfiniteData, UseQueryResult } from '@tanstack/react-query';
-import { getQueryKey, queryClient } from '@/api/queryClient';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { findCachedCompany } from '@/api/cachedContacts';
 import type { CompanySummary, Schemas } from '@/api/types';
 import { useMember } from './useAccount';
 import { useApiList, useApiQuery, type ApiList } from './useApiQuery';
@@ -9,23 +9,6 @@ export function useConversations(): ApiList<Schemas['Conversation']> {
     dependsOn: ['conversations', 'blocks', 'companies'],
     isPersisted: true,
   });
-}
-
-/** Returns the other company as the conversation list or its profile last loaded it. */
-function findCachedCompany(
-  conversationId: string,
-  ownCompanyId: string,
-): CompanySummary | undefined {
-  const companyId = conversationId.split('_').find((id) => id !== ownCompanyId);
-  const list = queryClient.getQueryData<InfiniteData<{ items: Schemas['Conversation'][] }>>(
-    getQueryKey('/conversations'),
-  );
-  return (
-    list?.pages.flatMap(({ items }) => items).find(({ id }) => id === conversationId)?.company ??
-    queryClient.getQueryData<CompanySummary>(
-      getQueryKey('/companies/{companyId}', { path: { companyId } }),
-    )
-  );
 }
 
 export interface ConversationState {
@@ -42,6 +25,7 @@ export function useConversation(conversationId: string): ConversationState {
     dependsOn: ['blocks', 'companies', 'memberships'],
     isPersisted: true,
   });
-  const company = query.data?.company ?? findCachedCompany(conversationId, ownCompanyId);
+  const otherCompanyId = conversationId.split('_').find((id) => id !== ownCompanyId) ?? '';
+  const company = query.data?.company ?? findCachedCompany(otherCompanyId);
   return { id: conversationId, query, company };
 }

@@ -77,7 +77,6 @@ export function useNearbyList(
       nextCursor === null ? null : { cursor: nextCursor, origin },
     enabled: search.isEnabled && search.lastPosition !== undefined,
     refetchInterval: REFRESH_INTERVAL_MS,
-
     meta: { dependsOn: ['blocks', 'companies'] },
   });
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);

@@ -1,12 +1,11 @@
+import { addHours } from 'date-fns/addHours';
 import { addMinutes } from 'date-fns/addMinutes';
-import { parseISO } from 'date-fns/parseISO';
-import { set } from 'date-fns/set';
+import { startOfHour } from 'date-fns/startOfHour';
+import { startOfMinute } from 'date-fns/startOfMinute';
 import { formatTime } from './dates';
 
 /** The length that the server assumes for every meeting. */
 const MEETING_DURATION_MINUTES = 30;
-
-const TIME_OF_DAY_PATTERN = /^(\d{1,2})[:.,h ]?([0-5]\d)?\s*(am|pm)?$/i;
 
 export function hasMeetingEnded(meetingAt: Date | string): boolean {
   return addMinutes(meetingAt, MEETING_DURATION_MINUTES) <= new Date();
@@ -17,20 +16,15 @@ export function formatMeetingHours(meetingAt: string): string {
   return `${formatTime(meetingAt)}–${formatTime(addMinutes(meetingAt, MEETING_DURATION_MINUTES))}`;
 }
 
-/** Reads "14:30", "14.30", "1430", "9" or "2:30 pm". Returns null for any other text. */
-function parseTimeOfDay(text: string): { hours: number; minutes: number } | null {
-  const [, hourDigits, minuteDigits = '0', period] = TIME_OF_DAY_PATTERN.exec(text.trim()) ?? [];
-  const hours = Number(hourDigits);
-  const minutes = Number(minuteDigits);
-  if (hourDigits === undefined || hours > (period ? 12 : 23)) return null;
-  if (!period) return { hours, minutes };
-  return { hours: (hours % 12) + (period.toLowerCase() === 'pm' ? 12 : 0), minutes };
+/** The current minute has not passed. */
+export function hasTimePassed(time: Date): boolean {
+  return time < startOfMinute(new Date());
 }
 
-/** Returns the instant of `timeText` on `day` ("2027-10-31") in the device's time zone, or null. */
-export function parseLocalTime(day: string, timeText: string): Date | null {
-  const time = parseTimeOfDay(timeText);
-  return time && set(parseISO(day), time);
+/** Returns the first full hour after both now and `replacedMeetingAt`. */
+export function getDefaultStart(replacedMeetingAt?: string): Date {
+  const earliestTime = Math.max(Date.now(), replacedMeetingAt ? Date.parse(replacedMeetingAt) : 0);
+  return startOfHour(addHours(earliestTime, 1));
 }
 
 export function getDeviceTimeZone(): string {

@@ -2,7 +2,7 @@ import { createAccountStore } from './accountStorage';
 
 interface MessageDrafts {
   textsByConversationId: Record<string, string>;
-  /** Prefills the next proposal: at a trade fair most meetings are at one stand. */
+  /** The last one typed. It prefills the next proposal, since most at a fair are at one stand. */
   lastMeetingPlace: string;
 }
 
@@ -10,6 +10,10 @@ export const useMessageDraftStore = createAccountStore<MessageDrafts>('messageDr
   textsByConversationId: {},
   lastMeetingPlace: '',
 });
+
+export function setLastMeetingPlace(lastMeetingPlace: string): void {
+  useMessageDraftStore.setState({ lastMeetingPlace });
+}
 
 export function setDraftText(conversationId: string, text: string): void {
   const { [conversationId]: _previousText, ...otherTexts } =

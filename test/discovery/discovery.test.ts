@@ -75,6 +75,32 @@ describe('the nearby list', () => {
     expect(getPathname()).toBe(`/messages/${getConversationId(user.companyId, company.id)}`);
   });
 
+  test("a company's message button opens its thread", async () => {
+    const phone = createLocatedPhone();
+    const company = await createNearbyCompany(phone);
+    const { user, getPathname } = await openDiscovery(phone);
+
+    await press(`Message ${company.name}`, 'link');
+
+    expect(getPathname()).toBe(`/messages/${getConversationId(user.companyId, company.id)}`);
+  });
+
+  test("a thread opened offline from a person's row names them and their company", async () => {
+    const phone = createLocatedPhone();
+    const company = await createNearbyCompany(phone, {
+      adminValues: { displayName: 'Clara Nowak' },
+    });
+    await openDiscovery(phone);
+    await press('People', 'tab');
+    await screen.findByText('Clara Nowak');
+    setAirplaneMode(phone, true);
+
+    await press(/Clara Nowak/, 'link');
+
+    expect(await screen.findByText('For Clara Nowak')).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: company.name })).toBeOnTheScreen();
+  });
+
   test('the position is in no URL and is not stored on the phone', async () => {
     const phone = createLocatedPhone();
     phone.location.position.lat = 12.34567;

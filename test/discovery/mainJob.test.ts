@@ -12,7 +12,7 @@ test('a user finds a company nearby, requests a link, writes, and sees the reply
   await renderApp({ user, phone });
 
   await press('Discovery', 'tab');
-  await press(new RegExp(partner.name), 'link');
+  await press(new RegExp(`^${partner.name}`), 'link');
   await press('Request link');
   await fillIn('Note (optional)', 'We are two stands apart.');
   await press('Send request');

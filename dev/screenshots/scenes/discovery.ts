@@ -1,11 +1,9 @@
 import type { Page } from '@playwright/test';
 import { API_URL } from '../../browser';
-import { createCompany, createMember, requestAs, runSql } from '../../testData';
-import type { Scene, SceneUser } from '../scene';
+import { requestAs, runSql } from '../../testData';
+import type { Scene } from '../scene';
 
 const REMOTE_POSITION = { lat: -40, lng: -120, accuracyMeters: 30 };
-const LONG_TEXT_POSITION = { lat: 10, lng: 10, accuracyMeters: 30 };
-const LONG_NAME = 'Vereinigte Norddeutsche Präzisionsarmaturenwerke und Anlagenbau GmbH & Co. KG';
 
 /** Assigns `values` to one of the phone preview's fakes before the app reads it. */
 function configureFake(feature: 'location' | 'camera', values: object): Scene['prepare'] {
@@ -21,16 +19,6 @@ function configureFake(feature: 'location' | 'camera', values: object): Scene['p
 
 function showPeople(page: Page): Promise<void> {
   return page.getByRole('tab', { name: 'People' }).click();
-}
-
-async function createLongTextUser(): Promise<SceneUser> {
-  const neighbor = await createCompany({ name: LONG_NAME });
-  const member = await createMember(neighbor.id, {
-    displayName: 'Maximiliane Alexandra von Hohenberg-Wittgenstein',
-    title: 'Senior Vice President for Strategic Procurement and Supplier Development',
-  });
-  await requestAs(member, 'POST', '/presence', LONG_TEXT_POSITION);
-  return (await createCompany({ name: LONG_NAME })).admin;
 }
 
 async function scanCardOffline(page: Page): Promise<void> {
@@ -70,13 +58,6 @@ export const scenes: Scene[] = [
     prepare: configureFake('location', {
       position: { lat: 52.32, lng: 9.8, accuracyMeters: 3000 },
     }),
-  },
-  {
-    ...discovery,
-    name: 'discovery-long-text',
-    user: createLongTextUser,
-    prepare: configureFake('location', { position: LONG_TEXT_POSITION }),
-    interact: showPeople,
   },
   {
     ...discovery,

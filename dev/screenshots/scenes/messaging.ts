@@ -87,6 +87,11 @@ export const scenes: Scene[] = [
   {
     name: 'messaging-proposal',
     path: getDemoThreadPath,
+    interact: (page) => page.getByRole('button', { name: 'Propose meeting' }).click(),
+  },
+  {
+    name: 'messaging-proposal-later',
+    path: getDemoThreadPath,
     async interact(page) {
       await page.getByRole('button', { name: 'Propose meeting' }).click();
       await page.getByRole('radio', { name: 'Later' }).click();

@@ -8,7 +8,7 @@ import { SPACING } from '@/constants/theme';
 import { useMember } from '@/hooks/useAccount';
 import { useAddToCalendar, useMeetingAnswer } from '@/hooks/useMeetings';
 import { hasMeetingEnded } from '@/lib/meetingTime';
-import type { Meeting } from './MeetingDetails';
+import { isMeetingActive, type Meeting } from './MeetingDetails';
 import { MeetingProposalSheet } from './MeetingProposalSheet';
 
 const CONFIRMATIONS = {
@@ -71,7 +71,6 @@ export function MeetingActions({ meeting, onReschedule }: MeetingActionsProps): 
 
   const hasEnded = hasMeetingEnded(meeting.meetingAt);
   const needsAnswer = isInvited && meeting.meetingStatus === 'proposed';
-  const isActive = meeting.meetingStatus === 'proposed' || meeting.meetingStatus === 'accepted';
 
   if (needsAnswer) {
     return (
@@ -103,7 +102,7 @@ export function MeetingActions({ meeting, onReschedule }: MeetingActionsProps): 
     );
   }
 
-  if (!isActive || hasEnded) return null;
+  if (!isMeetingActive(meeting) || hasEnded) return null;
   return (
     <Row gap="sm" wraps style={styles.row}>
       <Button

@@ -29,6 +29,10 @@ export function isMeeting(message: Schemas['Message']): message is Meeting {
   return message.meetingAt !== null && message.meetingStatus !== null;
 }
 
+export function isMeetingActive({ meetingStatus }: Meeting): boolean {
+  return meetingStatus === 'proposed' || meetingStatus === 'accepted';
+}
+
 function DateTile({ date, isActive }: { date: string; isActive: boolean }): ReactNode {
   const styles = useStyles();
   const color = isActive ? 'accentText' : 'mutedText';
@@ -68,7 +72,7 @@ interface MeetingDetailsProps {
 export function MeetingDetails({ meeting, isDayHidden }: MeetingDetailsProps): ReactNode {
   const styles = useStyles();
   const { meetingAt, meetingPlace, meetingStatus, meetingTimeZone } = meeting;
-  const isActive = meetingStatus === 'proposed' || meetingStatus === 'accepted';
+  const isActive = isMeetingActive(meeting);
   const isExpired = meetingStatus === 'proposed' && hasMeetingEnded(meetingAt);
   const proposerTime =
     meetingTimeZone && describeProposerTime(meetingAt, meetingTimeZone, getDeviceTimeZone());

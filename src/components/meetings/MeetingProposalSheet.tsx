@@ -1,28 +1,21 @@
-import { addDays } from 'date-fns/addDays';
 import { addMinutes } from 'date-fns/addMinutes';
-import { format } from 'date-fns/format';
 import { startOfMinute } from 'date-fns/startOfMinute';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useState, type ReactNode } from 'react';
-import { Controller, useForm, useWatch, type Control } from 'react-hook-form';
+import type { ReactNode } from 'react';
+import { Controller, useForm, useWatch } from 'react-hook-form';
 import { FIELD_LIMITS } from '@/api/generated/constants';
 import { Button } from '@/components/ui/Button';
 import { ChipButton } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { SelectField } from '@/components/ui/SelectField';
 import { Sheet } from '@/components/ui/Sheet';
-import { Column, Row } from '@/components/ui/Stack';
-import { TextField } from '@/components/ui/TextField';
+import { Row } from '@/components/ui/Stack';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
-import { formatDayLabel } from '@/lib/dayLabel';
-import { getDeviceTimeZone, hasMeetingEnded, parseLocalTime } from '@/lib/meetingTime';
-import { useMessageDraftStore } from '@/store/messageDrafts';
+import { getDefaultStart, getDeviceTimeZone, hasTimePassed } from '@/lib/meetingTime';
+import { setLastMeetingPlace, useMessageDraftStore } from '@/store/messageDrafts';
 import { enqueueMessage, type MessageRecipient } from '@/store/sendQueue';
 import type { Meeting } from './MeetingDetails';
-
-const SELECTABLE_DAY_COUNT = 365;
-const DAY_FORMAT = 'yyyy-MM-dd';
+import { MeetingStartPicker } from './MeetingStartPicker';
 
 const START_CHOICES = [
   { label: 'Now', delayMinutes: 0 },
@@ -31,79 +24,24 @@ const START_CHOICES = [
 ];
 
 interface ProposalValues {
-  /** Null when `day` and `time` give the start. */
+  /** Null when `pickedStart` is the start. */
   delayMinutes: number | null;
-  day: string;
-  time: string;
+  pickedStart: Date;
   place: string;
 }
 
-function listDayOptions(): { value: string; label: string }[] {
-  return Array.from({ length: SELECTABLE_DAY_COUNT }, (_, index) => {
-    const date = addDays(new Date(), index);
-    return { value: format(date, DAY_FORMAT), label: formatDayLabel(date) };
-  });
+function getStart({ delayMinutes, pickedStart }: ProposalValues): Date {
+  return delayMinutes === null ? pickedStart : startOfMinute(addMinutes(new Date(), delayMinutes));
 }
 
-function getStart({ delayMinutes, day, time }: ProposalValues): Date | null {
-  if (delayMinutes === null) return parseLocalTime(day, time);
-  return startOfMinute(addMinutes(new Date(), delayMinutes));
-}
-
-function validateStart(_time: string, values: ProposalValues): string | undefined {
-  const start = getStart(values);
-  if (!start) return 'Enter a time like 14:30.';
-  return start < startOfMinute(new Date()) ? 'This time has passed.' : undefined;
-}
-
-function DayAndTimeFields({ control }: { control: Control<ProposalValues> }): ReactNode {
-  const [dayOptions] = useState(listDayOptions);
-  return (
-    <Row gap="md" align="flex-start">
-      <Column style={{ flex: 3 }}>
-        <Controller
-          control={control}
-          name="day"
-          rules={{ deps: 'time' }}
-          render={({ field }) => (
-            <SelectField
-              label="Day"
-              options={dayOptions}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          )}
-        />
-      </Column>
-      <Column style={{ flex: 2 }}>
-        <Controller
-          control={control}
-          name="time"
-          rules={{ validate: validateStart }}
-          render={({ field, fieldState }) => (
-            <TextField
-              ref={field.ref}
-              label="Time"
-              placeholder="hh:mm"
-              keyboardType="numbers-and-punctuation"
-              autoCorrect={false}
-              value={field.value}
-              onChangeText={field.onChange}
-              error={fieldState.error?.message}
-            />
-          )}
-        />
-      </Column>
-    </Row>
-  );
+function validateStart(_pickedStart: Date, values: ProposalValues): string | undefined {
+  return hasTimePassed(getStart(values)) ? 'This time has passed.' : undefined;
 }
 
 function getDefaultValues(replacedMeeting: Meeting | undefined): ProposalValues {
-  const isUpcoming = replacedMeeting !== undefined && !hasMeetingEnded(replacedMeeting.meetingAt);
   return {
     delayMinutes: replacedMeeting ? null : 15,
-    day: format(isUpcoming ? replacedMeeting.meetingAt : new Date(), DAY_FORMAT),
-    time: '',
+    pickedStart: getDefaultStart(replacedMeeting?.meetingAt),
     place: replacedMeeting?.meetingPlace ?? useMessageDraftStore.getState().lastMeetingPlace,
   };
 }
@@ -129,21 +67,25 @@ export function MeetingProposalSheet({
   const { control } = form;
   const delayMinutes = useWatch({ control, name: 'delayMinutes' });
 
+  function closeSheet(): void {
+    const place = form.getValues('place').trim();
+    if (place !== replacedMeeting?.meetingPlace) setLastMeetingPlace(place);
+    onClose();
+  }
+
   const { submit } = useFormSubmit(form, async (values) => {
-    const meetingPlace = values.place.trim();
     enqueueMessage(
       {
         conversationId,
         text: '',
-        meetingAt: getStart(values)?.toISOString(),
-        meetingPlace,
+        meetingAt: getStart(values).toISOString(),
+        meetingPlace: values.place.trim(),
         meetingTimeZone: getDeviceTimeZone(),
         replacedMeetingId: replacedMeeting?.id,
       },
       recipient,
     );
-    useMessageDraftStore.setState({ lastMeetingPlace: meetingPlace });
-    onClose();
+    closeSheet();
     onQueued?.();
   });
 
@@ -151,7 +93,7 @@ export function MeetingProposalSheet({
     <Sheet
       title={replacedMeeting ? 'Propose another time' : 'Propose meeting'}
       isOpen
-      onClose={onClose}
+      onClose={closeSheet}
     >
       <Field label="When">
         <Row role="radiogroup" aria-label="When" gap="sm" wraps style={{ rowGap: 0 }}>
@@ -166,7 +108,20 @@ export function MeetingProposalSheet({
           ))}
         </Row>
       </Field>
-      {delayMinutes === null && <DayAndTimeFields control={control} />}
+      {delayMinutes === null && (
+        <Controller
+          control={control}
+          name="pickedStart"
+          rules={{ validate: validateStart }}
+          render={({ field, fieldState }) => (
+            <MeetingStartPicker
+              value={field.value}
+              onChange={field.onChange}
+              error={fieldState.error?.message}
+            />
+          )}
+        />
+      )}
       <FormTextField
         control={control}
         name="place"

@@ -9,6 +9,7 @@ import { MatchReasons } from '@/components/matching/MatchReasons';
 import { UserAvatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -48,10 +49,17 @@ function BookmarkButton({ company }: { company: CompanySummary }): ReactNode {
 
 export function NearbyCompanyCard({ nearby }: { nearby: Schemas['NearbyCompany'] }): ReactNode {
   const { company, distanceKm, memberCount, reasons } = nearby;
+  const ownCompanyId = useMember().company.id;
   return (
     <Card gap="md">
-      <Row gap="sm">
+      <Row>
         <CompanyLink company={company} />
+        <IconButton
+          icon={MessageSquare}
+          label={`Message ${company.name}`}
+          color="accentText"
+          href={getThreadHref(ownCompanyId, company.id)}
+        />
         <BookmarkButton key={company.id} company={company} />
       </Row>
       <DistanceLine
@@ -89,7 +97,7 @@ export function NearbyPersonCard({ nearby }: { nearby: Schemas['NearbyPerson'] }
                 {company.name}
               </Text>
             </Column>
-            <Icon icon={MessageSquare} color="accentText" />
+            <Icon icon={MessageSquare} size={22} color="accentText" />
           </Row>
         </Touchable>
         <BookmarkButton key={company.id} company={company} />

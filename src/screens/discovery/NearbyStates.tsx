@@ -3,7 +3,7 @@ import LocateOff from 'lucide-react-native/icons/locate-off';
 import Radar from 'lucide-react-native/icons/radar';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
-import { describeError } from '@/api/errors';
+import { createOfflineError, describeError } from '@/api/errors';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
@@ -56,6 +56,7 @@ export function NearbyNotice({ position, query }: NearbyStateProps): ReactNode {
 /** Stands in for the rows while they load, after a failure, and when nobody is in range. */
 export function NearbyPlaceholder({ position, query }: NearbyStateProps): ReactNode {
   const radiusKm = usePresenceStore((state) => state.radiusKm);
+  const isOffline = useNetworkStore((state) => state.isOffline);
 
   if (!position.data && position.isError) {
     return (
@@ -72,12 +73,12 @@ export function NearbyPlaceholder({ position, query }: NearbyStateProps): ReactN
     );
   }
   if (!query.data) {
-    if (!query.error) return <RowSkeletons rowCount={3} />;
+    if (!query.error && !isOffline) return <RowSkeletons rowCount={3} />;
     return (
       <EmptyState
         icon={WifiOff}
         title={REFRESH_FAILURE_TITLE}
-        message={describeError(query.error)}
+        message={describeError(query.error ?? createOfflineError())}
         action={{ label: 'Try again', variant: 'secondary', onPress: () => query.refetch() }}
       />
     );

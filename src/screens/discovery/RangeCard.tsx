@@ -68,13 +68,20 @@ function RangeCount({ firstPage, isSearching }: RangeCardProps): ReactNode {
   );
 }
 
-function VisibilitySwitch(): ReactNode {
-  const { isVisible, isDeletionPending } = usePresenceStore();
+/** Describes what the server holds, which follows the switch only after a request. */
+function useVisibilityDescription(): string {
+  const { isVisible, isDeletionPending, lastPingTime } = usePresenceStore();
   const isOffline = useNetworkStore((state) => state.isOffline);
-  const description =
-    !isVisible && isDeletionPending && isOffline
-      ? 'You’ll be hidden as soon as you’re back online.'
-      : 'Others see who you are and how far, never where.';
+  if (isVisible && isOffline && lastPingTime === 0)
+    return 'You’ll be visible as soon as you’re back online.';
+  if (isVisible) return 'Others see who you are and how far, never where.';
+  if (isDeletionPending && isOffline) return 'You’ll be hidden as soon as you’re back online.';
+  return 'Let others see who you are and how far, never where.';
+}
+
+function VisibilitySwitch(): ReactNode {
+  const isVisible = usePresenceStore((state) => state.isVisible);
+  const description = useVisibilityDescription();
   return (
     <SwitchRow
       label="Visible nearby"

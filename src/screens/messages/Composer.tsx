@@ -4,8 +4,8 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { findCachedMemberName } from '@/api/cachedContacts';
 import { FIELD_LIMITS } from '@/api/generated/constants';
-import type { Schemas } from '@/api/types';
 import { MeetingProposalSheet } from '@/components/meetings/MeetingProposalSheet';
 import { ChipButton } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
@@ -25,13 +25,14 @@ interface ComposerProps {
 }
 
 function findRecipient(
-  recipients: Schemas['Recipient'][] | undefined,
+  { query, company }: ConversationState,
   userId: string | undefined,
 ): MessageRecipient | undefined {
   if (userId === undefined) return undefined;
+  if (query.data) return query.data.recipients.find(({ id }) => id === userId);
   // Offline the members can be unknown. The server then checks the recipient.
-  if (!recipients) return { id: userId, displayName: 'the person you chose' };
-  return recipients.find(({ id }) => id === userId);
+  const cachedName = company && findCachedMemberName(company.id, userId);
+  return { id: userId, displayName: cachedName ?? 'the person you chose' };
 }
 
 /** Only this component reads the draft, so typing renders no message row. */
@@ -42,7 +43,7 @@ export function Composer({ conversation, initialRecipientUserId }: ComposerProps
   const [openSheet, setOpenSheet] = useState<'meeting' | 'recipient' | null>(null);
 
   const recipients = conversation.query.data?.recipients;
-  const recipient = findRecipient(recipients, recipientUserId);
+  const recipient = findRecipient(conversation, recipientUserId);
 
   const text = draft.trim();
   const lengthError = validateLength(text, FIELD_LIMITS.MessageRequest.text);

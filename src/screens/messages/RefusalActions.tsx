@@ -22,6 +22,29 @@ const REFUSAL_MESSAGES: ErrorMessages = {
   meeting_already_answered: 'Someone has already answered or cancelled the earlier proposal.',
 };
 
+/** Returns the way to resend `entry`, without the part that the server would refuse again. */
+function getRetryOption(entry: QueuedMessage): { label: string; entry: QueuedMessage } {
+  const { request, refusal } = entry;
+  switch (refusal?.code) {
+    case 'recipient_unavailable':
+      return {
+        label: 'Send to company',
+        entry: {
+          ...entry,
+          request: { ...request, recipientUserId: undefined },
+          recipientName: null,
+        },
+      };
+    case 'meeting_already_answered':
+      return {
+        label: 'Send as new',
+        entry: { ...entry, request: { ...request, replacedMeetingId: undefined } },
+      };
+    default:
+      return { label: 'Retry', entry };
+  }
+}
+
 interface RefusalActionsProps {
   entry: QueuedMessage;
   refusal: SocketRefusal;
@@ -31,6 +54,7 @@ interface RefusalActionsProps {
 /** Says why the server refused a message, and offers to retry, edit or discard it. */
 export function RefusalActions({ entry, refusal, canSend }: RefusalActionsProps): ReactNode {
   const { request } = entry;
+  const retryOption = getRetryOption(entry);
 
   function editMessage(): void {
     appendDraftText(request.conversationId, request.text);
@@ -52,7 +76,13 @@ export function RefusalActions({ entry, refusal, canSend }: RefusalActionsProps)
         {canSend && !request.meetingAt && (
           <Button label="Edit" variant="ghost" onPress={editMessage} />
         )}
-        {canSend && <Button label="Retry" variant="tinted" onPress={() => retryMessage(entry)} />}
+        {canSend && (
+          <Button
+            label={retryOption.label}
+            variant="tinted"
+            onPress={() => retryMessage(retryOption.entry)}
+          />
+        )}
       </Row>
     </Column>
   );

@@ -28,14 +28,10 @@ export function Thread({ conversation, initialRecipientUserId }: ThreadProps): R
 
   if (isRefusal(error)) return <ErrorState error={error} onRetry={refetch} />;
   return (
-    <KeyboardAvoidingArea style={styles.thread}>
+    // The inset is a margin, so the keyboard covers it and the composer sits directly above the keys.
+    <KeyboardAvoidingArea style={{ flex: 1, marginBottom: bottomInset }}>
       <MessageList conversation={conversation} thread={thread} canSend={canSend} />
-      <View
-        style={[
-          styles.footer,
-          { paddingHorizontal: gutter, paddingBottom: SPACING.sm + bottomInset },
-        ]}
-      >
+      <View style={[styles.footer, { paddingHorizontal: gutter }]}>
         {canSend ? (
           <Composer conversation={conversation} initialRecipientUserId={initialRecipientUserId} />
         ) : (
@@ -55,6 +51,5 @@ export function Thread({ conversation, initialRecipientUserId }: ThreadProps): R
 }
 
 const useStyles = createStyles((colors) => ({
-  thread: { flex: 1 },
-  footer: { paddingTop: SPACING.sm, borderTopWidth: 1, borderColor: colors.border },
+  footer: { paddingVertical: SPACING.sm, borderTopWidth: 1, borderColor: colors.border },
 }));

@@ -5,17 +5,17 @@ import path from 'node:path';
 
 const SERVER_DIRECTORY = path.join(__dirname, '../server');
 
-const children: ChildProcess[] = [];
+const childProcesses: ChildProcess[] = [];
 
-function stopChildren(): void {
-  for (const child of children) child.kill();
+function stopChildProcesses(): void {
+  for (const child of childProcesses) child.kill();
 }
 
 function superviseChild(child: ChildProcess): ChildProcess {
-  children.push(child);
+  childProcesses.push(child);
   return child.once('exit', (code) => {
-    process.exitCode ||= code ?? 0;
-    stopChildren();
+    if (code !== 0 && !child.killed) process.exitCode = 1;
+    stopChildProcesses();
   });
 }
 
@@ -26,7 +26,7 @@ if (!existsSync(path.join(SERVER_DIRECTORY, 'node_modules'))) {
   process.exit(1);
 }
 
-process.on('SIGINT', stopChildren).on('SIGTERM', stopChildren);
+process.on('SIGINT', stopChildProcesses).on('SIGTERM', stopChildProcesses);
 
 const server = superviseChild(
   fork('dev/main.ts', {

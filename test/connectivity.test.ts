@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { callApi } from '@/api/client';
-import { MAX_CACHE_LENGTH, serializeCache } from '@/api/queryPersistence';
+import { MAX_CACHE_CHARACTER_COUNT, serializeCache } from '@/api/queryPersistence';
 import { REQUEST_TIMEOUT_MS } from '@/constants/network';
 import { setPlatformServices } from '@/platform/services';
 import { useNetworkStore } from '@/store/network';
@@ -141,7 +141,7 @@ describe('the stored cache', () => {
   test('keeps the account and the newest queries that fit its size bound', () => {
     const createQuery = (path, dataUpdatedAt) => ({
       queryKey: [path],
-      state: { dataUpdatedAt, data: 'x'.repeat(MAX_CACHE_LENGTH * 0.4) },
+      state: { dataUpdatedAt, data: 'x'.repeat(MAX_CACHE_CHARACTER_COUNT * 0.4) },
     });
     const queries = [createQuery('/me', 1), createQuery('/older', 2), createQuery('/newer', 3)];
 

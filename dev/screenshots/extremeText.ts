@@ -23,7 +23,7 @@ export async function lengthenStoredText(): Promise<void> {
 /** Approximates a font scale of 200%. Unlike a phone, it also scales text that limits its scaling. */
 export async function doubleTextSize(page: Page): Promise<void> {
   await page.evaluate(() => {
-    const sizes = [...document.querySelectorAll<HTMLElement>('[dir="auto"]')]
+    const sizes = Array.from(document.querySelectorAll<HTMLElement>('[dir="auto"]'))
       .filter((element) => !element.closest('[aria-hidden="true"], [role="tablist"]'))
       .map((element) => ({
         element,

@@ -21,11 +21,11 @@ export async function startMailCatcher(
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
-    onData(stream, session, finish) {
+    onData(stream, session, callback) {
       simpleParser(stream).then(({ subject = '', text = '' }) => {
         for (const { address } of session.envelope.rcptTo) onEmail({ to: address, subject, text });
-        finish();
-      }, finish);
+        callback();
+      }, callback);
     },
   });
   const listener = smtpServer.listen(0, '127.0.0.1');

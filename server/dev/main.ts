@@ -3,7 +3,7 @@ import { inArray } from 'drizzle-orm';
 import { migrateDatabase } from '../src/db/migrations.ts';
 import { users } from '../src/db/tables/accounts.ts';
 import { startRuntime } from '../src/runtime.ts';
-import { runInTransaction, type Context } from '../src/services/context.ts';
+import type { Context } from '../src/services/context.ts';
 import { createDatabaseIfMissing, databaseUrl } from './databases.ts';
 import { startDemoPresence } from './demoPresence.ts';
 import { createDevConfig } from './devConfig.ts';
@@ -38,7 +38,7 @@ async function seedIfEmptyAndLocal(context: Context): Promise<void> {
   const isLocal = LOCAL_HOSTS.includes(new URL(databaseUrl).hostname);
   if (process.env.SKIP_SEED || !isLocal || (await context.database.$count(users)) > 0) return;
   console.log('Creating demo data…');
-  await runInTransaction(context, seedDemoData);
+  await seedDemoData(context);
 }
 
 await prepareDatabase();
@@ -47,14 +47,18 @@ const mailCatcher = await startMailCatcher(({ to, subject, text }) =>
 );
 const runtime = await startRuntime({
   config: createDevConfig({
-    HOST: '0.0.0.0',
-    PORT: String(API_PORT),
     LOG_LEVEL: 'warn',
     SMTP_URL: mailCatcher.smtpUrl,
     ...process.env,
+    HOST: '0.0.0.0',
+    PORT: String(API_PORT),
   }),
   pushSender: createRecordingPushSender(),
   additionalCorsOrigins: [DEVELOPMENT_ORIGIN_PATTERN],
+}).catch((error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EADDRINUSE') throw error;
+  console.error(`Port ${API_PORT} is in use. Stop the other server and run this again.`);
+  process.exit(1);
 });
 const { context } = runtime;
 await seedIfEmptyAndLocal(context);

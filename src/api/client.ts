@@ -33,7 +33,7 @@ interface RawResult {
 
 type UntypedRequest = (method: Method, path: string, init: object) => Promise<RawResult>;
 
-/** The web app's session cookie travels only with these calls. */
+/** The web app's session cookie is sent only with these calls. */
 const COOKIE_PATH_PREFIX = '/auth/';
 
 const sendRequest = createClient<paths>({ fetch: (request) => fetch(request) })

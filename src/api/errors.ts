@@ -55,7 +55,9 @@ export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
 
 /** True when the server refused the request itself, so that repeating it cannot succeed. */
 export function isRefusal(error: unknown): boolean {
-  return error instanceof ApiError && error.problem.status >= 400 && error.problem.status < 500;
+  if (!(error instanceof ApiError)) return false;
+  const { status, code } = error.problem;
+  return status >= 400 && status < 500 && code !== 'rate_limited';
 }
 
 export function createOfflineError(): ApiError {

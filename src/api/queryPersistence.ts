@@ -13,7 +13,7 @@ type PersistedQuery = PersistedClient['clientState']['queries'][number];
 const CACHE_VERSION = 1;
 export const CACHE_MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000;
 /** At three UTF-8 bytes per character this stays below Android's 2 MB limit for one value. */
-export const MAX_CACHE_LENGTH = 600_000;
+export const MAX_CACHE_CHARACTER_COUNT = 600_000;
 const MAX_PAGE_COUNT = 2;
 
 function hasPages(data: unknown): data is { pages: unknown[]; pageParams: unknown[] } {
@@ -57,7 +57,7 @@ export function serializeCache(client: PersistedClient): string {
     );
 
   const queries: PersistedQuery[] = [];
-  let remainingLength = MAX_CACHE_LENGTH;
+  let remainingLength = MAX_CACHE_CHARACTER_COUNT;
   for (const query of queriesByPriority) {
     const { length } = JSON.stringify(query);
     if (length > remainingLength) continue;

@@ -20,5 +20,9 @@ export function emitEvent<Name extends keyof ClientEvents>(
   return socket
     .timeout(REQUEST_TIMEOUT_MS)
     .emitWithAck(eventName as string, payload)
-    .catch(() => null);
+    .catch(() => {
+      // A timeout on a connected socket means that it is half-open. Closing it starts a reconnect.
+      if (socket.connected) socket.io.engine.close();
+      return null;
+    });
 }

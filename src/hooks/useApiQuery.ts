@@ -8,6 +8,7 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 import { callApi, type ApiInit, type ApiPath, type ApiResult } from '@/api/client';
 import { getQueryKey, queryClient } from '@/api/queryClient';
@@ -100,11 +101,15 @@ function getListOptions<Path extends GetPath>(
   };
 }
 
+/** A covered screen does not refetch. It catches up when it is focused again. */
 export function useApiQuery<Path extends GetPath>(
   path: Path,
   options: QueryOptions<Path>,
 ): UseQueryResult<ApiResult<'get', Path>> {
-  return useQuery(getQueryOptions(path, options)) as UseQueryResult<ApiResult<'get', Path>>;
+  return useQuery({
+    ...getQueryOptions(path, options),
+    subscribed: useIsFocused(),
+  }) as UseQueryResult<ApiResult<'get', Path>>;
 }
 
 /** Loads a paginated list. Pass the result to `PagedList`. */
@@ -112,9 +117,10 @@ export function useApiList<Path extends GetPath>(
   path: Path,
   options: QueryOptions<Path>,
 ): ApiList<ItemOf<Path>, PageOf<Path>> {
-  const query = useInfiniteQuery(getListOptions(path, options)) as UseInfiniteQueryResult<
-    InfiniteData<PageOf<Path>>
-  >;
+  const query = useInfiniteQuery({
+    ...getListOptions(path, options),
+    subscribed: useIsFocused(),
+  }) as UseInfiniteQueryResult<InfiniteData<PageOf<Path>>>;
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
   return { items, query };
 }

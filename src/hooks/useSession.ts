@@ -1,4 +1,5 @@
 import { callApi } from '@/api/client';
+import { hasErrorCode } from '@/api/errors';
 import type { Schemas } from '@/api/types';
 import { endSession, startSession } from '@/store/sessionLifecycle';
 import { useApiMutation, type ApiMutation } from './useApiMutation';
@@ -26,7 +27,9 @@ export function useSignUp(): ApiMutation<Schemas['SignUpRequest']> {
 export function useSignOut(): ApiMutation {
   return useApiMutation({
     async mutationFn() {
-      await callApi('post', '/auth/logout');
+      await callApi('post', '/auth/logout').catch((error: unknown) => {
+        if (!hasErrorCode(error, 'unauthenticated')) throw error;
+      });
       await endSession();
     },
     changes: [],

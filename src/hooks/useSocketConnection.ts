@@ -40,9 +40,9 @@ export function useSocketConnection(): void {
     socket.on('resource:changed', handleResourceChange);
     socket.connect();
 
-    // Skips the backoff once the server is known to answer again.
+    // Once the server answers again, this skips the backoff and replaces a half-open connection.
     const unsubscribe = useNetworkStore.subscribe(({ isOffline }) => {
-      if (!isOffline && !socket.connected) socket.disconnect().connect();
+      if (!isOffline) socket.disconnect().connect();
     });
 
     return () => {

@@ -4,7 +4,8 @@ export function countCodePoints(text: string): number {
 }
 
 export function formatNumber(value: number): string {
-  return value.toLocaleString('en-US');
+  // The first use of `toLocaleString` loads locale data, which would delay the first screen.
+  return value < 1000 ? String(value) : value.toLocaleString('en-US');
 }
 
 /** Returns "1 company" or "1,200 companies". */

@@ -1,5 +1,6 @@
 import type { Schemas } from '@/api/types';
 import { REQUEST_TIMEOUT_MS } from '@/constants/network';
+import { useSessionStore } from '@/store/session';
 import { apiUrl } from './apiUrl';
 import type { TokenStorage } from './tokenStorage';
 
@@ -15,7 +16,8 @@ async function fetchTokenFromCookie(): Promise<string | null> {
   });
   if (response.status === 401) return null;
   if (!response.ok) throw new Error(`POST /auth/session responded with ${response.status}`);
-  return ((await response.json()) as Schemas['Session']).token;
+  const { token, user } = (await response.json()) as Schemas['Session'];
+  return user.id === useSessionStore.getState().userId ? token : null;
 }
 
 export const tokenStorage: TokenStorage = {

@@ -1,3 +1,5 @@
+import { reloadPage } from '@/platform/reloadPage';
+import { subscribeToOtherTabs } from './otherTabs';
 import { createPersistedStore } from './persistedStore';
 
 interface SessionState {
@@ -11,9 +13,18 @@ interface SessionState {
   returnHref: string | null;
 }
 
-export const useSessionStore = createPersistedStore<SessionState>('session', {
+const STORAGE_KEY = 'session';
+
+export const useSessionStore = createPersistedStore<SessionState>(STORAGE_KEY, {
   userId: null,
   endReason: null,
   dataMembershipId: null,
   returnHref: null,
+});
+
+// Tabs share one cookie and one storage, so all of them follow a sign-in or sign-out in any of them.
+subscribeToOtherTabs((key, value) => {
+  if (key !== STORAGE_KEY || !value) return;
+  const { state } = JSON.parse(value) as { state: SessionState };
+  if (state.userId !== useSessionStore.getState().userId) reloadPage?.();
 });

@@ -12,17 +12,20 @@ interface LoadedState {
   userId: string | null;
 }
 
-export const useLoadedStore = create<LoadedState>(() => ({ isRestored: false, userId: null }));
+export const useLoadedAccountStore = create<LoadedState>(() => ({
+  isRestored: false,
+  userId: null,
+}));
 
 /** Loads what the device stores for the session's user. It needs no network. */
 async function loadAccountData(): Promise<void> {
   const { userId } = useSessionStore.getState();
   await Promise.all([loadQueryCache(userId), loadAccountStores()]);
-  useLoadedStore.setState({ isRestored: true, userId });
+  useLoadedAccountStore.setState({ isRestored: true, userId });
 }
 
 export async function restoreSession(): Promise<void> {
-  useLoadedStore.setState({ isRestored: false });
+  useLoadedAccountStore.setState({ isRestored: false });
   await useSessionStore.persist.rehydrate();
   // The iOS keychain outlives an uninstall, so a token without a session is from an earlier install.
   try {

@@ -7,21 +7,24 @@ interface SnackbarAction {
 }
 
 interface SnackbarState {
-  current: { id: number; message: string; action?: SnackbarAction } | null;
+  visibleSnackbar: { id: number; message: string; action?: SnackbarAction } | null;
   /** The mounted hosts. The last one shows the snackbar, so that an open sheet cannot cover it. */
   hostIds: string[];
 }
 
-export const useSnackbarStore = create<SnackbarState>(() => ({ current: null, hostIds: [] }));
+export const useSnackbarStore = create<SnackbarState>(() => ({
+  visibleSnackbar: null,
+  hostIds: [],
+}));
 
 let lastId = 0;
 
 export function showSnackbar(message: string, action?: SnackbarAction): void {
-  useSnackbarStore.setState({ current: { id: ++lastId, message, action } });
+  useSnackbarStore.setState({ visibleSnackbar: { id: ++lastId, message, action } });
 }
 
 export function hideSnackbar(): void {
-  useSnackbarStore.setState({ current: null });
+  useSnackbarStore.setState({ visibleSnackbar: null });
 }
 
 /** Shows the sentence for `error`, with Retry unless the server refused the request. */

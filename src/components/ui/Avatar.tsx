@@ -8,6 +8,8 @@ import { getInitials } from '@/lib/text';
 import { Text } from './Text';
 
 const COMPANY_RADIUS_RATIO = 0.26;
+/** Selects the gray one of the identity colors. */
+const DELETED_USER_COLOR_ID = '9';
 
 interface InitialsProps {
   id: string;
@@ -55,15 +57,12 @@ export function CompanyLogo({ company, size = 48 }: CompanyLogoProps): ReactNode
   const borderRadius = size * COMPANY_RADIUS_RATIO;
   const isLoaded = loadedUrl === logoUrl;
   return (
-    <View
-      aria-hidden
-      style={[
-        styles.logo,
-        { width: size, height: size, borderRadius },
-        isLoaded && styles.loadedLogo,
-      ]}
-    >
-      {!isLoaded && <Initials id={id} name={name} size={size} borderRadius={borderRadius} />}
+    <View aria-hidden style={[styles.logo, { width: size, height: size, borderRadius }]}>
+      {isLoaded ? (
+        <View style={[styles.logoBackground, { borderRadius }]} />
+      ) : (
+        <Initials id={id} name={name} size={size} borderRadius={borderRadius} />
+      )}
       {logoUrl !== null && (
         <Image
           source={getImageUrl(logoUrl, size)}
@@ -88,7 +87,7 @@ export function UserAvatar({
 }): ReactNode {
   return (
     <Initials
-      id={user?.id ?? '9'}
+      id={user?.id ?? DELETED_USER_COLOR_ID}
       name={user?.displayName ?? '?'}
       size={size}
       borderRadius={size / 2}
@@ -99,6 +98,7 @@ export function UserAvatar({
 const useStyles = createStyles((colors) => ({
   initials: { alignItems: 'center', justifyContent: 'center' },
   logo: { overflow: 'hidden' },
-  loadedLogo: { backgroundColor: colors.logoBackground },
+  // The margin keeps white from showing through the antialiased corners of a full-size logo.
+  logoBackground: { flex: 1, margin: 1, backgroundColor: colors.logoBackground },
   hidden: { opacity: 0 },
 }));

@@ -41,7 +41,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
   );
 }
 
-/** Stands in for content that failed to load. */
+/** Replaces content that failed to load. */
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void }): ReactNode {
   if (hasErrorCode(error, 'not_found') || hasErrorCode(error, 'validation_failed')) {
     return (

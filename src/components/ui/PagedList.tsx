@@ -1,6 +1,8 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useScrollToTop } from 'expo-router';
+import { useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { View } from 'react-native';
+import { isRefusal } from '@/api/errors';
 import { SPACING } from '@/constants/theme';
 import type { ApiList } from '@/hooks/useApiQuery';
 import { Button } from './Button';
@@ -11,7 +13,7 @@ import { Spinner } from './Spinner';
 import { useRefreshControl } from './useRefreshControl';
 
 interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'renderItem'> {
-  ref?: Ref<FlashListRef<Item>>;
+  ref?: RefObject<FlashListRef<Item> | null>;
   list: ApiList<Item, unknown>;
   renderItem(item: Item, index: number): ReactElement;
   keyExtractor(item: Item): string;
@@ -27,6 +29,7 @@ function ItemGap(): ReactNode {
 
 /** A virtualized list with infinite scroll, pull to refresh, and its loading, empty and error states. */
 export function PagedList<Item>({
+  ref,
   list,
   renderItem,
   header,
@@ -36,10 +39,16 @@ export function PagedList<Item>({
 }: PagedListProps<Item>): ReactNode {
   const { items, query } = list;
   const contentStyle = useContentStyle();
+  const ownRef = useRef<FlashListRef<Item>>(null);
+  const listRef = ref ?? ownRef;
+  useScrollToTop(listRef);
   const refreshControl = useRefreshControl(query.refetch);
 
-  function loadNextPage(): void {
-    if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
+  async function loadNextPage(): Promise<void> {
+    if (!query.hasNextPage || query.isFetchingNextPage) return;
+    // A query runs one fetch at a time, so a running refetch has to end first.
+    if (query.isFetching) await query.refetch({ cancelRefetch: false });
+    await query.fetchNextPage({ cancelRefetch: false });
   }
 
   const footer = query.hasNextPage && (
@@ -58,7 +67,8 @@ export function PagedList<Item>({
 
   return (
     <FlashList
-      data={items}
+      ref={listRef}
+      data={isRefusal(query.error) ? [] : items}
       renderItem={({ item, index }) => renderItem(item, index)}
       ItemSeparatorComponent={ItemGap}
       ListHeaderComponent={

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -23,7 +24,9 @@ interface SheetProps {
 
 /** A bottom sheet on a narrow window and a dialog on a wide one. Back and Escape close it. */
 export function Sheet(props: SheetProps): ReactNode {
-  return props.isOpen && <OpenSheet {...props} />;
+  // A modal would otherwise stay on top of the screen that a notification or link opens.
+  const isScreenFocused = useIsFocused();
+  return props.isOpen && isScreenFocused && <OpenSheet {...props} />;
 }
 
 function OpenSheet({ title, onClose, layout = 'content', children }: SheetProps): ReactNode {

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, Keyboard, Platform, StyleSheet } from 'react-native';
 import { Snackbar as PaperSnackbar } from 'react-native-paper';
 import { RADII } from '@/constants/theme';
 
@@ -18,6 +18,13 @@ export function Snackbar({
   bottomOffset,
   onDismiss,
 }: SnackbarProps): ReactNode {
+  useEffect(() => {
+    // The keyboard would cover the snackbar.
+    Keyboard.dismiss();
+    // Paper's live region is announced only on Android.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   return (
     <PaperSnackbar
       visible

@@ -8,7 +8,7 @@ const DURATION_WITH_ACTION_MS = 9000;
 export function SnackbarHost({ bottomOffset = 0 }: { bottomOffset?: number }): ReactNode {
   const hostId = useId();
   const snackbar = useSnackbarStore((state) =>
-    state.hostIds.at(-1) === hostId ? state.current : null,
+    state.hostIds.at(-1) === hostId ? state.visibleSnackbar : null,
   );
 
   useEffect(() => {
@@ -24,7 +24,7 @@ export function SnackbarHost({ bottomOffset = 0 }: { bottomOffset?: number }): R
 
   // The action can show another snackbar before this one is dismissed.
   function dismissSnackbar(): void {
-    if (useSnackbarStore.getState().current?.id === id) hideSnackbar();
+    if (useSnackbarStore.getState().visibleSnackbar?.id === id) hideSnackbar();
   }
 
   return (

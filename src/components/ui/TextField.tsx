@@ -59,6 +59,8 @@ export function TextField({
           placeholderTextColor={colors.mutedText}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           secureTextEntry={secureTextEntry && !isRevealed}
+          autoCorrect={!secureTextEntry}
+          spellCheck={!secureTextEntry}
           {...props}
           onFocus={(event) => {
             setIsFocused(true);

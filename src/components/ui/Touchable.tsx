@@ -13,7 +13,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 
 const PRESSED_STYLE: ViewStyle = { opacity: 0.7 };
 
-/** `Link` merges a child's `style` as an object, so the style travels under another name. */
+/** `Link` merges a child's `style` as an object, so the style is passed under another name. */
 function StyledPressable({
   baseStyle,
   activeStyle,

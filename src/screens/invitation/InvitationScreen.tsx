@@ -12,7 +12,7 @@ import { useInvitationPreview } from '@/hooks/useInvitations';
 import { formatDate } from '@/lib/dates';
 import { LoadingScreen } from '@/screens/shell/LoadingScreen';
 import { useSessionStore } from '@/store/session';
-import { useLoadedStore } from '@/store/sessionLifecycle';
+import { useLoadedAccountStore } from '@/store/sessionLifecycle';
 import { SignedInActions, SignedOutActions } from './InvitationActions';
 
 function InvitationContent({
@@ -72,7 +72,7 @@ function InvitationContent({
 /** What the link in an invitation email opens, with or without a session. */
 export function InvitationScreen({ token }: { token: string }): ReactNode {
   const userId = useSessionStore((state) => state.userId);
-  const loadedUserId = useLoadedStore((state) => state.userId);
+  const loadedUserId = useLoadedAccountStore((state) => state.userId);
   // Signing in or out clears the query cache, so the content mounts again after that.
   if (userId !== loadedUserId) return <LoadingScreen />;
   return <InvitationContent key={userId} token={token} isSignedIn={userId !== null} />;

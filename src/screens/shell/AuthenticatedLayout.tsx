@@ -13,7 +13,7 @@ import {
 import { useLayout } from '@/hooks/useLayout';
 import { useSocketConnection } from '@/hooks/useSocketConnection';
 import { useSessionStore } from '@/store/session';
-import { trackMembership, useLoadedStore } from '@/store/sessionLifecycle';
+import { trackMembership, useLoadedAccountStore } from '@/store/sessionLifecycle';
 import { LoadingScreen } from './LoadingScreen';
 import { MemberServices } from './MemberServices';
 import { Sidebar } from './Sidebar';
@@ -22,7 +22,7 @@ import { Sidebar } from './Sidebar';
 export function AuthenticatedLayout(): ReactNode {
   const userId = useSessionStore((state) => state.userId);
   const endReason = useSessionStore((state) => state.endReason);
-  const loadedUserId = useLoadedStore((state) => state.userId);
+  const loadedUserId = useLoadedAccountStore((state) => state.userId);
   const [wasSignedIn] = useState(userId !== null);
 
   if (userId) return userId === loadedUserId ? <AccountLoader /> : <LoadingScreen />;
@@ -51,15 +51,19 @@ function AccountShell({ account }: { account: Account }): ReactNode {
   const { hasSidebar } = useLayout();
   const member = useCurrentMember(account);
   const membershipId = member?.membership.id ?? null;
+  const dataMembershipId = useSessionStore((state) => state.dataMembershipId);
 
   useEffect(() => {
     void trackMembership(membershipId);
   }, [membershipId]);
 
+  // No screen of the new company mounts until the former company's data is deleted.
+  if (member && dataMembershipId && dataMembershipId !== membershipId) return <LoadingScreen />;
+
   return (
     <AccountContext value={account}>
       <MemberContext value={member}>
-        {member && <MemberServices key={membershipId} />}
+        {member?.company.status === 'active' && <MemberServices key={membershipId} />}
         <Row align="stretch" isFlexible>
           {member && hasSidebar && <Sidebar />}
           <Column isFlexible>

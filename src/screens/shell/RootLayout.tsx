@@ -14,7 +14,7 @@ import { ThemeProvider } from '@/components/ui/ThemeProvider';
 import { FONTS } from '@/constants/theme';
 import { useAppLifecycle } from '@/hooks/useAppLifecycle';
 import { useLayout } from '@/hooks/useLayout';
-import { useLoadedStore } from '@/store/sessionLifecycle';
+import { useLoadedAccountStore } from '@/store/sessionLifecycle';
 
 /** Clears the tab bar and the message composer. */
 const SNACKBAR_OFFSET = 72;
@@ -29,7 +29,7 @@ void SplashScreen.preventAutoHideAsync();
 
 export function RootLayout(): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
-  const isSessionRestored = useLoadedStore((state) => state.isRestored);
+  const isSessionRestored = useLoadedAccountStore((state) => state.isRestored);
   useAppLifecycle();
   const { isWeb, hasSidebar } = useLayout();
   // A browser swaps the fonts in when they arrive, so the web app does not wait for them.

@@ -29,6 +29,9 @@ const MAIN_ENTRIES: NavigationEntry[] = [
   NAVIGATION.discovery,
 ];
 
+/** Reading an article is not part of Articles, which is the company's own list and editor. */
+const ARTICLE_PATH_PATTERN = /^\/articles\/[\da-f-]{36}$/;
+
 function SidebarLink({
   entry,
   badgeCount,
@@ -38,7 +41,8 @@ function SidebarLink({
 }): ReactNode {
   const styles = useStyles();
   const pathname = usePathname();
-  const isCurrent = pathname === entry.href || pathname.startsWith(`${entry.href}/`);
+  const isCurrent =
+    `${pathname}/`.startsWith(`${entry.href}/`) && !ARTICLE_PATH_PATTERN.test(pathname);
   const availabilityLabel = getAvailabilityLabel(entry);
   return (
     <Touchable

@@ -23,6 +23,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const badgeCounts = useBadgeCounts();
   const selectedName = state.routes[state.index]?.name;
 
+  function openTab(name: string): void {
+    // The event lets the selected tab's list scroll to the top.
+    const target = state.routes.find((route) => route.name === name)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
   return (
     <View role="tablist" aria-label="Main" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {Object.entries(TAB_ENTRIES).map(([name, entry]) => {
@@ -35,7 +42,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             role="tab"
             aria-selected={isSelected}
             aria-label={getLabelWithCount(entry.label, badgeCount)}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => openTab(name)}
             style={styles.tab}
           >
             {entry === NAVIGATION.discovery ? (
@@ -81,8 +88,8 @@ const useStyles = createStyles((colors) => ({
     outlineOffset: -2,
   },
   raisedIcon: {
-    width: 54,
-    height: 54,
+    width: 56,
+    height: 56,
     marginBottom: -3,
     alignItems: 'center',
     justifyContent: 'center',
@@ -92,5 +99,5 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.accentFill,
   },
   badge: { position: 'absolute', top: -5, left: 15 },
-  label: { fontSize: 11 },
+  label: { flexShrink: 0, fontSize: 11 },
 }));

@@ -22,6 +22,13 @@ async function uploadFile(page, buttonName, file) {
   await (await fileChooser).setFiles(file);
 }
 
+/** Presses `key` until `locator` has the focus. */
+async function moveFocusTo(locator, key) {
+  await locator.waitFor();
+  while (!(await locator.evaluate((element) => element === document.activeElement)))
+    await locator.page().keyboard.press(key);
+}
+
 /** Edits a draft in the browser while a colleague saves it, then tries to save. */
 async function createConflict(openAs) {
   const { admin } = await createCompany();
@@ -55,6 +62,39 @@ test('the toolbar formats the selection and typing continues inside it', async (
   await page.keyboard.type('samples');
 
   await expect(getField(page, 'Body')).toHaveValue('Bring **samples**');
+});
+
+test('Ctrl+B makes the selection bold', async ({ openAs }) => {
+  const { page } = await openNewArticle(openAs, 'Samples');
+  await page.keyboard.press('ControlOrMeta+a');
+
+  await page.keyboard.press('Control+b');
+
+  await expect(getField(page, 'Body')).toHaveValue('**Samples**');
+});
+
+test('a toolbar button shows its name on hover', async ({ openAs }) => {
+  const { page } = await openNewArticle(openAs);
+
+  await page.getByRole('button', { name: 'Quote' }).hover();
+
+  await expect(page.getByRole('toolbar').getByText('Quote')).toBeVisible();
+});
+
+test('an article can be written and published with the keyboard alone', async ({ openAs }) => {
+  const { admin } = await createCompany();
+  const page = await openAs(admin, '/articles');
+  await moveFocusTo(page.getByRole('link', { name: 'New article' }), 'Tab');
+  await page.keyboard.press('Enter');
+  await expect(getField(page, 'Title')).toBeFocused();
+  await page.keyboard.type('Five lessons from the fair');
+  await moveFocusTo(getField(page, 'Body'), 'Tab');
+  await page.keyboard.type('Bring samples.');
+  await moveFocusTo(page.getByRole('button', { name: 'Publish' }), 'Shift+Tab');
+
+  await page.keyboard.press('Enter');
+
+  await expect(page.getByText(/^Published\./)).toBeVisible();
 });
 
 test('the preview follows the text', async ({ openAs }) => {
@@ -107,6 +147,21 @@ test.describe('unsaved text', () => {
 
     await expect(getField(page, 'Body')).toHaveValue('Bring samples.');
   });
+});
+
+test('editing after a save whose response was lost is no conflict', async ({ openAs }) => {
+  const { admin } = await createCompany();
+  const draft = await createDraft(admin);
+  const page = await openAs(admin, `/articles/${draft.id}/edit`);
+  await getField(page, 'Body').fill('My text');
+  // The server commits the editor's text, and the editor gets no response.
+  await requestAs(admin, 'PATCH', `/articles/${draft.id}`, { bodyMd: 'My text' });
+  await expect(page.getByText('All changes saved')).toBeVisible();
+  await getField(page, 'Body').fill('My longer text');
+
+  await clickButton(page, 'Save draft');
+
+  await expect(page.getByText('Draft saved.')).toBeVisible();
 });
 
 test.describe('a conflicting save', () => {

@@ -2,9 +2,9 @@ import { publishArticle } from '../dev/articleTestData';
 import { createCompany, createLink, createMember, requestAs, runSql } from '../dev/testData';
 import { expect, test } from './support/test';
 
-const waitForPost = (page, pathEnd) =>
+const waitForPost = (page, pathSuffix) =>
   page.waitForResponse(
-    (response) => response.request().method() === 'POST' && response.url().endsWith(pathEnd),
+    (response) => response.request().method() === 'POST' && response.url().endsWith(pathSuffix),
   );
 
 async function openArticle(openAs, bodyMd) {
@@ -58,7 +58,7 @@ test('acceptance 10: two views of a profile within one hour list the viewer once
   await expect(page.getByText('1 view', { exact: true })).toBeVisible();
 });
 
-test('a shorter period leaves out an older profile view', async ({ openAs }) => {
+test('a shorter period excludes an older profile view', async ({ openAs }) => {
   const [viewed, viewer] = [await createCompany(), await createCompany()];
   await requestAs(viewer.admin, 'POST', `/companies/${viewed.id}/views`);
   await runSql(
@@ -71,6 +71,16 @@ test('a shorter period leaves out an older profile view', async ({ openAs }) => 
   await page.getByRole('radio', { name: '7 days' }).click();
 
   await expect(page.getByText('No views yet')).toBeVisible();
+});
+
+test('a profile viewer can be saved as a lead', async ({ openAs }) => {
+  const [viewed, viewer] = [await createCompany(), await createCompany()];
+  await requestAs(viewer.admin, 'POST', `/companies/${viewed.id}/views`);
+  const page = await openAs(viewed.admin, '/profile-viewers');
+
+  await page.getByRole('button', { name: `Save as lead: ${viewer.name}` }).click();
+
+  await expect(page.getByRole('link', { name: `Open lead: ${viewer.name}` })).toBeVisible();
 });
 
 test('a column heading sorts the statistics', async ({ openAs }) => {
@@ -97,6 +107,16 @@ test("a card's comment count opens a long article at its comments", async ({ ope
   await page.getByRole('link', { name: '1 comment' }).click();
 
   await expect(page.getByText('Very useful.')).toBeInViewport();
+});
+
+test('Comment on a card without comments focuses the comment field', async ({ openAs }) => {
+  const { admin } = await createCompany();
+  await publishArticle(admin);
+  const page = await openAs(admin);
+
+  await page.getByRole('link', { name: 'Comment', exact: true }).click();
+
+  await expect(page.getByRole('textbox', { name: 'Your comment' })).toBeFocused();
 });
 
 test.describe('Markdown', () => {

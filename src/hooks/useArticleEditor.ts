@@ -46,6 +46,17 @@ function hasSameContent(a: ArticleContent, b: ArticleContent): boolean {
 }
 
 /**
+ * Ignores a `storedDraft` that equals `savedDraft`. A save whose response was lost leaves one behind,
+ * and its old `version` would make the next edit a conflict.
+ */
+function selectDraft(
+  storedDraft: ArticleDraft | undefined,
+  savedDraft: ArticleDraft,
+): ArticleDraft {
+  return storedDraft && !hasSameContent(storedDraft, savedDraft) ? storedDraft : savedDraft;
+}
+
+/**
  * Edits `article`, or a new one when it is null. Changes live in the persisted draft store until
  * they are saved, so they survive a reload, a failed save and an expired sign-in.
  */
@@ -67,11 +78,11 @@ export function useArticleEditor(
     bodyMd: article?.bodyMd ?? '',
     coverImageId: article?.coverImageId ?? null,
   };
-  const content = storedDraft ?? savedDraft;
-  const hasUnsavedChanges = !hasSameContent(content, savedDraft);
+  const content = selectDraft(storedDraft, savedDraft);
+  const hasUnsavedChanges = content !== savedDraft;
 
   function getDraft(): ArticleDraft {
-    return useArticleDraftStore.getState().drafts[draftKey] ?? savedDraft;
+    return selectDraft(useArticleDraftStore.getState().drafts[draftKey], savedDraft);
   }
 
   function changeContent(changes: Partial<ArticleContent>): void {

@@ -18,33 +18,27 @@ function applyLike(article: ArticleSummary, isLiked: boolean): ArticleSummary {
   return { ...article, isLiked, likeCount: article.likeCount + (isLiked ? 1 : -1) };
 }
 
-/** Updates each cached copy of one article. The other articles keep their identity. */
-async function cacheLike(articleId: string, isLiked: boolean): Promise<void> {
-  const listFilters: QueryFilters = {
-    predicate: ({ queryKey, state }) => LIST_PATHS.includes(queryKey[0]) && Boolean(state.data),
-  };
-  const articleFilters: QueryFilters = {
-    queryKey: getQueryKey('/articles/{articleId}', { path: { articleId } }),
-    predicate: ({ state }) => Boolean(state.data),
-  };
-  // A refetch that started before the like would overwrite it.
-  await Promise.all(
-    [listFilters, articleFilters].map((filters) => queryClient.cancelQueries(filters)),
-  );
+function updateQueries<Data>(filters: QueryFilters, updateData: (data: Data) => Data): void {
+  queryClient.setQueriesData<Data>(filters, (data) => data && updateData(data));
+  // A fetch that started before the update would overwrite it, so that fetch is restarted.
+  void queryClient.refetchQueries({ ...filters, fetchStatus: 'fetching' });
+}
 
+/** Updates each cached copy of one article. The other articles keep their identity. */
+function cacheLike(articleId: string, isLiked: boolean): void {
   const updateArticle = (article: ArticleSummary): ArticleSummary =>
     article.id === articleId ? applyLike(article, isLiked) : article;
-  queryClient.setQueriesData<ArticleSummary>(
-    articleFilters,
-    (article) => article && updateArticle(article),
+
+  updateQueries(
+    { queryKey: getQueryKey('/articles/{articleId}', { path: { articleId } }) },
+    updateArticle,
   );
-  queryClient.setQueriesData<InfiniteData<Schemas['ArticlePage']>>(
-    listFilters,
-    (list) =>
-      list && {
-        ...list,
-        pages: list.pages.map((page) => ({ ...page, items: page.items.map(updateArticle) })),
-      },
+  updateQueries<InfiniteData<Schemas['ArticlePage']>>(
+    { predicate: ({ queryKey }) => LIST_PATHS.includes(queryKey[0]) },
+    (list) => ({
+      ...list,
+      pages: list.pages.map((page) => ({ ...page, items: page.items.map(updateArticle) })),
+    }),
   );
 }
 

@@ -12,18 +12,21 @@ jest.mock('@/lib/dates', () => {
   return { ...dates, formatAge: jest.fn(dates.formatAge) };
 });
 
+/** A like as it appears in the persisted query cache. */
+const STORED_LIKE = '\\"isLiked\\":true';
+
 async function createLinkedAdmins() {
   const [author, reader] = [await createCompany(), await createCompany()];
   await createLink(author.id, reader.id);
   return { author: author.admin, reader: reader.admin };
 }
 
-/** Holds back like requests until the returned function is called with a handler for them. */
-function deferLikes() {
+/** Defers requests to `pathSuffix` until the returned function is called with their handler. */
+function deferRequests(pathSuffix) {
   let release;
   const handler = new Promise((resolve) => (release = resolve));
   interceptRequests(async (request, sendRequest) =>
-    request.url.endsWith('/like') ? (await handler)(sendRequest) : sendRequest(),
+    request.url.endsWith(pathSuffix) ? (await handler)(sendRequest) : sendRequest(),
   );
   return release;
 }
@@ -68,7 +71,7 @@ test('a like shows before the response and rolls back on failure', async () => {
   const { author, reader } = await createLinkedAdmins();
   await publishArticle(author);
   await renderApp({ user: reader });
-  const releaseLikes = deferLikes();
+  const releaseLikes = deferRequests('/like');
 
   await press('Like, 0 likes');
   await findButton('Unlike, 1 like');
@@ -81,7 +84,7 @@ test('a like and an unlike in quick succession reach the server in order', async
   const { author, reader } = await createLinkedAdmins();
   const article = await publishArticle(author);
   await renderApp({ user: reader });
-  const releaseLikes = deferLikes();
+  const releaseLikes = deferRequests('/like');
   const responses = [];
 
   await press('Like, 0 likes');
@@ -96,6 +99,22 @@ test('a like and an unlike in quick succession reach the server in order', async
   expect(await getStoredLikeCount(reader, article)).toBe(0);
 });
 
+test('a like during a slow refresh does not cancel the refresh', async () => {
+  const { author, reader } = await createLinkedAdmins();
+  await publishArticle(author);
+  await renderApp({ user: reader });
+  await findButton('Like, 0 likes');
+  await publishArticle(author, { title: 'The newer article' });
+  const releaseFeed = deferRequests('/feed');
+  await fireEventAsync(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+  await press('Like, 0 likes');
+  await waitUntilStored(STORED_LIKE);
+  releaseFeed((sendRequest) => sendRequest());
+
+  expect(await screen.findByText('The newer article')).toBeOnTheScreen();
+});
+
 test('liking one article re-renders no other row', async () => {
   const { author, reader } = await createLinkedAdmins();
   await publishArticle(author, { title: 'The other article' });
@@ -105,7 +124,7 @@ test('liking one article re-renders no other row', async () => {
   formatAge.mockClear();
 
   await fireEventAsync.press(likeButton);
-  await waitUntilStored('\\"isLiked\\":true');
+  await waitUntilStored(STORED_LIKE);
 
   expect(new Set(formatAge.mock.calls.flat())).toEqual(new Set([likedArticle.publishedAt]));
 });

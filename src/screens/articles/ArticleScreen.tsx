@@ -1,7 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { Suspense, type ReactNode } from 'react';
 import { ArticleByline } from '@/components/articles/ArticleByline';
-import { ArticleSkeletons } from '@/components/articles/ArticleCard';
 import { SafetyMenu } from '@/components/safety/SafetyMenu';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
@@ -12,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { useMember } from '@/hooks/useAccount';
 import { useArticle, type Article } from '@/hooks/useArticles';
 import { useLayout } from '@/hooks/useLayout';
+import { ArticleSkeleton } from './ArticleSkeleton';
 import { ArticleView } from './ArticleView';
 import { PublishedArticle } from './PublishedArticle';
 
@@ -71,26 +71,21 @@ export function ArticleScreen({
   startsAtComments: boolean;
 }): ReactNode {
   const query = useArticle(articleId);
-  const skeleton = (
-    <ScreenScroll>
-      <ArticleSkeletons cardCount={1} />
-    </ScreenScroll>
-  );
 
   return (
     <Screen
       title={query.data?.title ?? 'Article'}
       titleContent={
-        <Text variant="heading" headingLevel={1}>
+        <Text variant="heading" headingLevel={1} maxFontSizeMultiplier={1.4}>
           Article
         </Text>
       }
       backHref="/"
       actions={query.data && <HeaderActions article={query.data} />}
     >
-      <QueryView query={query} skeleton={skeleton}>
+      <QueryView query={query} skeleton={<ArticleSkeleton />}>
         {(article) => (
-          <Suspense fallback={skeleton}>
+          <Suspense fallback={<ArticleSkeleton />}>
             <ArticleContent
               key={article.id}
               article={article}

@@ -1,12 +1,13 @@
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { FIELD_LIMITS } from '@/api/generated/constants';
 import { LengthCounter } from '@/components/ui/FormTextField';
 import { IconButton } from '@/components/ui/IconButton';
 import { useScreenMetrics } from '@/components/ui/ScreenContext';
 import { Column, Row } from '@/components/ui/Stack';
 import { TextField } from '@/components/ui/TextField';
-import { SPACING } from '@/constants/theme';
+import { SIZES, SPACING } from '@/constants/theme';
 import { useCreateComment } from '@/hooks/useComments';
 import { createStyles } from '@/hooks/useTheme';
 import { validateLength } from '@/lib/fieldValidation';
@@ -15,15 +16,20 @@ import { setCommentDraft, useCommentDraftStore } from '@/store/commentDrafts';
 const LIMITS = FIELD_LIMITS.CreateCommentRequest.body;
 const COUNTER_THRESHOLD = 0.8 * LIMITS.maxLength;
 
+interface CommentComposerProps {
+  articleId: string;
+  autoFocus: boolean;
+  onPosted(): void;
+}
+
 export function CommentComposer({
   articleId,
+  autoFocus,
   onPosted,
-}: {
-  articleId: string;
-  onPosted(): void;
-}): ReactNode {
+}: CommentComposerProps): ReactNode {
   const styles = useStyles();
-  const { gutter, bottomInset } = useScreenMetrics();
+  const { gutter } = useScreenMetrics();
+  const collapsedHeight = SIZES.touchTarget * Math.max(1, useWindowDimensions().fontScale);
   const isHydrated = useCommentDraftStore((state) => state.isHydrated);
   const draft = useCommentDraftStore(({ drafts }) => drafts[articleId]);
   const createComment = useCreateComment(articleId);
@@ -33,21 +39,22 @@ export function CommentComposer({
   if (!isHydrated) return null;
 
   return (
-    <Row
-      gap="sm"
-      align="flex-start"
-      style={[styles.bar, { paddingHorizontal: gutter, paddingBottom: SPACING.sm + bottomInset }]}
-    >
+    <Row gap="sm" align="flex-start" style={[styles.bar, { paddingHorizontal: gutter }]}>
       <Column gap="xs" isFlexible>
         <TextField
           label="Your comment"
           isLabelHidden
           placeholder="Add a comment"
           multiline
+          autoFocus={autoFocus}
           value={body}
           onChangeText={(text) => setCommentDraft(articleId, text)}
           error={error}
-          style={draft ? styles.expandedInput : styles.collapsedInput}
+          style={
+            draft
+              ? styles.expandedInput
+              : { minHeight: collapsedHeight, maxHeight: collapsedHeight }
+          }
         />
         {body.length > COUNTER_THRESHOLD && (
           <LengthCounter text={body} maxLength={LIMITS.maxLength} />
@@ -67,8 +74,7 @@ export function CommentComposer({
 }
 
 const useStyles = createStyles((colors) => ({
-  bar: { paddingTop: SPACING.sm, borderTopWidth: 1, borderColor: colors.border },
-  collapsedInput: { minHeight: 44, maxHeight: 44 },
+  bar: { paddingVertical: SPACING.sm, borderTopWidth: 1, borderColor: colors.border },
   expandedInput: { minHeight: 88, maxHeight: 132 },
   button: { marginTop: 1 },
 }));

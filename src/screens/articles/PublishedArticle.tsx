@@ -5,6 +5,7 @@ import { LikeButton } from '@/components/articles/ArticleActions';
 import { Divider } from '@/components/ui/Card';
 import { KeyboardAvoidingArea } from '@/components/ui/keyboard';
 import { PagedList } from '@/components/ui/PagedList';
+import { useScreenMetrics } from '@/components/ui/ScreenContext';
 import { RowSkeletons } from '@/components/ui/Skeleton';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -29,6 +30,7 @@ export function PublishedArticle({
 }: PublishedArticleProps): ReactNode {
   const comments = useComments(article.id);
   const deleteComment = useDeleteComment();
+  const { bottomInset } = useScreenMetrics();
   const listRef = useRef<FlashListRef<Comment>>(null);
   const [articleHeight, setArticleHeight] = useState(0);
   const isScrollPending = useRef(startsAtComments);
@@ -47,7 +49,7 @@ export function PublishedArticle({
   }
 
   return (
-    <KeyboardAvoidingArea style={styles.area}>
+    <KeyboardAvoidingArea style={[styles.area, { marginBottom: bottomInset }]}>
       <PagedList
         ref={listRef}
         list={comments}
@@ -83,7 +85,13 @@ export function PublishedArticle({
         automaticallyAdjustKeyboardInsets={false}
         keyboardDismissMode="interactive"
       />
-      {article.canInteract && <CommentComposer articleId={article.id} onPosted={handlePosted} />}
+      {article.canInteract && (
+        <CommentComposer
+          articleId={article.id}
+          autoFocus={startsAtComments && article.commentCount === 0}
+          onPosted={handlePosted}
+        />
+      )}
     </KeyboardAvoidingArea>
   );
 }

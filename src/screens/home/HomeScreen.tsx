@@ -1,9 +1,8 @@
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import SquarePen from 'lucide-react-native/icons/square-pen';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { ArticleCard, ArticleSkeletons } from '@/components/articles/ArticleCard';
 import { NetworkPanel } from '@/components/home/NetworkPanel';
 import { NextSteps } from '@/components/home/NextSteps';
 import { TabScreen } from '@/components/navigation/TabScreen';
@@ -20,6 +19,7 @@ import type { ApiList } from '@/hooks/useApiQuery';
 import { useFeed, type ArticleSummary } from '@/hooks/useArticles';
 import { useLayout } from '@/hooks/useLayout';
 import { useRefresh } from '@/hooks/useRefresh';
+import { ArticleCard, ArticleCardSkeletons } from './ArticleCard';
 
 /** The empty view adds the gap only while `NextSteps` renders something. */
 function FeedHeader(): ReactNode {
@@ -34,6 +34,8 @@ function FeedHeader(): ReactNode {
 /** The panel lies over the list's padding, so that the list scrolls from anywhere on the screen. */
 function Feed({ feed }: { feed: ApiList<ArticleSummary> }): ReactNode {
   const { hasRightPanel } = useLayout();
+  // False in the first render, so that the panel mounts and sends its requests after the feed paints.
+  const isPanelVisible = useDeferredValue(hasRightPanel, false);
   const contentStyle = useContentStyle();
   const gutter = contentStyle.paddingHorizontal;
   const panelWidth = hasRightPanel ? SPACING.xl + SIZES.rightPanel : 0;
@@ -46,7 +48,7 @@ function Feed({ feed }: { feed: ApiList<ArticleSummary> }): ReactNode {
         getItemType={({ coverUrl }) => (coverUrl ? 'withCover' : 'withoutCover')}
         renderItem={(article) => <ArticleCard article={article} />}
         ListHeaderComponent={FeedHeader}
-        skeleton={<ArticleSkeletons cardCount={2} />}
+        skeleton={<ArticleCardSkeletons />}
         emptyState={
           <EmptyState
             icon={Newspaper}
@@ -57,7 +59,7 @@ function Feed({ feed }: { feed: ApiList<ArticleSummary> }): ReactNode {
         }
         contentContainerStyle={{ ...contentStyle, paddingRight: gutter + panelWidth }}
       />
-      {hasRightPanel && (
+      {isPanelVisible && (
         <ScrollView
           style={[styles.panel, { right: gutter }]}
           contentContainerStyle={styles.panelContent}

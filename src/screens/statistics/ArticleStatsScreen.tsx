@@ -5,8 +5,8 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import { useState, type ReactNode } from 'react';
 import type { Schemas } from '@/api/types';
-import { FeatureGate } from '@/components/navigation/FeatureGate';
 import { MoreArticlesButton } from '@/components/articles/MoreArticlesButton';
+import { FeatureGate } from '@/components/navigation/FeatureGate';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
@@ -26,7 +26,7 @@ const SKELETON_HEIGHTS = [100, 300, 260];
 function TotalTiles({ totals }: { totals: Schemas['ArticleStatsTotals'] }): ReactNode {
   return (
     <Row gap="lg" align="stretch" wraps>
-      <StatTile icon={Eye} label="Total views" value={totals.viewCount} />
+      <StatTile icon={Eye} label="Views" value={totals.viewCount} />
       <StatTile icon={Heart} label="Likes" value={totals.likeCount} />
       <StatTile icon={MessageCircle} label="Comments" value={totals.commentCount} />
       <StatTile icon={Newspaper} label="Articles" value={totals.articleCount} />

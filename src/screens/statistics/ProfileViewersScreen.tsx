@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Schemas } from '@/api/types';
 import { CompanyLink } from '@/components/companies/CompanyIdentity';
+import { SaveLeadButton } from '@/components/leads/SaveLeadButton';
 import { RequestLinkButton } from '@/components/links/RequestLinkButton';
 import { FeatureGate } from '@/components/navigation/FeatureGate';
 import { Card } from '@/components/ui/Card';
@@ -31,7 +32,7 @@ function ViewerRow({ viewer }: { viewer: Schemas['ProfileViewer'] }): ReactNode 
   return (
     <Card>
       <Row gap="lg" justify="space-between" wraps>
-        <Row style={styles.identity}>
+        <Row style={styles.leading}>
           <CompanyLink company={company} />
         </Row>
         <Column style={styles.views}>
@@ -40,7 +41,7 @@ function ViewerRow({ viewer }: { viewer: Schemas['ProfileViewer'] }): ReactNode 
             {formatAge(lastViewedAt)}
           </Text>
         </Column>
-        <Row gap="sm">
+        <Row gap="sm" style={styles.actions}>
           <RequestLinkButton
             company={company}
             linkState={linkState}
@@ -53,6 +54,7 @@ function ViewerRow({ viewer }: { viewer: Schemas['ProfileViewer'] }): ReactNode 
             variant="secondary"
             href={getThreadHref(ownCompany.id, company.id)}
           />
+          <SaveLeadButton company={company} isIconOnly />
         </Row>
       </Row>
     </Card>
@@ -73,7 +75,7 @@ function ProfileViewers(): ReactNode {
         header={
           <>
             <Row gap="md" justify="space-between" wraps>
-              <Text color="mutedText" style={styles.identity}>
+              <Text color="mutedText" style={styles.leading}>
                 Companies that opened your profile, latest first.
               </Text>
               <PeriodPicker value={period} onChange={setPeriod} />
@@ -108,7 +110,8 @@ export function ProfileViewersScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  identity: { flexGrow: 1, flexShrink: 1, flexBasis: 240 },
+  leading: { flexGrow: 1, flexShrink: 1, flexBasis: 240 },
   views: { minWidth: 80 },
-  linkButton: { minWidth: 148 },
+  actions: { flexShrink: 1 },
+  linkButton: { flexShrink: 1, minWidth: 148 },
 });

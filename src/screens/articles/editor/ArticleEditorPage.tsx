@@ -5,6 +5,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
 import { useScreenMetrics } from '@/components/ui/ScreenContext';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { Row } from '@/components/ui/Stack';
 import { RADII, SPACING } from '@/constants/theme';
 import { useMember } from '@/hooks/useAccount';
@@ -42,19 +43,19 @@ function SplitPanes({ editor }: { editor: ArticleEditor }): ReactNode {
 
 function TabbedPanes({ editor }: { editor: ArticleEditor }): ReactNode {
   const [tab, setTab] = useState<(typeof TABS)[number]['value']>('write');
-  // The form has the messages, so it stays in view until they are resolved.
-  const needsForm = editor.hasConflict || Object.values(editor.errors).some(Boolean);
-  const shownTab = needsForm ? 'write' : tab;
+  // Only the form shows a conflict or a field error, so it stays visible until they are resolved.
+  const hasFormMessages = editor.hasConflict || Object.values(editor.errors).some(Boolean);
+  const activeTab = hasFormMessages ? 'write' : tab;
   return (
     <ScreenScroll>
       <SegmentedControl
         label="View"
         variant="tabs"
         options={TABS}
-        value={shownTab}
+        value={activeTab}
         onChange={(value) => setTab(value)}
       />
-      {shownTab === 'write' ? (
+      {activeTab === 'write' ? (
         <EditorForm editor={editor} />
       ) : (
         <ArticlePreview content={editor.content} />
@@ -72,7 +73,10 @@ function Editor({ article }: { article: Article | null }): ReactNode {
       router.replace(`/articles/${id}`);
       return;
     }
-    showSnackbar(status === 'draft' ? 'Draft saved.' : 'Changes saved.');
+    showSnackbar(status === 'draft' ? 'Draft saved.' : 'Changes saved.', {
+      label: 'View',
+      onPress: () => router.navigate(`/articles/${id}`),
+    });
     if (!article) router.replace(`/articles/${id}/edit`);
   });
   const actions = <EditorActions editor={editor} article={article} />;
@@ -91,6 +95,16 @@ function Editor({ article }: { article: Article | null }): ReactNode {
   );
 }
 
+function FormSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <SkeletonBlock height={48} borderRadius={RADII.control} />
+      <SkeletonBlock width={160} height={44} borderRadius={RADII.control} />
+      <SkeletonBlock height={320} borderRadius={RADII.control} />
+    </Skeleton>
+  );
+}
+
 function SavedArticleEditor({ articleId }: { articleId: string }): ReactNode {
   const query = useArticle(articleId);
   const { company } = useMember();
@@ -99,7 +113,9 @@ function SavedArticleEditor({ articleId }: { articleId: string }): ReactNode {
   return (
     <Screen title="Edit article" backHref="/articles">
       <ScreenScroll>
-        <QueryView query={query}>{() => <Redirect href={`/articles/${articleId}`} />}</QueryView>
+        <QueryView query={query} skeleton={<FormSkeleton />}>
+          {() => <Redirect href={`/articles/${articleId}`} />}
+        </QueryView>
       </ScreenScroll>
     </Screen>
   );

@@ -1,19 +1,8 @@
-import type { LucideIcon } from 'lucide-react-native';
-import Bold from 'lucide-react-native/icons/bold';
-import Code from 'lucide-react-native/icons/code';
-import Heading from 'lucide-react-native/icons/heading';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
-import Italic from 'lucide-react-native/icons/italic';
-import Link from 'lucide-react-native/icons/link';
-import List from 'lucide-react-native/icons/list';
-import ListOrdered from 'lucide-react-native/icons/list-ordered';
-import Table from 'lucide-react-native/icons/table';
-import TextQuote from 'lucide-react-native/icons/text-quote';
 import { useRef, useState, type ReactNode } from 'react';
-import { useWindowDimensions, type TextInput } from 'react-native';
+import { useWindowDimensions, type TextInput, type TextInputKeyPressEvent } from 'react-native';
 import { Field } from '@/components/ui/Field';
 import { LengthCounter } from '@/components/ui/FormTextField';
-import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Stack';
 import { TextField } from '@/components/ui/TextField';
 import { MONOSPACE_FONT } from '@/constants/monospaceFont';
@@ -21,37 +10,20 @@ import { RADII } from '@/constants/theme';
 import { ARTICLE_LIMITS, type ArticleEditor } from '@/hooks/useArticleEditor';
 import { useImageUpload } from '@/hooks/useImageUpload';
 import { createStyles } from '@/hooks/useTheme';
-import {
-  insertBlock,
-  insertLink,
-  toggleInlineMarker,
-  toggleLinePrefix,
-  type Selection,
-  type TextState,
-} from '@/lib/markdownEditing';
+import { insertBlock, type Selection } from '@/lib/markdownEditing';
+import { FORMATTING_TOOLS, type Format } from './formattingTools';
+import { ToolbarButton } from './ToolbarButton';
 
 const MIN_INPUT_HEIGHT = 280;
 /** The height of the header and the other fields, so that the input fills the rest of the window. */
 const SURROUNDING_HEIGHT = 384;
-const TABLE_TEMPLATE = '| Heading | Heading |\n| --- | --- |\n| Cell | Cell |';
 
-type Format = (state: TextState) => TextState;
-
-const TOOLS: { label: string; icon: LucideIcon; format: Format }[] = [
-  { label: 'Heading', icon: Heading, format: (state) => toggleLinePrefix(state, () => '## ') },
-  { label: 'Bold', icon: Bold, format: (state) => toggleInlineMarker(state, '**') },
-  { label: 'Italic', icon: Italic, format: (state) => toggleInlineMarker(state, '_') },
-  { label: 'Link', icon: Link, format: insertLink },
-  { label: 'Bulleted list', icon: List, format: (state) => toggleLinePrefix(state, () => '- ') },
-  {
-    label: 'Numbered list',
-    icon: ListOrdered,
-    format: (state) => toggleLinePrefix(state, (index) => `${index + 1}. `),
-  },
-  { label: 'Quote', icon: TextQuote, format: (state) => toggleLinePrefix(state, () => '> ') },
-  { label: 'Code', icon: Code, format: (state) => toggleInlineMarker(state, '`') },
-  { label: 'Table', icon: Table, format: (state) => insertBlock(state, TABLE_TEMPLATE) },
-];
+/** The modifier fields exist only in a browser's key event. */
+interface KeyEvent {
+  key: string;
+  ctrlKey?: boolean;
+  metaKey?: boolean;
+}
 
 export function BodyField({ editor }: { editor: ArticleEditor }): ReactNode {
   const styles = useStyles();
@@ -74,6 +46,14 @@ export function BodyField({ editor }: { editor: ArticleEditor }): ReactNode {
     setRequestedSelection(selection);
   }
 
+  function applyShortcut(event: TextInputKeyPressEvent): void {
+    const { key, ctrlKey, metaKey }: KeyEvent = event.nativeEvent;
+    const tool = FORMATTING_TOOLS.find(({ shortcutKey }) => shortcutKey === key);
+    if (!tool || !(ctrlKey || metaKey) || isSaving) return;
+    event.preventDefault();
+    applyFormat(tool.format);
+  }
+
   const upload = useImageUpload(({ url }) =>
     applyFormat((state) => insertBlock(state, `![](${url})`)),
   );
@@ -84,8 +64,8 @@ export function BodyField({ editor }: { editor: ArticleEditor }): ReactNode {
       labelAccessory={<LengthCounter text={bodyMd} maxLength={ARTICLE_LIMITS.bodyMd.maxLength} />}
     >
       <Row role="toolbar" aria-label="Formatting" wraps style={styles.toolbar}>
-        {TOOLS.map(({ label, icon, format }) => (
-          <IconButton
+        {FORMATTING_TOOLS.map(({ label, icon, format }) => (
+          <ToolbarButton
             key={label}
             icon={icon}
             label={label}
@@ -93,7 +73,7 @@ export function BodyField({ editor }: { editor: ArticleEditor }): ReactNode {
             onPress={() => applyFormat(format)}
           />
         ))}
-        <IconButton
+        <ToolbarButton
           icon={ImagePlus}
           label="Image"
           disabled={isSaving}
@@ -110,6 +90,7 @@ export function BodyField({ editor }: { editor: ArticleEditor }): ReactNode {
         readOnly={isSaving}
         value={bodyMd}
         onChangeText={(text) => editor.changeContent({ bodyMd: text })}
+        onKeyPress={applyShortcut}
         selection={requestedSelection}
         onSelectionChange={({ nativeEvent }) => {
           currentSelection.current = nativeEvent.selection;

@@ -18,7 +18,7 @@ export function EditorForm({ editor }: { editor: ArticleEditor }): ReactNode {
           tone="warning"
           icon={TriangleAlert}
           title="Another admin changed this article"
-          message="Their version is saved. Your changes are still below, and have overwritten nothing."
+          message="Nothing was overwritten. Your changes are still below."
         >
           <Button label="Load their version" variant="secondary" onPress={editor.discardChanges} />
           <Button
@@ -31,6 +31,8 @@ export function EditorForm({ editor }: { editor: ArticleEditor }): ReactNode {
       <TextField
         label="Title"
         labelAccessory={<LengthCounter text={title} maxLength={ARTICLE_LIMITS.title.maxLength} />}
+        placeholder="What is it about?"
+        autoFocus={title === ''}
         readOnly={editor.pendingAction !== null}
         value={title}
         onChangeText={(text) => editor.changeContent({ title: text })}

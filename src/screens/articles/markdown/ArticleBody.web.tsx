@@ -9,13 +9,13 @@ function UnformattedBody({ bodyMd }: ArticleBodyProps): ReactNode {
   return <Text color="secondaryText">{bodyMd}</Text>;
 }
 
-/**
- * Render it inside `Suspense`. Several routes use it, so a static import would put the Markdown
- * parser in the shared bundle that Home loads. Offline the import fails, and the text stays readable.
- */
-export const ArticleBody = lazy<ComponentType<ArticleBodyProps>>(() =>
-  import('./MarkdownRenderer').then(
-    ({ MarkdownRenderer }) => ({ default: MarkdownRenderer }),
-    () => ({ default: UnformattedBody }),
-  ),
+// Several routes use the renderer, so a static import would put the Markdown parser in the shared
+// bundle that Home loads. The download starts with the route, in parallel with the article's request.
+// Offline it fails, and the text stays readable.
+const rendererModule = import('./MarkdownRenderer').then(
+  ({ MarkdownRenderer }) => ({ default: MarkdownRenderer }),
+  () => ({ default: UnformattedBody }),
 );
+
+/** Render it inside `Suspense`. */
+export const ArticleBody = lazy<ComponentType<ArticleBodyProps>>(() => rendererModule);

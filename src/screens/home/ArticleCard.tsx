@@ -1,5 +1,8 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { CommentsLink, LikeButton } from '@/components/articles/ArticleActions';
+import { ArticleByline } from '@/components/articles/ArticleByline';
+import { ArticleCover, COVER_ASPECT_RATIO } from '@/components/articles/ArticleCover';
 import { Card, Divider } from '@/components/ui/Card';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { Column, Row } from '@/components/ui/Stack';
@@ -7,9 +10,8 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/theme';
 import type { ArticleSummary } from '@/hooks/useArticles';
-import { CommentsLink, LikeButton } from './ArticleActions';
-import { ArticleByline } from './ArticleByline';
-import { ArticleCover, COVER_ASPECT_RATIO } from './ArticleCover';
+
+const SKELETON_COUNT = 2;
 
 export const ArticleCard = memo(function ArticleCard({
   article,
@@ -26,7 +28,7 @@ export const ArticleCard = memo(function ArticleCard({
           <ArticleCover coverUrl={article.coverUrl} style={styles.cover} />
         )}
         <Column gap="xs" style={styles.text}>
-          <Text variant="heading" headingLevel={2} style={styles.title}>
+          <Text variant="heading" headingLevel={2} numberOfLines={4} style={styles.title}>
             {article.title}
           </Text>
           {article.excerpt !== '' && (
@@ -45,10 +47,10 @@ export const ArticleCard = memo(function ArticleCard({
   );
 });
 
-export function ArticleSkeletons({ cardCount }: { cardCount: number }): ReactNode {
+export function ArticleCardSkeletons(): ReactNode {
   return (
     <Skeleton>
-      {Array.from({ length: cardCount }, (_, index) => (
+      {Array.from({ length: SKELETON_COUNT }, (_, index) => (
         <Card key={index} isPadded={false} gap="lg">
           <Row gap="md" style={styles.header}>
             <SkeletonBlock width={42} height={42} borderRadius={11} />

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { FIELD_LIMITS } from '@/api/generated/constants';
 import type { Schemas } from '@/api/types';
 import { DisplayNameField } from '@/components/account/DisplayNameField';
@@ -20,6 +20,7 @@ const LIMITS = FIELD_LIMITS.SignUpRequest;
 export function SignUpScreen(): ReactNode {
   const { email = '' } = useLocalSearchParams<{ email?: string }>();
   const form = useForm({ defaultValues: { displayName: '', email, password: '' } });
+  const typedEmail = useWatch({ control: form.control, name: 'email' });
   const signUp = useSignUp();
   const { submit, isSubmitting } = useFormSubmit(form, createAccount, { email_taken: 'email' });
 
@@ -59,7 +60,11 @@ export function SignUpScreen(): ReactNode {
           <Text variant="small" color="mutedText">
             Already have an account?
           </Text>
-          <Button label="Sign in" variant="ghost" href="/sign-in" />
+          <Button
+            label="Sign in"
+            variant="ghost"
+            href={`/sign-in?email=${encodeURIComponent(typedEmail)}`}
+          />
         </Row>
       </Column>
       <SupportLinkFooter />

@@ -12,6 +12,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { EMAIL_INPUT_PROPS, FormTextField } from '@/components/ui/FormTextField';
 import { Icon } from '@/components/ui/Icon';
 import { PagedList } from '@/components/ui/PagedList';
+import { SectionTitle } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { RowSkeletons } from '@/components/ui/Skeleton';
 import { Column, Row } from '@/components/ui/Stack';
@@ -108,10 +109,16 @@ function InvitationCard({
 }
 
 function InvitationList(): ReactNode {
+  const invitations = useInvitations();
   return (
     <PagedList
-      list={useInvitations()}
-      header={<InvitationForm />}
+      list={invitations}
+      header={
+        <Column gap="xl">
+          <InvitationForm />
+          {invitations.items.length > 0 && <SectionTitle>Open invitations</SectionTitle>}
+        </Column>
+      }
       keyExtractor={({ id }) => id}
       renderItem={(invitation) => <InvitationCard key={invitation.id} invitation={invitation} />}
       skeleton={<RowSkeletons rowCount={2} />}

@@ -18,9 +18,11 @@ export function PersonIdentity({ user, chips }: PersonIdentityProps): ReactNode 
     <Row gap="md" align={chips ? 'flex-start' : 'center'} isFlexible>
       <UserAvatar user={user} size={44} />
       <Column isFlexible>
-        <Text variant="strong">{isOwn ? `${user.displayName} (you)` : user.displayName}</Text>
+        <Text variant="strong" numberOfLines={2}>
+          {isOwn ? `${user.displayName} (you)` : user.displayName}
+        </Text>
         {user.title !== '' && (
-          <Text variant="small" color="secondaryText">
+          <Text variant="small" color="secondaryText" numberOfLines={2}>
             {user.title}
           </Text>
         )}

@@ -20,7 +20,7 @@ export function TeamScreen(): ReactNode {
       <ScreenScroll>
         <QueryView query={profile}>
           {({ members }) => (
-            <RowGroup title={company.name} footer="Admins invite colleagues and set roles.">
+            <RowGroup title="Members" footer="Admins invite colleagues and set roles.">
               {members.map((member) => (
                 <Row key={member.id} style={{ padding: SPACING.lg }}>
                   <PersonIdentity

@@ -23,8 +23,7 @@ const CHANNEL_OPTIONS = [
 ] as const;
 
 const CHANNEL_FOOTERS: Record<Channel, string> = {
-  in_app:
-    'What the bell lists and counts. It lists only messages addressed to you; the Messages tab counts them all.',
+  in_app: 'Shown in Notifications. A message appears there only when it is addressed to you.',
   push: 'Sent at once to each phone where you’re signed in and have allowed it.',
   email: 'Sent when something is still unread after 15 minutes, at most once an hour.',
 };

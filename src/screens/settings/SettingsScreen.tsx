@@ -37,8 +37,10 @@ function ProfileCard(): ReactNode {
       <Row gap="md">
         <UserAvatar user={user} size={56} />
         <Column isFlexible>
-          <Text variant="heading">{user.displayName}</Text>
-          <Text variant="small" color={user.title ? 'mutedText' : 'accentText'}>
+          <Text variant="heading" numberOfLines={2}>
+            {user.displayName}
+          </Text>
+          <Text variant="small" color={user.title ? 'mutedText' : 'accentText'} numberOfLines={2}>
             {user.title || 'Add your job title'}
           </Text>
         </Column>

@@ -20,7 +20,7 @@ import { JoinRequestSheet } from './JoinRequestSheet';
 
 /** Includes the country and the verified domain, which tell companies of one name apart. */
 function describeCompany({ industry, city, country, verifiedDomain }: CompanySummary): string {
-  return joinDetails(`${city}, ${country}`, verifiedDomain ?? INDUSTRY_LABELS[industry]);
+  return joinDetails(verifiedDomain ?? INDUSTRY_LABELS[industry], `${city}, ${country}`);
 }
 
 export function JoinCompanyScreen(): ReactNode {

@@ -71,13 +71,13 @@ export function SetupScreen(): ReactNode {
         <ChoiceCard
           icon={Building}
           title="Create a company"
-          description="Set up its profile and become its admin."
+          description="You become its first admin."
           href="/setup/create"
         />
         <ChoiceCard
           icon={Users}
           title="Join a company"
-          description="Find your colleagues and ask to join them."
+          description="Ask its admins to let you in."
           href="/setup/join"
         />
         <Text variant="small" color="mutedText">

@@ -36,24 +36,13 @@ function StyledPressable({
 }
 
 /** The base of everything that can be pressed. */
-export function Touchable({
-  href,
-  style,
-  activeStyle,
-  onPress,
-  ...props
-}: TouchableProps): ReactNode {
-  if (!href || props.disabled)
-    return (
-      <StyledPressable {...props} onPress={onPress} baseStyle={style} activeStyle={activeStyle} />
-    );
+export function Touchable({ href, style, activeStyle, ...props }: TouchableProps): ReactNode {
+  const pressableProps = { ...props, baseStyle: style, activeStyle };
+  if (!href || props.disabled) return <StyledPressable {...pressableProps} />;
+  // `onPress` stays on the child. On `Link` it would replace the handler that prevents a page load.
   return (
-    <Link
-      href={href}
-      onPress={(event) => onPress?.(event as Parameters<typeof onPress>[0])}
-      asChild
-    >
-      <StyledPressable role="link" {...props} baseStyle={style} activeStyle={activeStyle} />
+    <Link href={href} asChild>
+      <StyledPressable role="link" {...pressableProps} />
     </Link>
   );
 }

@@ -1,5 +1,5 @@
 import { usePathname } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { CompanyLogo } from '@/components/ui/Avatar';
 import { Wordmark } from '@/components/ui/Brand';
@@ -32,7 +32,7 @@ const MAIN_ENTRIES: NavigationEntry[] = [
 /** Reading an article is not part of Articles, which is the company's own list and editor. */
 const ARTICLE_PATH_PATTERN = /^\/articles\/[\da-f-]{36}$/;
 
-function SidebarLink({
+const SidebarLink = memo(function SidebarLink({
   entry,
   badgeCount,
 }: {
@@ -68,7 +68,7 @@ function SidebarLink({
       )}
     </Touchable>
   );
-}
+});
 
 export function Sidebar(): ReactNode {
   const styles = useStyles();

@@ -1,4 +1,5 @@
 import { createCompany, createLink, requestAs } from '../dev/testData';
+import { pressByKeyboard } from './support/keyboard';
 import { expect, test } from './support/test';
 
 const getButton = (page, name) => page.getByRole('button', { name, exact: true });
@@ -19,6 +20,18 @@ test('acceptance 3: after a request and its acceptance, both companies list each
 
   await expect(pageA.getByRole('link', { name: `Message ${companyB.name}` })).toBeVisible();
   await expect(pageB.getByRole('link', { name: `Message ${companyA.name}` })).toBeVisible();
+});
+
+test('a link request can be sent with the keyboard alone', async ({ openAs }) => {
+  const [own, other] = [await createCompany(), await createCompany()];
+  const page = await openAs(own.admin, `/companies/${other.id}`);
+
+  await pressByKeyboard(getButton(page, 'Request link'));
+  await pressByKeyboard(page.getByLabel('Note (optional)'));
+  await page.keyboard.type('We met at stand B12.');
+  await pressByKeyboard(getButton(page, 'Send request'));
+
+  await expect(page.getByRole('main')).toContainText(/Request sent.*We met at stand B12/);
 });
 
 test('an incoming request updates the Network badge without a reload', async ({ openAs }) => {

@@ -44,6 +44,7 @@ export function useLeadTimeline(leadId: string): ApiList<Schemas['LeadTimelineEn
 export function useInterestedCompanies(): ApiList<Schemas['InterestedCompany']> {
   return useApiList('/interested-companies', {
     dependsOn: ['leads', 'articles', 'conversations', 'blocks'],
+    isPersisted: true,
   });
 }
 

@@ -1,6 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createCompany, createMember, createUniqueName, requestAs } from '../../dev/testData';
-import { fillIn, press, renderApp, setAirplaneMode } from '../support/app';
+import {
+  fillIn,
+  press,
+  renderApp,
+  restartApp,
+  setAirplaneMode,
+  waitUntilStored,
+} from '../support/app';
 
 function createLead(user, values = {}) {
   return requestAs(user, 'POST', '/leads', { companyName: 'Café Nord', ...values });
@@ -10,7 +17,7 @@ async function openNewLead() {
   const company = await createCompany();
   const lead = await createLead(company.admin);
   const { phone } = await renderApp({ user: company.admin, path: `/leads/${lead.id}` });
-  return { company, phone };
+  return { lead, phone };
 }
 
 test('Add lead takes a company that is not on Firmkin and opens its lead', async () => {
@@ -67,6 +74,41 @@ test('a lead can be handed to a colleague', async () => {
   await waitFor(() =>
     expect(screen.getByRole('button', { name: 'Owner' })).toHaveTextContent(/Jonas Berg/),
   );
+});
+
+test('Take over in the list makes the user the owner of an unassigned lead', async () => {
+  const company = await createCompany();
+  const successor = await createMember(company.id);
+  const lead = await createLead(company.admin);
+  await requestAs(company.admin, 'PATCH', `/leads/${lead.id}`, { ownerUserId: null });
+  await renderApp({ user: successor, path: '/leads?owner=nobody' });
+
+  await press('Take over Café Nord');
+
+  await screen.findByText('No unassigned leads');
+  expect((await requestAs(successor, 'GET', `/leads/${lead.id}`)).owner.id).toBe(successor.userId);
+});
+
+test('an unsaved note is restored after a restart', async () => {
+  const { lead, phone } = await openNewLead();
+  await press('Add note');
+  await fillIn('Note', 'Wants a quote');
+  await waitUntilStored('Wants a quote');
+
+  await restartApp(phone, `/leads/${lead.id}`);
+  await press('Finish note');
+
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('Wants a quote');
+});
+
+test('saving a note deletes its draft', async () => {
+  await openNewLead();
+  await press('Add note');
+  await fillIn('Note', 'Wants a quote');
+
+  await press('Save note');
+
+  expect(await screen.findByRole('button', { name: 'Add note' })).toBeOnTheScreen();
 });
 
 test('a note that failed offline keeps its text and is saved by Retry', async () => {

@@ -2,13 +2,16 @@ import type { Page } from '@playwright/test';
 import { createCompany, createLink, createMember, requestAs, runSql } from '../../testData';
 import type { Scene, SceneUser } from '../scene';
 
-const LONG_NAME = 'Norddeutsche Wasseraufbereitungs- und Hochdruckpumpentechnik Beteiligungs GmbH KG';
+const LONG_NAME =
+  'Norddeutsche Wasseraufbereitungs- und Hochdruckpumpentechnik Beteiligungs GmbH KG';
 
+/** Matches the start of the name, which `--long-text` extends. */
 function getProfilePath(companyName: string): () => Promise<string> {
   return async () => {
-    const [company] = await runSql<{ id: string }>('SELECT id FROM companies WHERE name = $1', [
-      companyName,
-    ]);
+    const [company] = await runSql<{ id: string }>(
+      'SELECT id FROM companies WHERE starts_with(name, $1)',
+      [companyName],
+    );
     return `/companies/${company?.id}`;
   };
 }

@@ -11,9 +11,17 @@ async function createNewAdmin(): Promise<SceneUser> {
   return company.admin;
 }
 
-async function getMeetingLeadPath(user: SceneUser): Promise<string> {
-  const { items } = await requestAs<{ items: Lead[] }>(user, 'GET', '/leads?stage=meeting');
+async function getFirstLeadPath(user: SceneUser, query: string): Promise<string> {
+  const { items } = await requestAs<{ items: Lead[] }>(user, 'GET', `/leads?${query}`);
   return `/leads/${items[0]?.id}`;
+}
+
+function getMeetingLeadPath(user: SceneUser): Promise<string> {
+  return getFirstLeadPath(user, 'stage=meeting');
+}
+
+function getUnassignedLeadPath(user: SceneUser): Promise<string> {
+  return getFirstLeadPath(user, 'owner=nobody');
 }
 
 async function createLongNameLeadPath(user: SceneUser): Promise<string> {
@@ -48,6 +56,7 @@ export const scenes: Scene[] = [
   { name: 'matching-search-similar', path: '/search?query=nrodwell' },
   { name: 'matching-search-empty', path: '/search?query=pump&industry=legal&country=SE' },
   { name: 'matching-leads', path: '/leads' },
+  { name: 'matching-leads-unassigned', path: '/leads?owner=nobody' },
   { name: 'matching-leads-empty', user: createNewAdmin, path: '/leads' },
   { name: 'matching-leads-interested', path: '/leads?tab=interested' },
   {
@@ -60,6 +69,7 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'matching-lead', path: getMeetingLeadPath },
+  { name: 'matching-lead-unassigned', path: getUnassignedLeadPath },
   { name: 'matching-lead-long-name', user: createNewAdmin, path: createLongNameLeadPath },
   { name: 'matching-lead-follow-up', path: getMeetingLeadPath, interact: pressButton('Follow-up') },
   { name: 'matching-lead-note', path: getMeetingLeadPath, interact: pressButton('Add note') },

@@ -22,7 +22,7 @@ export function QuotedNote({
         {note}
       </Text>
       {author && (
-        <Text variant="caption" color="mutedText">
+        <Text variant="caption" color="mutedText" numberOfLines={2}>
           {joinDetails(author.displayName, author.title)}
         </Text>
       )}

@@ -5,6 +5,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { Schemas } from '@/api/types';
 import { CompanyLink } from '@/components/companies/CompanyIdentity';
 import { SaveLeadButton } from '@/components/leads/SaveLeadButton';
@@ -30,14 +31,11 @@ function InterestCard({ interest }: { interest: Interest }): ReactNode {
   const { company, reasons, lastActivityAt } = interest;
   return (
     <Card gap="md">
-      <Row gap="sm" align="flex-start">
+      <Row>
         <CompanyLink company={company} />
-        <Text variant="caption" color="mutedText">
-          {formatAge(lastActivityAt)}
-        </Text>
       </Row>
       <Row gap="md" wraps>
-        <Column gap="sm" style={{ flexGrow: 100, flexShrink: 1, flexBasis: 300 }}>
+        <Column gap="sm" style={styles.reasons}>
           {reasons.map(({ type, articleTitle }) => (
             <Row key={type} gap="sm">
               <Icon icon={REASONS[type].icon} size={16} />
@@ -48,7 +46,12 @@ function InterestCard({ interest }: { interest: Interest }): ReactNode {
             </Row>
           ))}
         </Column>
-        <SaveLeadButton company={company} variant="tinted" style={{ flexGrow: 1 }} />
+        <Row gap="lg" justify="space-between" wraps style={styles.footer}>
+          <Text variant="caption" color="mutedText">
+            {formatAge(lastActivityAt)}
+          </Text>
+          <SaveLeadButton key={company.id} company={company} variant="tinted" />
+        </Row>
       </Row>
     </Card>
   );
@@ -79,3 +82,9 @@ export function InterestedCompanies(): ReactNode {
     />
   );
 }
+
+// The footer wraps below the reasons on a phone, and stays beside them in a wide window.
+const styles = StyleSheet.create({
+  reasons: { flexGrow: 100, flexShrink: 1, flexBasis: 300 },
+  footer: { flexGrow: 1, flexShrink: 1 },
+});

@@ -22,6 +22,7 @@ import { LeadLogo } from './LeadIdentity';
 import type { LeadViewProps } from './LeadList';
 import { NoLeadsState } from './NoLeadsState';
 import { StageLabel } from './StageLabel';
+import { TakeOverButton } from './TakeOverButton';
 
 type Lead = Schemas['Lead'];
 
@@ -46,6 +47,7 @@ function BoardCard({ lead, onMove }: { lead: Lead; onMove(): void }): ReactNode 
         </Column>
         <LeadDetails lead={lead} />
       </Touchable>
+      <TakeOverButton key={lead.id} lead={lead} style={styles.takeOver} />
       <IconButton
         icon={ArrowRightLeft}
         label={`Move ${lead.companyName}`}
@@ -135,5 +137,6 @@ const useStyles = createStyles((colors) => ({
   emptyColumn: { paddingVertical: SPACING.xl },
   cardLink: { gap: SPACING.sm, padding: SPACING.md, outlineOffset: -2 },
   activeCard: { opacity: 0.85 },
+  takeOver: { margin: SPACING.md, marginTop: 0, paddingHorizontal: SPACING.xs },
   moveButton: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },
 }));

@@ -18,9 +18,7 @@ export function LeadIdentity({ lead }: { lead: Schemas['Lead'] }): ReactNode {
     <Row gap="md" isFlexible>
       <LeadLogo lead={lead} />
       <Column isFlexible>
-        <Text variant="strong" numberOfLines={2}>
-          {lead.companyName}
-        </Text>
+        <Text variant="strong">{lead.companyName}</Text>
         <Text variant="small" color="mutedText">
           {UNLISTED_COMPANY_LABEL}
         </Text>

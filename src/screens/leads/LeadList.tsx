@@ -1,14 +1,15 @@
 import Target from 'lucide-react-native/icons/target';
 import { useState, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { ENUM_VALUES } from '@/api/generated/constants';
 import type { Schemas } from '@/api/types';
-import { TouchableCard } from '@/components/ui/Card';
+import { Card } from '@/components/ui/Card';
 import { ChipButton } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { useScreenMetrics } from '@/components/ui/ScreenContext';
 import { Row } from '@/components/ui/Stack';
+import { Touchable } from '@/components/ui/Touchable';
 import { LEAD_STAGES } from '@/constants/leads';
 import { SPACING } from '@/constants/theme';
 import { countLeads, useLeads } from '@/hooks/useLeads';
@@ -17,6 +18,7 @@ import { LeadDetails } from './LeadDetails';
 import { LeadIdentity } from './LeadIdentity';
 import { NoLeadsState } from './NoLeadsState';
 import { StageLabel } from './StageLabel';
+import { TakeOverButton } from './TakeOverButton';
 
 export interface LeadViewProps {
   owner: Schemas['LeadOwnerFilter'];
@@ -25,13 +27,16 @@ export interface LeadViewProps {
 
 function LeadCard({ lead }: { lead: Schemas['Lead'] }): ReactNode {
   return (
-    <TouchableCard href={`/leads/${lead.id}`} style={{ gap: SPACING.md }}>
-      <Row gap="sm" align="flex-start">
-        <LeadIdentity lead={lead} />
-        <StageLabel stage={lead.stage} />
-      </Row>
-      <LeadDetails lead={lead} />
-    </TouchableCard>
+    <Card isPadded={false}>
+      <Touchable href={`/leads/${lead.id}`} style={styles.cardLink} activeStyle={styles.activeCard}>
+        <Row gap="sm" align="flex-start">
+          <LeadIdentity lead={lead} />
+          <StageLabel stage={lead.stage} />
+        </Row>
+        <LeadDetails lead={lead} />
+      </Touchable>
+      <TakeOverButton key={lead.id} lead={lead} style={styles.takeOver} />
+    </Card>
   );
 }
 
@@ -97,3 +102,9 @@ export function LeadList({ owner, ownerFilter }: LeadViewProps): ReactNode {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  cardLink: { gap: SPACING.md, padding: SPACING.lg, outlineOffset: -2 },
+  activeCard: { opacity: 0.85 },
+  takeOver: { margin: SPACING.lg, marginTop: 0 },
+});

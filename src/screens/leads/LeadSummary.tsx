@@ -20,6 +20,7 @@ import { FollowUpSheet } from './FollowUpSheet';
 import { LeadIdentity } from './LeadIdentity';
 import { OwnerRow } from './OwnerRow';
 import { StagePicker } from './StagePicker';
+import { TakeOverButton } from './TakeOverButton';
 
 /** A lead's company, stage, owner and follow-up date, with the sheets that change them. */
 export function LeadSummary({ lead }: { lead: Schemas['Lead'] }): ReactNode {
@@ -48,6 +49,7 @@ export function LeadSummary({ lead }: { lead: Schemas['Lead'] }): ReactNode {
           </Row>
         )}
         <StagePicker lead={lead} />
+        <TakeOverButton lead={lead} />
       </Card>
       <RowGroup>
         <OwnerRow lead={lead} />

@@ -13,7 +13,8 @@ import { useUpdateLead } from '@/hooks/useLeads';
 
 export function OwnerRow({ lead }: { lead: Schemas['Lead'] }): ReactNode {
   const { user, company } = useMember();
-  const members = useCompanyProfile(company.id).data?.members ?? [user];
+  const members = useCompanyProfile(company.id).data?.members ?? [];
+  const colleagues = members.filter(({ id }) => id !== user.id);
   const updateLead = useUpdateLead();
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -28,7 +29,8 @@ export function OwnerRow({ lead }: { lead: Schemas['Lead'] }): ReactNode {
       <SelectSheet
         title="Owner"
         options={[
-          ...members.map(({ id, displayName }) => ({ value: id, label: displayName })),
+          { value: user.id, label: `${user.displayName} (you)` },
+          ...colleagues.map(({ id, displayName }) => ({ value: id, label: displayName })),
           { value: '', label: UNASSIGNED_LABEL },
         ]}
         value={lead.owner?.id ?? ''}

@@ -19,6 +19,10 @@ export function StagePicker({ lead }: { lead: Schemas['Lead'] }): ReactNode {
   // A lost lead has not passed through the stages before it.
   const passedStageCount = lead.stage === 'lost' ? 0 : ENUM_VALUES.LeadStage.indexOf(lead.stage);
 
+  function changeStage(stage: Schemas['LeadStage']): void {
+    if (stage !== lead.stage) updateLead.run({ leadId: lead.id, stage });
+  }
+
   return (
     <Row
       role="radiogroup"
@@ -35,7 +39,7 @@ export function StagePicker({ lead }: { lead: Schemas['Lead'] }): ReactNode {
             role="radio"
             aria-label={LEAD_STAGES[stage].label}
             aria-checked={isSelected}
-            onPress={() => updateLead.run({ leadId: lead.id, stage })}
+            onPress={() => changeStage(stage)}
             style={styles.option}
             activeStyle={styles.active}
           >

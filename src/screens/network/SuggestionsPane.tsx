@@ -1,6 +1,6 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Tags from 'lucide-react-native/icons/tags';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { Schemas } from '@/api/types';
 import { Button } from '@/components/ui/Button';
 import { ChipButton } from '@/components/ui/Chip';
@@ -11,6 +11,7 @@ import { Row } from '@/components/ui/Stack';
 import { SPACING } from '@/constants/theme';
 import { useMember } from '@/hooks/useAccount';
 import { useSuggestions } from '@/hooks/useSuggestions';
+import { useTabParam } from '@/hooks/useTabParam';
 import { SuggestionCard } from './SuggestionCard';
 
 type Filter = Schemas['SuggestionFilter'];
@@ -58,7 +59,8 @@ function MissingTagsNotice({ tagDescription }: { tagDescription: string }): Reac
 }
 
 export function SuggestionsPane(): ReactNode {
-  const [filter, setFilter] = useState(FILTERS[0]);
+  const [filterValue, setFilterValue] = useTabParam('filter', FILTERS);
+  const filter = FILTERS.find(({ value }) => value === filterValue) ?? FILTERS[0];
   const list = useSuggestions(filter.value);
   const { hasOwnOfferings = true, hasOwnNeeds = true } = list.query.data?.pages[0] ?? {};
   const hasTags = {
@@ -86,7 +88,7 @@ export function SuggestionsPane(): ReactNode {
                 role="radio"
                 label={option.label}
                 isSelected={option === filter}
-                onPress={() => setFilter(option)}
+                onPress={() => setFilterValue(option.value)}
               />
             ))}
           </Row>

@@ -32,8 +32,8 @@
         }
       }
 
-      /* Both colors have 3:1 contrast with the surfaces of either theme. */
-      :focus-visible {
+      /* Both colors have 3:1 contrast in either theme. A component's own outline takes priority. */
+      :where(:focus-visible) {
         outline: 2px solid #7275f0;
       }
       * {

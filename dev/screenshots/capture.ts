@@ -60,8 +60,8 @@ async function captureScene(
   try {
     if (state !== 'filled') await interceptReads(page, state);
     await openScene(page, scene, build, state === 'loading' ? 'load' : 'networkidle');
-    if (hasLargeText) await doubleTextSize(page);
     await page.waitForTimeout(SETTLE_TIME_MS);
+    if (hasLargeText) await doubleTextSize(page);
   } catch (error) {
     console.error(`${fileName}: ${String(error)}`);
     process.exitCode = 1;

@@ -49,15 +49,13 @@ async function sendWithTimeout(method: Method, path: string, init: object): Prom
   const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
   try {
     const token = await loadToken();
-    const result = await sendRequest(method, path, {
+    return await sendRequest(method, path, {
       ...init,
       baseUrl: getPlatform().apiUrl,
       headers: token ? { Authorization: `Bearer ${token}` } : {},
       credentials: path.startsWith(COOKIE_PATH_PREFIX) ? 'include' : 'omit',
       signal: controller.signal,
     });
-    setOffline(false);
-    return result;
   } catch {
     setOffline(true);
     throw createOfflineError();

@@ -40,9 +40,7 @@ test('the right panel of Home shows a link request and the best suggestion', asy
   const page = await openAs(own.admin, '/', { viewport: { width: 1440, height: 900 } });
 
   await expect(page.getByRole('link', { name: requester.name })).toContainText('Wants to link');
-  await expect(page.getByRole('link', { name: customer.name })).toContainText(
-    'Needs what you offer',
-  );
+  await expect(page.getByRole('link', { name: customer.name })).toContainText(`Needs ${tag}`);
 });
 
 test('a search and its filter survive a reload', async ({ openAs }) => {

@@ -69,6 +69,12 @@ export const scenes: Scene[] = [
     path: async (user) => `${await getOwnArticlePath(user)}/edit`,
   },
   {
+    name: 'publishing-editor-tooltip',
+    onlyOn: 'web',
+    path: '/articles/new',
+    interact: (page) => page.getByRole('button', { name: 'Numbered list' }).hover(),
+  },
+  {
     name: 'publishing-editor-errors',
     onlyOn: 'web',
     path: '/articles/new',

@@ -2,16 +2,13 @@ import Newspaper from 'lucide-react-native/icons/newspaper';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useDeferredValue, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { NetworkPanel } from '@/components/home/NetworkPanel';
-import { NextSteps } from '@/components/home/NextSteps';
+import { ScrollView, StyleSheet } from 'react-native';
 import { TabScreen } from '@/components/navigation/TabScreen';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { PagedList } from '@/components/ui/PagedList';
 import { useContentStyle } from '@/components/ui/ScreenContext';
-import { Column } from '@/components/ui/Stack';
 import { NAVIGATION } from '@/constants/navigation';
 import { SIZES, SPACING } from '@/constants/theme';
 import { useMember } from '@/hooks/useAccount';
@@ -20,18 +17,10 @@ import { useFeed, type ArticleSummary } from '@/hooks/useArticles';
 import { useLayout } from '@/hooks/useLayout';
 import { useRefresh } from '@/hooks/useRefresh';
 import { ArticleCard, ArticleCardSkeletons } from './ArticleCard';
+import { NetworkPanel } from './NetworkPanel';
+import { NextSteps } from './NextSteps';
 
-/** The empty view adds the gap only while `NextSteps` renders something. */
-function FeedHeader(): ReactNode {
-  return (
-    <Column gap="md">
-      <NextSteps />
-      <View />
-    </Column>
-  );
-}
-
-/** The panel lies over the list's padding, so that the list scrolls from anywhere on the screen. */
+/** The panel overlays the list's padding, so that the list scrolls from anywhere on the screen. */
 function Feed({ feed }: { feed: ApiList<ArticleSummary> }): ReactNode {
   const { hasRightPanel } = useLayout();
   // False in the first render, so that the panel mounts and sends its requests after the feed paints.
@@ -47,7 +36,7 @@ function Feed({ feed }: { feed: ApiList<ArticleSummary> }): ReactNode {
         keyExtractor={({ id }) => id}
         getItemType={({ coverUrl }) => (coverUrl ? 'withCover' : 'withoutCover')}
         renderItem={(article) => <ArticleCard article={article} />}
-        ListHeaderComponent={FeedHeader}
+        ListHeaderComponent={NextSteps}
         skeleton={<ArticleCardSkeletons />}
         emptyState={
           <EmptyState

@@ -21,7 +21,7 @@ import { parseFilters, SearchFilters, type Filters } from './SearchFilters';
 /** The length of the longest company name. The server refuses a longer query. */
 const MAX_QUERY_LENGTH = FIELD_LIMITS.CreateCompanyRequest.name.maxLength;
 
-const NO_FILTERS: Filters = { scope: undefined, industry: undefined, country: undefined };
+const EMPTY_FILTERS: Filters = { scope: undefined, industry: undefined, country: undefined };
 
 function ResultCard({ company }: { company: Schemas['CompanySearchResult'] }): ReactNode {
   return (
@@ -64,7 +64,7 @@ function SearchResults({ search }: { search: CompanySearch }): ReactNode {
               ? {
                   label: 'Clear filters',
                   variant: 'tinted',
-                  onPress: () => router.setParams(NO_FILTERS),
+                  onPress: () => router.setParams(EMPTY_FILTERS),
                 }
               : undefined
           }

@@ -35,38 +35,38 @@ export function CandidateCard({
   return (
     <Card isPadded={false}>
       <Row gap="md" wraps style={styles.header}>
-        <Row style={styles.identity}>
+        <Row style={styles.leading}>
           <CompanyLink company={company} />
         </Row>
-        <Row gap="sm" wraps style={styles.name}>
-          <RequestLinkButton company={company} linkState={linkState} variant="tinted" />
-          {linkState.linkStatus === 'none' && (
-            <AskIntroductionButton target={company} introducers={sharedCompanies} />
-          )}
-        </Row>
+        <RequestLinkButton company={company} linkState={linkState} variant="tinted" />
       </Row>
-      <Column style={styles.footer}>
-        <Text variant="overline" color="mutedText" style={styles.inset}>
-          {formatCount(sharedConnectionCount, 'shared connection')}
-        </Text>
-        <Row wraps>
-          {sharedCompanies.map((sharedCompany) => (
-            <SharedCompanyLink key={sharedCompany.id} company={sharedCompany} />
-          ))}
-          {unnamedCount > 0 && (
-            <Text variant="small" color="mutedText" style={styles.inset}>
-              and {formatNumber(unnamedCount)} more
-            </Text>
-          )}
-        </Row>
-      </Column>
+      <Row align="flex-end" wraps style={styles.footer}>
+        <Column style={styles.leading}>
+          <Text variant="overline" color="mutedText" style={styles.inset}>
+            {formatCount(sharedConnectionCount, 'shared connection')}
+          </Text>
+          <Row wraps>
+            {sharedCompanies.map((sharedCompany) => (
+              <SharedCompanyLink key={sharedCompany.id} company={sharedCompany} />
+            ))}
+            {unnamedCount > 0 && (
+              <Text variant="small" color="mutedText" style={styles.inset}>
+                and {formatNumber(unnamedCount)} more
+              </Text>
+            )}
+          </Row>
+        </Column>
+        {linkState.linkStatus === 'none' && (
+          <AskIntroductionButton target={company} introducers={sharedCompanies} variant="ghost" />
+        )}
+      </Row>
     </Card>
   );
 }
 
 const useStyles = createStyles((colors) => ({
   header: { padding: SPACING.lg },
-  identity: { flexGrow: 1, flexShrink: 1, flexBasis: 260 },
+  leading: { flexGrow: 1, flexShrink: 1, flexBasis: 260 },
   footer: {
     paddingHorizontal: SPACING.sm,
     paddingTop: SPACING.md,

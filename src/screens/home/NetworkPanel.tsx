@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
-import type { CompanySummary } from '@/api/types';
+import { memo, type ReactNode } from 'react';
+import type { CompanySummary, Schemas } from '@/api/types';
 import { CompanyIdentity } from '@/components/companies/CompanyIdentity';
 import { listMatchReasons } from '@/components/matching/MatchReasons';
 import { ScoreRing } from '@/components/matching/ScoreRing';
 import { Button } from '@/components/ui/Button';
 import { Card, Divider } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/RowGroup';
 import { RowSkeletons } from '@/components/ui/Skeleton';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -68,6 +69,14 @@ function PendingRequests(): ReactNode {
   );
 }
 
+/** Returns the strongest reason for a match, with its tags if it has any. */
+function describeMatch(reasons: Schemas['MatchReasons']): string | undefined {
+  const { customerTags, supplierTags } = reasons;
+  if (customerTags.length > 0) return `Needs ${customerTags.join(', ')}`;
+  if (supplierTags.length > 0) return `Offers ${supplierTags.join(', ')}`;
+  return listMatchReasons(reasons)[0]?.label;
+}
+
 function TopSuggestions(): ReactNode {
   const styles = useStyles();
   const { items, query } = useSuggestions('all');
@@ -78,15 +87,21 @@ function TopSuggestions(): ReactNode {
         <PanelRow
           key={company.id}
           company={company}
-          subtitle={listMatchReasons(reasons)[0]?.label}
+          subtitle={describeMatch(reasons)}
           trailing={<ScoreRing score={score} size={38} />}
         />
       ))}
-      {items.length === 0 && (
+      {!query.data && (
+        <ListRow
+          label="Couldn’t load suggestions"
+          trailing={
+            <Button label="Try again" variant="ghost" onPress={() => void query.refetch()} />
+          }
+        />
+      )}
+      {query.data && items.length === 0 && (
         <Text variant="small" color="mutedText" style={styles.message}>
-          {query.isError
-            ? 'Couldn’t load suggestions.'
-            : 'Matches appear here as companies join and your network grows.'}
+          Matches appear here as companies join and your network grows.
         </Text>
       )}
     </PanelCard>
@@ -94,14 +109,14 @@ function TopSuggestions(): ReactNode {
 }
 
 /** The right panel of Home: pending link requests and the best suggestions. */
-export function NetworkPanel(): ReactNode {
+export const NetworkPanel = memo(function NetworkPanel(): ReactNode {
   return (
     <Column gap="md">
       <PendingRequests />
       <TopSuggestions />
     </Column>
   );
-}
+});
 
 const useStyles = createStyles((colors) => ({
   header: { padding: SPACING.xs, paddingLeft: SPACING.lg },

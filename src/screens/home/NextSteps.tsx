@@ -30,16 +30,14 @@ function describeMissingFields({ hasLogo, hasDescription, hasTags }: Schemas['Ne
     !hasLogo && 'a logo',
     !hasDescription && 'a description',
     !hasTags && 'what you offer or need',
-  ];
-  return `Add ${fields
-    .filter(Boolean)
-    .join(', ')
-    .replace(/, ([^,]+)$/, ' and $1')}`;
+  ].filter(Boolean);
+  const leadingFields = fields.slice(0, -1).join(', ');
+  return `Add ${[leadingFields, fields.at(-1)].filter(Boolean).join(' and ')}`;
 }
 
 function listSteps(progress: Schemas['NextSteps'], isAdmin: boolean, isWeb: boolean): Step[] {
   const publishDescription = isWeb
-    ? 'It appears in your connections’ updates'
+    ? 'It appears on your connections’ Home'
     : AVAILABILITY_LABELS.web;
   return [
     {
@@ -76,7 +74,7 @@ export function NextSteps(): ReactNode {
   if (doneCount === steps.length) return null;
 
   return (
-    <Card isPadded={false}>
+    <Card isPadded={false} style={styles.card}>
       <Column gap="md" style={styles.header}>
         <Row gap="sm" justify="space-between" wraps>
           <Text variant="heading" headingLevel={2}>
@@ -111,6 +109,7 @@ export function NextSteps(): ReactNode {
 }
 
 const useStyles = createStyles((colors) => ({
+  card: { marginBottom: SPACING.md },
   header: { padding: SPACING.lg },
   segment: { flex: 1, height: 4, borderRadius: RADII.pill, backgroundColor: colors.border },
   doneSegment: { backgroundColor: colors.success },

@@ -31,7 +31,7 @@ export function RootLayout(): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
   const isSessionRestored = useLoadedAccountStore((state) => state.isRestored);
   useAppLifecycle();
-  const { isWeb, hasSidebar } = useLayout();
+  const { isWeb } = useLayout();
   // A browser swaps the fonts in when they arrive, so the web app does not wait for them.
   const isReady = isSessionRestored && (isWeb || areFontsLoaded || fontError !== null);
 
@@ -46,7 +46,7 @@ export function RootLayout(): ReactNode {
         <KeyboardProvider>
           <ThemeProvider>
             <Stack screenOptions={{ headerShown: false, animation: 'fade' }} />
-            <SnackbarHost bottomOffset={hasSidebar ? 16 : SNACKBAR_OFFSET} />
+            <SnackbarHost bottomOffset={SNACKBAR_OFFSET} />
           </ThemeProvider>
         </KeyboardProvider>
       )}

@@ -22,6 +22,7 @@ test('an omitted profile field keeps its value', async () => {
 
 test.each([
   ['displayName', ' '],
+  ['displayName', 'Ana\u001b[2J'],
   ['title', 'a'.repeat(81)],
 ])('a profile change names the field %s when it is %j', async (field, value) => {
   const response = await createClient(await createUser(context))

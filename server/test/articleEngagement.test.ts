@@ -1,14 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
-import { createArticle, createComment } from '../dev/articleFactories.ts';
-import { createCompany, createMember } from '../dev/factories.ts';
+import {
+  createArticle,
+  createComment,
+  createCompany,
+  createCompanyBlock,
+  createMember,
+  createUserBlock,
+} from '../dev/factories.ts';
 import { users } from '../src/db/tables/accounts.ts';
 import { notifications } from '../src/db/tables/notifications.ts';
-import { companyBlocks, userBlocks } from '../src/db/tables/safety.ts';
 import { startTestServer } from './support/testServer.ts';
 
-const { context, clock, createClient } = await startTestServer();
+const { context, createClient } = await startTestServer();
 
 async function createArticleWithReader(articleValues = {}) {
   const { admin: author } = await createCompany(context);
@@ -56,11 +61,7 @@ describe.each([likeArticle, postComment])('%o', (sendRequest) => {
     ['reader', 'author'],
   ])("is refused when the %s's company blocks the %s's", async (blocker, blocked) => {
     const fixture = await createArticleWithReader();
-    await context.database.insert(companyBlocks).values({
-      companyId: fixture[blocker].companyId,
-      blockedCompanyId: fixture[blocked].companyId,
-      createdAt: clock.now(),
-    });
+    await createCompanyBlock(context, fixture[blocker].companyId, fixture[blocked].companyId);
 
     const response = await sendRequest(fixture.reader, fixture.article);
 
@@ -145,9 +146,7 @@ describe('listing comments', () => {
   test("a blocked person's comment is hidden from the blocker only", async () => {
     const { author, reader, article } = await createArticleWithReader();
     await createComment(context, reader, article.id);
-    await context.database
-      .insert(userBlocks)
-      .values({ userId: author.userId, blockedUserId: reader.userId, createdAt: clock.now() });
+    await createUserBlock(context, author.userId, reader.userId);
 
     expect((await listComments(author, article)).items).toHaveLength(0);
     expect((await listComments(reader, article)).items).toHaveLength(1);
@@ -159,6 +158,27 @@ describe('listing comments', () => {
     await createComment(context, suspended.admin, article.id);
 
     expect((await listComments(author, article)).items).toEqual([]);
+  });
+});
+
+describe('the comment count', () => {
+  test("omits a blocked person's comment for the blocker only", async () => {
+    const { author, reader, article } = await createArticleWithReader();
+    await createComment(context, reader, article.id);
+
+    await createUserBlock(context, author.userId, reader.userId);
+
+    expect((await getArticle(author, article)).commentCount).toBe(0);
+    expect((await getArticle(reader, article)).commentCount).toBe(1);
+  });
+
+  test("omits a suspended company's comment", async () => {
+    const { author, article } = await createArticleWithReader();
+    const suspended = await createCompany(context, { status: 'suspended' });
+
+    await createComment(context, suspended.admin, article.id);
+
+    expect((await getArticle(author, article)).commentCount).toBe(0);
   });
 });
 

@@ -1,6 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { createArticle, createComment } from '../dev/articleFactories.ts';
-import { createCompany, createMember } from '../dev/factories.ts';
+import { createArticle, createComment, createCompany, createMember } from '../dev/factories.ts';
 import { DAY_MS, MINUTE_MS } from '../src/lib/time.ts';
 import { startTestServer } from './support/testServer.ts';
 

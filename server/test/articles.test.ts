@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { createArticle } from '../dev/articleFactories.ts';
-import { createCompany, createMember } from '../dev/factories.ts';
+import { createArticle, createCompany, createMember } from '../dev/factories.ts';
 import { images } from '../src/db/tables/images.ts';
 import { DAY_MS } from '../src/lib/time.ts';
 import { startTestServer } from './support/testServer.ts';

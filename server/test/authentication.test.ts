@@ -114,7 +114,7 @@ describe('session', () => {
     expect((await client.get('/me')).status).toBe(401);
   });
 
-  test('loses its sockets on sign-out', async () => {
+  test('has its sockets closed on sign-out', async () => {
     const { admin } = await createCompany(context);
     const socket = await connectSocket(admin);
 

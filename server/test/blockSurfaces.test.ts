@@ -1,19 +1,20 @@
 import { describe, expect, test } from 'vitest';
 import { createCompany, createLink, createMember } from '../dev/factories.ts';
-import { createCommentedArticle, listNotificationTypes } from './support/links.ts';
+import { createCommentedArticle } from './support/articles.ts';
 import { createMessagingHelpers } from './support/messaging.ts';
+import { listNotificationTypes } from './support/notifications.ts';
 import { startTestServer } from './support/testServer.ts';
 
 const server = await startTestServer();
-const { context, pool, createClient } = server;
-const { sendMessage, proposeMeeting, listItems } = createMessagingHelpers(server);
+const { context, pool, createClient, listItems } = server;
+const { sendMessage, proposeMeeting } = createMessagingHelpers(server);
 
 const HALL_POSITION = { lat: 52.321, lng: 9.803 };
 
 const containsId = (items, id) => JSON.stringify(items).includes(id);
 
 /** Creates two matching companies in one hall, with a shared connection and an article each. */
-async function createNeighbors() {
+async function createMatchingPair() {
   const own = await createCompany(context, { name: 'Nordwell Pumps', offerings: ['pumps'] });
   const other = await createCompany(context, { name: 'Brandt Water', needs: ['pumps'] });
   const partner = await createCompany(context);
@@ -26,7 +27,7 @@ async function createNeighbors() {
   return { own, other, partner, ownArticle, otherArticle, client: createClient(own.admin) };
 }
 
-const isListedAt =
+const createListCheck =
   (path) =>
   async ({ own, other }) =>
     containsId(await listItems(own.admin, path), other.id);
@@ -56,51 +57,51 @@ const SURFACES = {
     await proposeMeeting(own.admin, other.admin);
     return (await listNotificationTypes(pool, other.admin)).length > 0;
   },
-  search: isListedAt('/companies?query=brandt'),
-  Suggestions: isListedAt('/suggestions'),
-  'Shared Connections': isListedAt('/shared-connections'),
-  Discovery: isListedAt('/discovery?radius=1'),
-  'Nearby People': isListedAt('/discovery/people?radius=1'),
+  search: createListCheck('/companies?query=brandt'),
+  Suggestions: createListCheck('/suggestions'),
+  'Shared Connections': createListCheck('/shared-connections'),
+  Discovery: createListCheck('/discovery?radius=1'),
+  'Nearby People': createListCheck('/discovery/people?radius=1'),
 };
 
 const blockCompany = (blocker, blocked) =>
   createClient(blocker.admin).put(`/blocks/${blocked.id}`).expect(204);
 
-describe.each(Object.entries(SURFACES))('%s', (_name, reachesOtherCompany) => {
+describe.each(Object.entries(SURFACES))('%s', (_name, checkOtherCompanyReached) => {
   test('reach a company without a block', async () => {
-    const neighbors = await createNeighbors();
+    const fixture = await createMatchingPair();
 
-    expect(await reachesOtherCompany(neighbors)).toBe(true);
+    expect(await checkOtherCompanyReached(fixture)).toBe(true);
   });
 
   test('do not reach a blocked company', async () => {
-    const neighbors = await createNeighbors();
-    await blockCompany(neighbors.own, neighbors.other);
+    const fixture = await createMatchingPair();
+    await blockCompany(fixture.own, fixture.other);
 
-    expect(await reachesOtherCompany(neighbors)).toBe(false);
+    expect(await checkOtherCompanyReached(fixture)).toBe(false);
   });
 
   test('do not reach the blocking company', async () => {
-    const neighbors = await createNeighbors();
-    await blockCompany(neighbors.other, neighbors.own);
+    const fixture = await createMatchingPair();
+    await blockCompany(fixture.other, fixture.own);
 
-    expect(await reachesOtherCompany(neighbors)).toBe(false);
+    expect(await checkOtherCompanyReached(fixture)).toBe(false);
   });
 });
 
 describe('after a company block', () => {
   test.each(['own', 'other'])('the %s company can still read the thread', async (side) => {
-    const neighbors = await createNeighbors();
-    const { message } = await sendMessage(neighbors.own.admin, neighbors.other.admin);
-    await blockCompany(neighbors.own, neighbors.other);
+    const fixture = await createMatchingPair();
+    const { message } = await sendMessage(fixture.own.admin, fixture.other.admin);
+    await blockCompany(fixture.own, fixture.other);
 
     const path = `/conversations/${message.conversationId}/messages`;
 
-    expect(await listItems(neighbors[side].admin, path)).toMatchObject([{ text: 'Hello' }]);
+    expect(await listItems(fixture[side].admin, path)).toMatchObject([{ text: 'Hello' }]);
   });
 
   test('an earlier meeting proposal cannot be accepted', async () => {
-    const { own, other, client } = await createNeighbors();
+    const { own, other, client } = await createMatchingPair();
     const meeting = await proposeMeeting(other.admin, own.admin);
     await blockCompany(other, own);
 
@@ -110,7 +111,7 @@ describe('after a company block', () => {
   });
 
   test("the feed drops the blocked company's articles", async () => {
-    const { own, other, otherArticle } = await createNeighbors();
+    const { own, other, otherArticle } = await createMatchingPair();
     await createLink(context, own.id, other.id);
     await blockCompany(own, other);
 
@@ -118,7 +119,7 @@ describe('after a company block', () => {
   });
 
   test('an earlier message does not list the company as interested', async () => {
-    const { own, other } = await createNeighbors();
+    const { own, other } = await createMatchingPair();
     await sendMessage(other.admin, own.admin);
     await blockCompany(own, other);
 
@@ -128,9 +129,9 @@ describe('after a company block', () => {
 
 describe('after a person block', () => {
   async function createBlockedPerson() {
-    const neighbors = await createNeighbors();
-    await neighbors.client.put(`/user-blocks/${neighbors.other.admin.userId}`).expect(204);
-    return neighbors;
+    const fixture = await createMatchingPair();
+    await fixture.client.put(`/user-blocks/${fixture.other.admin.userId}`).expect(204);
+    return fixture;
   }
 
   test('their comments are hidden from the blocker only', async () => {
@@ -147,14 +148,17 @@ describe('after a person block', () => {
     const { own, other } = await createBlockedPerson();
     const { message } = await sendMessage(other.admin, own.admin);
 
-    const messages = await listItems(own.admin, `/conversations/${message.conversationId}/messages`);
+    const messages = await listItems(
+      own.admin,
+      `/conversations/${message.conversationId}/messages`,
+    );
 
     expect(messages).toMatchObject([{ text: '', hiddenReason: 'sender_blocked' }]);
   });
 
   test.each(['own', 'other'])('Nearby People is empty for the %s side', async (side) => {
-    const neighbors = await createBlockedPerson();
+    const fixture = await createBlockedPerson();
 
-    expect(await listItems(neighbors[side].admin, '/discovery/people?radius=1')).toEqual([]);
+    expect(await listItems(fixture[side].admin, '/discovery/people?radius=1')).toEqual([]);
   });
 });

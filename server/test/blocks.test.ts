@@ -1,16 +1,22 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { createCompany, createLink, createMember, createUser } from '../dev/factories.ts';
-import { createCompanies, createIntroductionParties, listLinkStatuses } from './support/links.ts';
+import {
+  createCompanies,
+  createCompany,
+  createIntroductionParties,
+  createLink,
+  createMember,
+  createUser,
+} from '../dev/factories.ts';
+import { listLinkStatuses } from './support/links.ts';
 import { startTestServer } from './support/testServer.ts';
 
-const { context, pool, createClient } = await startTestServer();
+const { context, pool, createClient, listItems } = await startTestServer();
 
 const blockCompany = (own, other) => createClient(own.admin).put(`/blocks/${other.id}`);
 const unblockCompany = (own, other) => createClient(own.admin).delete(`/blocks/${other.id}`);
 const requestLink = (own, other) =>
   createClient(own.admin).post('/links').send({ targetCompanyId: other.id });
-const listItems = async (user, path) => (await createClient(user).get(path)).body.items;
 
 describe('blocking a company', () => {
   test('lists it once, however often it is blocked', async () => {
@@ -93,7 +99,7 @@ describe('unblocking a company', () => {
     expect((await requestLink(other, own)).status).toBe(201);
   });
 
-  test('does not lift the block that the other company made', async () => {
+  test('does not remove the block that the other company made', async () => {
     const [own, other] = await createCompanies(context, 2);
     await blockCompany(other, own);
 

@@ -106,7 +106,7 @@ describe('creation', () => {
     expect(response.body.logoUrl).toBe(logo.url);
   });
 
-  test("refuses a stranger's image as the logo", async () => {
+  test("refuses an unrelated user's image as the logo", async () => {
     const logo = await storeLogo(await createUser(context));
 
     const response = await postCompany(await createUser(context), { logoImageId: logo.id });

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createCompany, createLink, createMember } from '../dev/factories.ts';
+import { createCompanies, createCompany, createLink, createMember } from '../dev/factories.ts';
 import { introductions, links } from '../src/db/tables/links.ts';
 import { startTestServer } from './support/testServer.ts';
 
@@ -35,9 +35,7 @@ test.each([
 });
 
 test('archiving cancels the introductions that the company was asked for', async () => {
-  const [requester, introducer, target] = await Promise.all(
-    [1, 2, 3].map(() => createCompany(context)),
-  );
+  const [requester, introducer, target] = await createCompanies(context, 3);
   await context.database.insert(introductions).values({
     requesterCompanyId: requester.id,
     introducerCompanyId: introducer.id,

@@ -1,6 +1,5 @@
 import { expect, test } from 'vitest';
-import { createCompany, createLink, createMember } from '../dev/factories.ts';
-import { createCompanies } from './support/links.ts';
+import { createCompanies, createCompany, createLink, createMember } from '../dev/factories.ts';
 import { startTestServer } from './support/testServer.ts';
 
 const { context, clock, createClient } = await startTestServer();

@@ -1,29 +1,29 @@
 import { describe, expect, test } from 'vitest';
-import { createCompany, createUser } from '../dev/factories.ts';
-import { insertBlock, listAllItems } from './support/matching.ts';
+import { createCompany, createCompanyBlock, createUser } from '../dev/factories.ts';
+import { listAllItems } from './support/pagination.ts';
 import { startTestServer } from './support/testServer.ts';
 
 const { context, createClient } = await startTestServer();
 
-async function createCompanies(...companiesValues) {
+async function createCompaniesWith(...companiesValues) {
   for (const values of companiesValues) await createCompany(context, values);
 }
 
-async function search(query, user?) {
+async function searchCompanies(query, user?) {
   const client = createClient(user ?? (await createUser(context)));
   const { body } = await client.get('/companies').query(query).expect(200);
   return body.items;
 }
 
 async function searchNames(query, user?) {
-  return (await search(query, user)).map(({ name }) => name);
+  return (await searchCompanies(query, user)).map(({ name }) => name);
 }
 
 describe('company search', () => {
   test.each(['muller', ' MÜLLER ', 'mu', 'maschinen', 'müller   masch'])(
     'finds Müller Maschinenbau by %j',
     async (query) => {
-      await createCompanies({ name: 'Müller Maschinenbau' }, { name: 'Nordwell Pumps' });
+      await createCompaniesWith({ name: 'Müller Maschinenbau' }, { name: 'Nordwell Pumps' });
 
       expect(await searchNames({ query })).toEqual(['Müller Maschinenbau']);
     },
@@ -32,22 +32,22 @@ describe('company search', () => {
   test.each(['nordwall', 'nrodwell', 'norwell', 'nordwel pumsp', 'pumps nordwell'])(
     'finds Nordwell Pumps by the misspelling %j',
     async (query) => {
-      await createCompanies({ name: 'Müller Maschinenbau' }, { name: 'Nordwell Pumps' });
+      await createCompaniesWith({ name: 'Müller Maschinenbau' }, { name: 'Nordwell Pumps' });
 
-      expect(await search({ query })).toMatchObject([
+      expect(await searchCompanies({ query })).toMatchObject([
         { name: 'Nordwell Pumps', isApproximate: true },
       ]);
     },
   );
 
   test('finds a two-character word inside a Chinese name', async () => {
-    await createCompanies({ name: '上海水泵有限公司' });
+    await createCompaniesWith({ name: '上海水泵有限公司' });
 
     expect(await searchNames({ query: '水泵' })).toEqual(['上海水泵有限公司']);
   });
 
   test('ranks a name prefix before a name substring before a tag', async () => {
-    await createCompanies(
+    await createCompaniesWith(
       { name: 'Alder Works', offerings: ['Heat pumps'] },
       { name: 'Nordwell Pumps', offerings: ['Pumps'] },
       { name: 'Pumpworks' },
@@ -59,9 +59,9 @@ describe('company search', () => {
   });
 
   test('names the tags that contain the query', async () => {
-    await createCompanies({ offerings: ['Heat pumps', 'Valves'], needs: ['Pump seals'] });
+    await createCompaniesWith({ offerings: ['Heat pumps', 'Valves'], needs: ['Pump seals'] });
 
-    expect(await search({ query: 'pump' })).toMatchObject([
+    expect(await searchCompanies({ query: 'pump' })).toMatchObject([
       { matchingOfferings: ['Heat pumps'], matchingNeeds: ['Pump seals'] },
     ]);
   });
@@ -71,7 +71,7 @@ describe('company search', () => {
     ['offering', 'Supplier'],
     ['need', 'Customer'],
   ])('searches only the scope %s', async (scope, expectedName) => {
-    await createCompanies(
+    await createCompaniesWith(
       { name: 'Pumpworks' },
       { name: 'Supplier', offerings: ['pumps'] },
       { name: 'Customer', needs: ['pumps'] },
@@ -81,7 +81,7 @@ describe('company search', () => {
   });
 
   test('filters by industry and country without a query', async () => {
-    await createCompanies(
+    await createCompaniesWith(
       { name: 'Match', industry: 'energy', country: 'SE' },
       { name: 'Other country', industry: 'energy', country: 'DE' },
       { name: 'Other industry', industry: 'legal', country: 'SE' },
@@ -91,14 +91,17 @@ describe('company search', () => {
   });
 
   test.each(['%', '_', '\\'])('reads %j as text, not as a wildcard', async (query) => {
-    await createCompanies({ name: 'Nordwell Pumps' });
+    await createCompaniesWith({ name: 'Nordwell Pumps' });
 
     expect(await searchNames({ query })).toEqual([]);
   });
 
   test('returns each company once across pages, ranks and equal names', async () => {
     const names = ['Pumps', 'Pumps', 'Pumps', 'Nord Pumps', 'Sud Pumps'];
-    await createCompanies(...names.map((name) => ({ name })), { name: 'Elbe', needs: ['pumps'] });
+    await createCompaniesWith(...names.map((name) => ({ name })), {
+      name: 'Elbe',
+      needs: ['pumps'],
+    });
     const client = createClient(await createUser(context));
 
     const items = await listAllItems(client, '/companies', { query: 'pumps', limit: 2 });
@@ -107,7 +110,7 @@ describe('company search', () => {
   });
 
   test.each(['archived', 'suspended'])('hides a company that is %s', async (status) => {
-    await createCompanies({ name: 'Nordwell Pumps', status });
+    await createCompaniesWith({ name: 'Nordwell Pumps', status });
 
     expect(await searchNames({ query: 'nordwell' })).toEqual([]);
   });
@@ -115,7 +118,7 @@ describe('company search', () => {
   test('hides a company that blocks the caller', async () => {
     const own = await createCompany(context);
     const other = await createCompany(context, { name: 'Nordwell Pumps' });
-    await insertBlock(context, other, own);
+    await createCompanyBlock(context, other.id, own.id);
 
     expect(await searchNames({ query: 'nordwell' }, own.admin)).toEqual([]);
   });
@@ -129,13 +132,16 @@ describe('tag suggestions', () => {
   }
 
   test('lists each tag that contains the query once, most used first', async () => {
-    await createCompanies({ offerings: ['Pumps', 'Heat pumps'] }, { needs: ['pumps', 'Valves'] });
+    await createCompaniesWith(
+      { offerings: ['Pumps', 'Heat pumps'] },
+      { needs: ['pumps', 'Valves'] },
+    );
 
     expect(await listLabels('PUMP')).toEqual(['Pumps', 'Heat pumps']);
   });
 
   test('omits a tag that only a suspended company uses', async () => {
-    await createCompanies({ offerings: ['Pumps'], status: 'suspended' });
+    await createCompaniesWith({ offerings: ['Pumps'], status: 'suspended' });
 
     expect(await listLabels('pump')).toEqual([]);
   });

@@ -1,6 +1,10 @@
 import { describe, expect, test } from 'vitest';
-import { createCompany, createLink } from '../dev/factories.ts';
-import { createCompanies, createIntroductionParties } from './support/links.ts';
+import {
+  createCompanies,
+  createCompany,
+  createIntroductionParties,
+  createLink,
+} from '../dev/factories.ts';
 import { startTestServer } from './support/testServer.ts';
 
 const { context, clock, createClient } = await startTestServer();

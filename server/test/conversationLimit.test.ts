@@ -1,6 +1,6 @@
 import { countBy, range } from 'es-toolkit';
 import { expect, test } from 'vitest';
-import { createCompany, createLink, createMember } from '../dev/factories.ts';
+import { createCompanies, createLink, createMember } from '../dev/factories.ts';
 import { DAY_MS } from '../src/lib/time.ts';
 import { createMessagingHelpers } from './support/messaging.ts';
 import { startTestServer } from './support/testServer.ts';
@@ -11,7 +11,7 @@ const { createCompanyPair, sendMessage } = createMessagingHelpers(server);
 
 /** Sends first messages to `count` new companies at once and returns the acknowledgements. */
 async function startConversations(sender, count) {
-  const companies = await Promise.all(range(count).map(() => createCompany(context)));
+  const companies = await createCompanies(context, count);
   return Promise.all(companies.map(({ admin }) => sendMessage(sender, admin)));
 }
 

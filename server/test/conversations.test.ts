@@ -1,38 +1,25 @@
 import { eq } from 'drizzle-orm';
 import { range } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
-import { createCompany, createMember } from '../dev/factories.ts';
+import { createCompanies, createCompany, createMember } from '../dev/factories.ts';
 import { users } from '../src/db/tables/accounts.ts';
 import { conversations, messages } from '../src/db/tables/messages.ts';
 import { createMessagingHelpers } from './support/messaging.ts';
+import { listPages } from './support/pagination.ts';
 import { startTestServer } from './support/testServer.ts';
 
 const server = await startTestServer();
-const { context, createClient } = server;
+const { context, createClient, listItems } = server;
 const {
   createCompanyPair,
   sendMessage,
-  listItems,
+
   listUnreadNotificationTypes,
   blockUser,
   blockCompany,
   setCompanyStatus,
   endMembership,
 } = createMessagingHelpers(server);
-
-async function listPages(user, path, query) {
-  const pages = [];
-  let cursor;
-  do {
-    const { body } = await createClient(user)
-      .get(path)
-      .query({ ...query, cursor })
-      .expect(200);
-    pages.push(body.items);
-    cursor = body.nextCursor;
-  } while (cursor);
-  return pages;
-}
 
 async function createThread(messageCount) {
   const pair = await createCompanyPair();
@@ -67,11 +54,11 @@ describe('conversation list', () => {
 
   test('lists conversations with one timestamp once each', async () => {
     const { ana } = await createCompanyPair();
-    const companies = await Promise.all(range(5).map(() => createCompany(context)));
+    const companies = await createCompanies(context, 5);
     await Promise.all(companies.map(({ admin }) => sendMessage(admin, ana)));
     await context.database.update(conversations).set({ lastMessageAt: new Date() });
 
-    const pages = await listPages(ana, '/conversations', { limit: 2 });
+    const pages = await listPages(createClient(ana), '/conversations', { limit: 2 });
 
     expect(
       pages
@@ -86,7 +73,7 @@ describe('history', () => {
   test('pages from the newest message', async () => {
     const { ben, historyPath } = await createThread(5);
 
-    const pages = await listPages(ben, historyPath, { limit: 2 });
+    const pages = await listPages(createClient(ben), historyPath, { limit: 2 });
 
     expect(getSequences(pages)).toEqual([[5, 4], [3, 2], [1]]);
   });
@@ -94,7 +81,7 @@ describe('history', () => {
   test('catches up over more than one page without a gap', async () => {
     const { ben, historyPath } = await createThread(6);
 
-    const pages = await listPages(ben, historyPath, { limit: 2, afterSequence: 1 });
+    const pages = await listPages(createClient(ben), historyPath, { limit: 2, afterSequence: 1 });
 
     expect(getSequences(pages)).toEqual([[2, 3], [4, 5], [6]]);
   });
@@ -156,7 +143,7 @@ describe('hidden content', () => {
     expect(items).toMatchObject([{ text: 'Message 0', hiddenReason: null }]);
   });
 
-  test('the conversation with a suspended company is gone', async () => {
+  test('the conversation with a suspended company is hidden', async () => {
     const { ana, ben, historyPath } = await createThread(1);
     await setCompanyStatus(ana, 'suspended');
 

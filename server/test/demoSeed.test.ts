@@ -17,7 +17,7 @@ test('every demo login signs in after the seed has run', { timeout: SEED_TIMEOUT
   }
 });
 
-test('the demo visitors gather around a real ping', { timeout: SEED_TIMEOUT_MS }, async () => {
+test('the demo pings are placed around a real ping', { timeout: SEED_TIMEOUT_MS }, async () => {
   await seedDemoData(context);
   const { admin } = await createCompany(context);
   await createClient(admin).post('/presence').send({ lat: -33.87, lng: 151.21 });

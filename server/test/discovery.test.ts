@@ -1,10 +1,14 @@
 import { describe, expect, test } from 'vitest';
 import { DEFAULT_VENUE } from '../dev/demoPresence.ts';
-import { createCompany, createMember } from '../dev/factories.ts';
+import {
+  createCompany,
+  createCompanyBlock,
+  createMember,
+  createPing,
+  createUserBlock,
+} from '../dev/factories.ts';
 import { getDestination } from '../dev/geodesy.ts';
-import { createPing } from '../dev/pingFactory.ts';
 import { presencePings } from '../src/db/tables/presence.ts';
-import { companyBlocks, userBlocks } from '../src/db/tables/safety.ts';
 import { snapToGrid } from '../src/lib/geography.ts';
 import { startTestServer } from './support/testServer.ts';
 
@@ -12,7 +16,7 @@ const { context, createClient } = await startTestServer();
 
 const origin = snapToGrid(DEFAULT_VENUE);
 
-const search = (user, path, query = {}, { lat, lng } = origin) =>
+const searchNearby = (user, path, query = {}, { lat, lng } = origin) =>
   createClient(user).get(path).query(query).set('Geo-Position', `${lat};${lng}`);
 
 async function createNearbyCompany(
@@ -27,7 +31,7 @@ async function createNearbyCompany(
 
 describe.each(['/discovery', '/discovery/people'])('GET %s', (path) => {
   const listDistances = async (user, query?, position?) => {
-    const response = await search(user, path, query, position).expect(200);
+    const response = await searchNearby(user, path, query, position).expect(200);
     return response.body.items.map(({ distanceKm }) => distanceKm);
   };
 
@@ -65,9 +69,7 @@ describe.each(['/discovery', '/discovery/people'])('GET %s', (path) => {
 
   test('hides two companies from each other when one blocks the other', async () => {
     const [blocker, blocked] = [await createNearbyCompany(0), await createNearbyCompany(0)];
-    await context.database
-      .insert(companyBlocks)
-      .values({ companyId: blocker.id, blockedCompanyId: blocked.id, createdAt: new Date() });
+    await createCompanyBlock(context, blocker.id, blocked.id);
 
     expect(await listDistances(blocker.admin)).toEqual([]);
     expect(await listDistances(blocked.admin)).toEqual([]);
@@ -78,9 +80,7 @@ describe.each(['/discovery', '/discovery/people'])('GET %s', (path) => {
       await createNearbyCompany(0),
       await createNearbyCompany(0),
     ];
-    await context.database
-      .insert(userBlocks)
-      .values({ userId: blocker.userId, blockedUserId: blocked.userId, createdAt: new Date() });
+    await createUserBlock(context, blocker.userId, blocked.userId);
 
     expect(await listDistances(blocker)).toEqual([]);
     expect(await listDistances(blocked)).toEqual([]);
@@ -90,8 +90,8 @@ describe.each(['/discovery', '/discovery/people'])('GET %s', (path) => {
     const { admin } = await createCompany(context);
     for (const distanceKm of [0.3, 0.3, 0.3, 0.7]) await createNearbyCompany(distanceKm);
 
-    const { body: firstPage } = await search(admin, path, { limit: 2 });
-    const { body: lastPage } = await search(admin, path, {
+    const { body: firstPage } = await searchNearby(admin, path, { limit: 2 });
+    const { body: lastPage } = await searchNearby(admin, path, {
       limit: 2,
       cursor: firstPage.nextCursor,
     });
@@ -105,7 +105,7 @@ describe.each(['/discovery', '/discovery/people'])('GET %s', (path) => {
     const { admin } = await createCompany(context, { offerings: ['Pumps'] });
     await createNearbyCompany(0.2, { needs: ['pumps'] });
 
-    const response = await search(admin, path);
+    const response = await searchNearby(admin, path);
 
     expect(response.body.items).toMatchObject([{ reasons: { customerTags: ['pumps'] } }]);
   });
@@ -114,7 +114,7 @@ describe.each(['/discovery', '/discovery/people'])('GET %s', (path) => {
     const { admin } = await createCompany(context);
     await createNearbyCompany(0.2);
 
-    const response = await search(admin, path);
+    const response = await searchNearby(admin, path);
 
     expect(response.body.items).toHaveLength(1);
     expect(response.text).not.toMatch(/"lat"|"lng"|@/);
@@ -123,7 +123,7 @@ describe.each(['/discovery', '/discovery/people'])('GET %s', (path) => {
   test('does not store the position of the header', async () => {
     const { admin } = await createCompany(context);
 
-    await search(admin, path).expect(200);
+    await searchNearby(admin, path).expect(200);
 
     expect(await context.database.$count(presencePings)).toBe(0);
   });
@@ -148,7 +148,7 @@ describe.each(['/discovery', '/discovery/people'])('GET %s', (path) => {
   test('names the accepted radii when it refuses another', async () => {
     const { admin } = await createCompany(context);
 
-    const response = await search(admin, path, { radius: 7 });
+    const response = await searchNearby(admin, path, { radius: 7 });
 
     expect(response.body.detail).toBe('radius: must be 1, 5 or 25; received 7');
   });
@@ -172,7 +172,7 @@ test('a company has the distance of its nearest member and the count of those in
   await createPing(context, await createMember(context, company.id), getDestination(origin, 0.4));
   await createPing(context, await createMember(context, company.id), getDestination(origin, 2));
 
-  const response = await search(admin, '/discovery', { radius: 1 });
+  const response = await searchNearby(admin, '/discovery', { radius: 1 });
 
   expect(response.body.items).toMatchObject([{ distanceKm: 0.4, memberCount: 2 }]);
 });
@@ -183,7 +183,7 @@ test('the counts in range include later pages', async () => {
   const company = await createNearbyCompany(0.2);
   await createPing(context, await createMember(context, company.id), getDestination(origin, 0.3));
 
-  const response = await search(admin, '/discovery', { limit: 1 });
+  const response = await searchNearby(admin, '/discovery', { limit: 1 });
 
   expect(response.body).toMatchObject({ companyCount: 2, personCount: 3 });
 });
@@ -193,7 +193,7 @@ test('a person has a name, a title, a company and the decision-maker flag', asyn
   const user = { displayName: 'Clara Nowak', title: 'Buyer' };
   await createNearbyCompany(0.2, { name: 'Brauwerk' }, { ...user, isDecisionMaker: true });
 
-  const response = await search(admin, '/discovery/people');
+  const response = await searchNearby(admin, '/discovery/people');
 
   expect(response.body.items).toMatchObject([
     { user, company: { name: 'Brauwerk' }, isDecisionMaker: true },
@@ -202,9 +202,9 @@ test('a person has a name, a title, a company and the decision-maker flag', asyn
 
 test('the 121st query within a minute is refused', async () => {
   const { admin } = await createCompany(context);
-  for (let count = 0; count < 120; count++) await search(admin, '/discovery').expect(200);
+  for (let count = 0; count < 120; count++) await searchNearby(admin, '/discovery').expect(200);
 
-  const response = await search(admin, '/discovery/people');
+  const response = await searchNearby(admin, '/discovery/people');
 
   expect(response.body).toMatchObject({ status: 429, code: 'rate_limited' });
 });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { createCompany } from '../dev/factories.ts';
+import { createCompanies } from '../dev/factories.ts';
 import { getDestination } from '../dev/geodesy.ts';
 import { snapToGrid } from '../src/lib/geography.ts';
 import { startTestServer } from './support/testServer.ts';
@@ -30,7 +30,7 @@ const positionArbitrary = fc.oneof(...Object.values(regions));
 
 /** Returns a function that reports the distance that Discovery shows between two positions. */
 async function createDistanceProbe() {
-  const [viewer, target] = [await createCompany(context), await createCompany(context)];
+  const [viewer, target] = await createCompanies(context, 2);
   return async (origin, destination) => {
     await createClient(target.admin).post('/presence').send(destination).expect(204);
     const response = await createClient(viewer.admin)

@@ -1,10 +1,10 @@
 import { expect, test } from 'vitest';
 import { createCompany, createUser } from '../dev/factories.ts';
 import { DAY_MS } from '../src/lib/time.ts';
-import { getEmailToken } from './support/accounts.ts';
+import { getEmailToken } from './support/emails.ts';
 import { startTestServer } from './support/testServer.ts';
 
-const { context, clock, emails, createClient, runDueJobs } = await startTestServer();
+const { context, clock, emails, createClient, runDueJobs, getAccount } = await startTestServer();
 
 async function requestToken(user) {
   await createClient(user).post('/auth/verify/resend').expect(202);
@@ -12,8 +12,7 @@ async function requestToken(user) {
   return getEmailToken(emails.at(-1));
 }
 
-const verify = (user, token) => createClient(user).post('/auth/verify').send({ token });
-const getAccount = async (user) => (await createClient(user).get('/me')).body;
+const verifyEmail = (user, token) => createClient(user).post('/auth/verify').send({ token });
 
 test('sign-up sends a link to the verification screen', async () => {
   await createClient()
@@ -33,7 +32,7 @@ test('sign-up sends a link to the verification screen', async () => {
 test('the token verifies the address', async () => {
   const user = await createUser(context);
 
-  await verify(user, await requestToken(user)).expect(204);
+  await verifyEmail(user, await requestToken(user)).expect(204);
 
   expect((await getAccount(user)).user.isEmailVerified).toBe(true);
 });
@@ -41,7 +40,7 @@ test('the token verifies the address', async () => {
 test('the token is refused from the session of another account', async () => {
   const token = await requestToken(await createUser(context));
 
-  const response = await verify(await createUser(context), token);
+  const response = await verifyEmail(await createUser(context), token);
 
   expect(response.body).toMatchObject({ status: 410, code: 'invalid_token' });
 });
@@ -52,7 +51,7 @@ test('the token expires after 7 days', async () => {
 
   clock.advance(7 * DAY_MS);
 
-  expect((await verify(user, token)).status).toBe(410);
+  expect((await verifyEmail(user, token)).status).toBe(410);
 });
 
 test('an earlier token still works after a resend', async () => {
@@ -60,15 +59,15 @@ test('an earlier token still works after a resend', async () => {
   const firstToken = await requestToken(user);
   await requestToken(user);
 
-  expect((await verify(user, firstToken)).status).toBe(204);
+  expect((await verifyEmail(user, firstToken)).status).toBe(204);
 });
 
 test('repeating a successful verification succeeds', async () => {
   const user = await createUser(context);
   const token = await requestToken(user);
-  await verify(user, token);
+  await verifyEmail(user, token);
 
-  expect((await verify(user, token)).status).toBe(204);
+  expect((await verifyEmail(user, token)).status).toBe(204);
 });
 
 test('a verified address gets no further verification email', async () => {
@@ -91,7 +90,7 @@ test('the fourth resend in an hour is refused', async () => {
 test("verifying an admin's address gives the company its domain badge", async () => {
   const { admin } = await createCompany(context, {}, { email: 'ana@nordwell.example' });
 
-  await verify(admin, await requestToken(admin));
+  await verifyEmail(admin, await requestToken(admin));
 
   expect((await getAccount(admin)).membership.company.verifiedDomain).toBe('nordwell.example');
 });

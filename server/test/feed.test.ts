@@ -1,9 +1,15 @@
 import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
-import { createArticle, createComment } from '../dev/articleFactories.ts';
-import { createCompany, createLink } from '../dev/factories.ts';
+import {
+  createArticle,
+  createComment,
+  createCompanies,
+  createCompany,
+  createLink,
+} from '../dev/factories.ts';
 import { users } from '../src/db/tables/accounts.ts';
+import { listAllItems } from './support/pagination.ts';
 import { startTestServer } from './support/testServer.ts';
 
 const { context, pool, createClient } = await startTestServer();
@@ -12,10 +18,8 @@ const getFeed = async (user, query = {}) =>
   (await createClient(user).get('/feed').query(query).expect(200)).body;
 const getIds = (items) => items.map(({ id }) => id);
 
-async function listAllFeedIds(user, limit, cursor?) {
-  const { items, nextCursor } = await getFeed(user, { limit, cursor });
-  return [...getIds(items), ...(nextCursor ? await listAllFeedIds(user, limit, nextCursor) : [])];
-}
+const listAllFeedIds = async (user, limit) =>
+  getIds(await listAllItems(createClient(user), '/feed', { limit }));
 
 async function recordStatements(sendRequest) {
   const querySpy = vi.spyOn(pool, 'query');
@@ -28,16 +32,14 @@ async function recordStatements(sendRequest) {
 
 describe('feed', () => {
   test('lists own articles and those linked in either direction, newest first', async () => {
-    const [own, customer, supplier] = await Promise.all(
-      [1, 2, 3].map(() => createCompany(context)),
-    );
+    const [own, customer, supplier] = await createCompanies(context, 3);
     await createLink(context, own.id, customer.id);
     await createLink(context, supplier.id, own.id);
-    const publish = ({ admin }, day) =>
+    const publishOnDay = ({ admin }, day) =>
       createArticle(context, admin, { publishedAt: new Date(day) });
-    const middle = await publish(own, '2026-02-01');
-    const oldest = await publish(customer, '2026-01-01');
-    const newest = await publish(supplier, '2026-03-01');
+    const middle = await publishOnDay(own, '2026-02-01');
+    const oldest = await publishOnDay(customer, '2026-01-01');
+    const newest = await publishOnDay(supplier, '2026-03-01');
 
     const { items } = await getFeed(own.admin);
 
@@ -47,7 +49,7 @@ describe('feed', () => {
   test.each(['pending', 'declined', 'cancelled', 'unlinked'])(
     'omits a company whose link is %s',
     async (status) => {
-      const [own, other] = [await createCompany(context), await createCompany(context)];
+      const [own, other] = await createCompanies(context, 2);
       await createLink(context, own.id, other.id, { status });
       await createArticle(context, other.admin);
 
@@ -84,7 +86,7 @@ describe('feed', () => {
   });
 
   test("an article stays after its author's account is deleted", async () => {
-    const [own, other] = [await createCompany(context), await createCompany(context)];
+    const [own, other] = await createCompanies(context, 2);
     await createLink(context, own.id, other.id);
     await createArticle(context, other.admin);
     await context.database.delete(users).where(eq(users.id, other.admin.userId));
@@ -112,7 +114,7 @@ describe('feed pagination', () => {
       fc.array(articleArbitrary, { maxLength: 10 }),
       fc.integer({ min: 1, max: 4 }),
       async (inputs, limit) => {
-        const [own, other] = [await createCompany(context), await createCompany(context)];
+        const [own, other] = await createCompanies(context, 2);
         await createLink(context, own.id, other.id);
         const articles = await Promise.all(
           inputs.map(({ isOwn, timeMs }) =>
@@ -149,7 +151,7 @@ describe('feed pagination', () => {
 });
 
 test("a company's article list has only its published articles, also without a link", async () => {
-  const [own, other] = [await createCompany(context), await createCompany(context)];
+  const [own, other] = await createCompanies(context, 2);
   const article = await createArticle(context, other.admin);
   await createArticle(context, other.admin, { status: 'draft' });
   await createArticle(context, own.admin);

@@ -1,9 +1,14 @@
 import { describe, expect, test } from 'vitest';
-import { createCompany, createLink, createMember } from '../dev/factories.ts';
-import { createIntroductionParties, listNotificationTypes } from './support/links.ts';
+import {
+  createCompany,
+  createIntroductionParties,
+  createLink,
+  createMember,
+} from '../dev/factories.ts';
+import { listNotificationTypes } from './support/notifications.ts';
 import { startTestServer } from './support/testServer.ts';
 
-const { context, pool, createClient } = await startTestServer();
+const { context, pool, createClient, listItems } = await startTestServer();
 
 const requestIntroduction = ({ requester, introducer, target }, user = requester.admin) =>
   createClient(user).post('/introductions').send({
@@ -13,7 +18,6 @@ const requestIntroduction = ({ requester, introducer, target }, user = requester
   });
 const decideIntroduction = (user, introduction, action, body = {}) =>
   createClient(user).post(`/introductions/${introduction.id}/${action}`).send(body);
-const listItems = async (company, path) => (await createClient(company.admin).get(path)).body.items;
 
 async function createPendingIntroduction() {
   const parties = await createIntroductionParties(context);
@@ -28,7 +32,7 @@ describe('asking for an introduction', () => {
 
     await requestIntroduction(parties, member);
 
-    expect(await listItems(parties.introducer, '/introductions')).toMatchObject([
+    expect(await listItems(parties.introducer.admin, '/introductions')).toMatchObject([
       {
         note: 'Could you put in a word for us?',
         requestedBy: { id: member.userId },
@@ -91,9 +95,11 @@ describe('an accepted introduction', () => {
   test("gives the target a link request with the introducer's words only", async () => {
     const { requester, introducer, target, introduction } = await createPendingIntroduction();
 
-    await decideIntroduction(introducer.admin, introduction, 'accept', { note: 'Reliable people.' });
+    await decideIntroduction(introducer.admin, introduction, 'accept', {
+      note: 'Reliable people.',
+    });
 
-    expect(await listItems(target, '/links')).toMatchObject([
+    expect(await listItems(target.admin, '/links')).toMatchObject([
       {
         company: { id: requester.id },
         introducer: { name: introducer.name },
@@ -109,7 +115,7 @@ describe('an accepted introduction', () => {
 
     await decideIntroduction(introducer.admin, introduction, 'accept');
 
-    expect(await listItems(target, '/links')).toMatchObject([
+    expect(await listItems(target.admin, '/links')).toMatchObject([
       { id: link.id, introducer: { id: introducer.id } },
     ]);
   });
@@ -140,7 +146,9 @@ describe('an accepted introduction', () => {
 
     await decideIntroduction(introducer.admin, introduction, 'accept').expect(409);
 
-    expect(await listItems(introducer, '/introductions')).toMatchObject([{ status: 'pending' }]);
+    expect(await listItems(introducer.admin, '/introductions')).toMatchObject([
+      { status: 'pending' },
+    ]);
   });
 });
 
@@ -153,15 +161,15 @@ describe('a declined introduction', () => {
     expect(await listNotificationTypes(pool, requester.admin)).toEqual(['introduction_declined']);
   });
 
-  test('leaves no trace for the target', async () => {
+  test('is not visible to the target', async () => {
     const { introducer, target, introduction } = await createPendingIntroduction();
 
     await decideIntroduction(introducer.admin, introduction, 'decline');
 
     expect([
-      ...(await listItems(target, '/introductions?direction=incoming')),
-      ...(await listItems(target, '/introductions?direction=outgoing')),
-      ...(await listItems(target, '/links')),
+      ...(await listItems(target.admin, '/introductions?direction=incoming')),
+      ...(await listItems(target.admin, '/introductions?direction=outgoing')),
+      ...(await listItems(target.admin, '/links')),
       ...(await listNotificationTypes(pool, target.admin)),
     ]).toEqual([]);
   });
@@ -194,7 +202,7 @@ test('a pending introduction ends when the introducer unlinks from the target', 
 
   await createClient(introducer.admin).post(`/links/${profile.linkId}/unlink`);
 
-  expect(await listItems(introducer, '/introductions')).toEqual([]);
+  expect(await listItems(introducer.admin, '/introductions')).toEqual([]);
 });
 
 test('a pending introduction ends when the two companies link directly', async () => {
@@ -203,7 +211,7 @@ test('a pending introduction ends when the two companies link directly', async (
 
   await createClient(target.admin).post(`/links/${link.id}/accept`);
 
-  expect(await listItems(introducer, '/introductions')).toEqual([]);
+  expect(await listItems(introducer.admin, '/introductions')).toEqual([]);
 });
 
 test('the outgoing introductions can be filtered by their target', async () => {
@@ -214,5 +222,5 @@ test('the outgoing introductions can be filtered by their target', async () => {
 
   const path = `/introductions?direction=outgoing&targetCompanyId=${target.id}`;
 
-  expect(await listItems(requester, path)).toEqual([introduction]);
+  expect(await listItems(requester.admin, path)).toEqual([introduction]);
 });

@@ -1,9 +1,10 @@
 import { once } from 'node:events';
 import { describe, expect, test } from 'vitest';
 import { createCompany, createMember, createUser } from '../dev/factories.ts';
+import { listNotificationTypes } from './support/notifications.ts';
 import { startTestServer } from './support/testServer.ts';
 
-const { context, pool, createClient, connectSocket } = await startTestServer();
+const { context, pool, createClient, connectSocket, getAccount } = await startTestServer();
 
 const requestToJoin = (user, company) =>
   createClient(user).post(`/companies/${company.id}/join-requests`);
@@ -11,14 +12,6 @@ const approveRequest = (admin, applicant) =>
   createClient(admin).post(`/memberships/${applicant.membershipId}/approve`);
 const endMembership = (caller, member) =>
   createClient(caller).delete(`/memberships/${member.membershipId}`);
-const getAccount = async (user) => (await createClient(user).get('/me')).body;
-
-async function listNotificationTypes(user) {
-  const { rows } = await pool.query('SELECT type FROM notifications WHERE user_id = $1', [
-    user.userId,
-  ]);
-  return rows.map(({ type }) => type);
-}
 
 async function createApplicant(values = {}) {
   const company = await createCompany(context);
@@ -44,7 +37,7 @@ describe('requesting', () => {
 
     await Promise.all([1, 2, 3].map(() => requestToJoin(user, company).expect(201)));
 
-    expect(await listNotificationTypes(company.admin)).toEqual(['join_requested']);
+    expect(await listNotificationTypes(pool, company.admin)).toEqual(['join_requested']);
   });
 
   test('accepts only one of two concurrent requests to different companies', async () => {
@@ -123,7 +116,7 @@ describe('reviewing', () => {
 
     await Promise.all([1, 2].map(() => approveRequest(admin, applicant).expect(200)));
 
-    expect(await listNotificationTypes(applicant)).toEqual(['join_approved']);
+    expect(await listNotificationTypes(pool, applicant)).toEqual(['join_approved']);
   });
 
   test('a withdrawn request cannot be approved', async () => {
@@ -149,6 +142,6 @@ describe('reviewing', () => {
 
     await endMembership(admin, applicant);
 
-    expect(await listNotificationTypes(applicant)).toEqual(['join_rejected']);
+    expect(await listNotificationTypes(pool, applicant)).toEqual(['join_rejected']);
   });
 });

@@ -1,12 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { createArticle, createComment } from '../dev/articleFactories.ts';
-import { createCompany, createLink, createMember } from '../dev/factories.ts';
+import {
+  createArticle,
+  createComment,
+  createCompany,
+  createCompanyBlock,
+  createLink,
+  createMember,
+  createMessage,
+  createUserBlock,
+} from '../dev/factories.ts';
 import { likes } from '../src/db/tables/articles.ts';
 import { profileViews } from '../src/db/tables/profileViews.ts';
-import { userBlocks } from '../src/db/tables/safety.ts';
 import { addMilliseconds, DAY_MS, MINUTE_MS } from '../src/lib/time.ts';
-import { insertBlock, insertFirstMessage, listAllItems } from './support/matching.ts';
+import { listAllItems } from './support/pagination.ts';
 import { startTestServer } from './support/testServer.ts';
 
 const { context, clock, createClient } = await startTestServer();
@@ -36,7 +43,7 @@ describe('the timeline', () => {
     clock.advance(MINUTE_MS);
     const lead = await saveLead();
     clock.advance(MINUTE_MS);
-    await insertFirstMessage(context, other, own, meeting);
+    await createMessage(context, other.admin, own.id, meeting);
     clock.advance(MINUTE_MS);
     await client.patch(`/leads/${lead.id}`).send({ stage: 'meeting' });
     clock.advance(MINUTE_MS);
@@ -68,7 +75,7 @@ describe('the timeline', () => {
 
   test('omits deleted comments and messages that are not meetings', async () => {
     await createComment(context, other.admin, article.id, { deleted: true });
-    await insertFirstMessage(context, other, own);
+    await createMessage(context, other.admin, own.id);
 
     expect(await listEntries(await saveLead())).toMatchObject([{ type: 'saved' }]);
   });
@@ -105,7 +112,7 @@ describe('interested companies', () => {
     await createComment(context, other.admin, article.id);
     await createComment(context, other.admin, article.id);
     clock.advance(MINUTE_MS);
-    await insertFirstMessage(context, other, own);
+    await createMessage(context, other.admin, own.id);
     clock.advance(MINUTE_MS);
     await insertProfileView();
 
@@ -127,7 +134,7 @@ describe('interested companies', () => {
 
   test('ignore the activity of the caller’s own company', async () => {
     await createComment(context, own.admin, article.id);
-    await insertFirstMessage(context, own, other);
+    await createMessage(context, own.admin, other.id);
 
     expect(await listInterested()).toEqual([]);
   });
@@ -142,16 +149,8 @@ describe('interested companies', () => {
 
   test.each([
     ['the company is a lead', saveLead],
-    ['the company is blocked', () => insertBlock(context, own, other)],
-    [
-      'the author is blocked',
-      () =>
-        context.database.insert(userBlocks).values({
-          userId: own.admin.userId,
-          blockedUserId: other.admin.userId,
-          createdAt: clock.now(),
-        }),
-    ],
+    ['the company is blocked', () => createCompanyBlock(context, own.id, other.id)],
+    ['the author is blocked', () => createUserBlock(context, own.admin.userId, other.admin.userId)],
   ])('ignore a comment once %s', async (_description, arrange) => {
     await createComment(context, other.admin, article.id);
     await arrange();

@@ -2,7 +2,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { createCompany, createMember } from '../dev/factories.ts';
 import { notifications } from '../src/db/tables/notifications.ts';
 import { notifyDueFollowUps } from '../src/services/leadFollowUps.ts';
-import { listAllItems } from './support/matching.ts';
+import { listAllItems } from './support/pagination.ts';
 import { startTestServer } from './support/testServer.ts';
 
 const { context, createClient } = await startTestServer();

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { createCompany, createMember } from '../dev/factories.ts';
-import { insertBlock, listAllItems } from './support/matching.ts';
+import { createCompany, createCompanyBlock, createMember } from '../dev/factories.ts';
+import { listAllItems } from './support/pagination.ts';
 import { startTestServer } from './support/testServer.ts';
 
 const { context, createClient } = await startTestServer();
@@ -56,7 +56,7 @@ describe('saving a lead', () => {
   });
 
   test('refuses a blocked company', async () => {
-    await insertBlock(context, other, own);
+    await createCompanyBlock(context, other.id, own.id);
 
     const { body } = await client.post('/leads').send({ companyId: other.id });
 

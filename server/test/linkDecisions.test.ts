@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
-import { createCompany, createLink, createMember } from '../dev/factories.ts';
-import { createCompanies, listLinkStatuses, listNotificationTypes } from './support/links.ts';
+import { createCompanies, createCompany, createLink, createMember } from '../dev/factories.ts';
+import { listLinkStatuses } from './support/links.ts';
+import { listNotificationTypes } from './support/notifications.ts';
 import { startTestServer } from './support/testServer.ts';
 
 const { context, pool, createClient } = await startTestServer();
@@ -9,7 +10,11 @@ const decideLink = (user, link, action) => createClient(user).post(`/links/${lin
 
 async function createPair(status) {
   const [requester, target] = await createCompanies(context, 2);
-  return { requester, target, link: await createLink(context, requester.id, target.id, { status }) };
+  return {
+    requester,
+    target,
+    link: await createLink(context, requester.id, target.id, { status }),
+  };
 }
 
 describe.each([
@@ -41,7 +46,7 @@ test.each([
   ['accept', 'pending'],
   ['decline', 'pending'],
   ['unlink', 'accepted'],
-])('a member who is no admin cannot %s', async (action, status) => {
+])('a member who is not an admin cannot %s', async (action, status) => {
   const { target, link } = await createPair(status);
 
   const response = await decideLink(await createMember(context, target.id), link, action);
@@ -71,9 +76,9 @@ test.each([
 
 test('a third company cannot find the link', async () => {
   const { link } = await createPair('accepted');
-  const stranger = await createCompany(context);
+  const thirdCompany = await createCompany(context);
 
-  const response = await decideLink(stranger.admin, link, 'unlink');
+  const response = await decideLink(thirdCompany.admin, link, 'unlink');
 
   expect(response.status).toBe(404);
 });

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { createCompany, createLink, createMember } from '../dev/factories.ts';
+import { createCompanies, createCompany, createLink, createMember } from '../dev/factories.ts';
 import { DAY_MS } from '../src/lib/time.ts';
-import { createCompanies, listLinkStatuses, listNotificationTypes } from './support/links.ts';
+import { listLinkStatuses } from './support/links.ts';
+import { listNotificationTypes } from './support/notifications.ts';
 import { startTestServer } from './support/testServer.ts';
 
 const { context, clock, pool, createClient, connectSocket } = await startTestServer();
@@ -212,7 +213,7 @@ test.each([
 });
 
 describe('the daily limit', () => {
-  test('lets one of several concurrent requests take the 100th slot', async () => {
+  test('admits one of several concurrent requests as the 100th', async () => {
     const [own, ...targets] = await createCompanies(context, 6);
     await createCancelledRequests(own, targets[0], 99);
 

@@ -1,12 +1,10 @@
 import { expect, test } from 'vitest';
-import { createCompany, createLink } from '../dev/factories.ts';
+import { createCompanies, createLink } from '../dev/factories.ts';
 import { addMilliseconds, DAY_MS } from '../src/lib/time.ts';
 import { loadLinkState, loadLinkStates } from '../src/services/linkStatus.ts';
 import { startTestServer } from './support/testServer.ts';
 
 const { context, clock } = await startTestServer();
-
-const createCompanies = () => Promise.all([createCompany(context), createCompany(context)]);
 
 test.each([
   ['pending', 'outgoing', 'incoming'],
@@ -17,7 +15,7 @@ test.each([
 ] as const)(
   'a %s link is %s for the requester and %s for the target',
   async (status, expectedForRequester, expectedForTarget) => {
-    const [requester, target] = await createCompanies();
+    const [requester, target] = await createCompanies(context, 2);
     await createLink(context, requester.id, target.id, { status });
 
     const requesterState = await loadLinkState(context, requester.id, target.id);
@@ -29,7 +27,7 @@ test.each([
 );
 
 test('returns a state for the own company and for a company without links', async () => {
-  const [own, other] = await createCompanies();
+  const [own, other] = await createCompanies(context, 2);
 
   const states = await loadLinkStates(context, own.id, [own.id, other.id]);
 
@@ -37,7 +35,7 @@ test('returns a state for the own company and for a company without links', asyn
 });
 
 test('a later link ends the cooldown of an earlier decline', async () => {
-  const [own, other] = await createCompanies();
+  const [own, other] = await createCompanies(context, 2);
   const createdAt = addMilliseconds(clock.now(), -DAY_MS);
   await createLink(context, own.id, other.id, { status: 'declined', createdAt });
   await createLink(context, other.id, own.id, { status: 'unlinked' });

@@ -5,12 +5,12 @@ import { createMessagingHelpers } from './support/messaging.ts';
 import { startTestServer } from './support/testServer.ts';
 
 const server = await startTestServer();
-const { context, clock, createClient } = server;
+const { context, clock, createClient, listItems } = server;
 const {
   createCompanyPair,
   sendMessage,
   proposeMeeting,
-  listItems,
+
   recordEvents,
   listUnreadNotificationTypes,
   blockCompany,
@@ -97,7 +97,7 @@ describe('answers', () => {
     expect(await listUnreadNotificationTypes(ana)).toEqual(['meeting_accepted']);
   });
 
-  test('one of two concurrent, different answers wins', async () => {
+  test('exactly one of two concurrent, different answers succeeds', async () => {
     const { ben, meeting } = await createProposal();
 
     const responses = await Promise.all(

@@ -1,19 +1,18 @@
 import { once } from 'node:events';
 import { describe, expect, test } from 'vitest';
-import { createCompany, createLink, createMember } from '../dev/factories.ts';
+import { createCompany, createLink, createMember, createPing } from '../dev/factories.ts';
 import { presencePings } from '../src/db/tables/presence.ts';
 import { getConversationId } from '../src/lib/conversationId.ts';
 import { startTestServer } from './support/testServer.ts';
 
 const RACE_TRIAL_COUNT = 10;
 
-const { context, clock, pool, createClient, connectSocket } = await startTestServer();
+const { context, pool, createClient, connectSocket, getAccount } = await startTestServer();
 
 const patchMembership = (caller, member, body) =>
   createClient(caller).patch(`/memberships/${member.membershipId}`).send(body);
 const endMembership = (caller, member) =>
   createClient(caller).delete(`/memberships/${member.membershipId}`);
-const getAccount = async (user) => (await createClient(user).get('/me')).body;
 
 async function createTeam(memberValues = {}) {
   const { id, admin } = await createCompany(context);
@@ -168,10 +167,7 @@ describe('ending a membership', () => {
 
   test("deletes the member's ping", async () => {
     const { admin, member } = await createTeam();
-    const { userId, companyId } = member;
-    await context.database
-      .insert(presencePings)
-      .values({ userId, companyId, lat: 53.5, lng: 10, updatedAt: clock.now() });
+    await createPing(context, member, { lat: 53.5, lng: 10 });
 
     await endMembership(admin, member);
 

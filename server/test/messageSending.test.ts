@@ -7,11 +7,11 @@ import { createMessagingHelpers } from './support/messaging.ts';
 import { startTestServer } from './support/testServer.ts';
 
 const server = await startTestServer();
-const { context, connectSocket, createClient } = server;
+const { context, connectSocket, createClient, listItems } = server;
 const {
   createCompanyPair,
   sendMessage,
-  listItems,
+
   recordEvents,
   listUnreadNotificationTypes,
   blockUser,

@@ -1,14 +1,19 @@
 import { describe, expect, test } from 'vitest';
-import { createCompany, createLink, createMember, createUser } from '../dev/factories.ts';
+import {
+  createCompany,
+  createLink,
+  createMember,
+  createUser,
+  markMessageRead,
+} from '../dev/factories.ts';
 import { DAY_MS } from '../src/lib/time.ts';
 import { purgeOldNotifications } from '../src/services/notifications.ts';
 import {
   BLOCK_CASES,
-  createCompanyPair,
-  markMessageRead,
+  createSenderAndRecipient,
   notifyLinkRequest,
   notifyMeetingProposal,
-} from './support/accounts.ts';
+} from './support/notifications.ts';
 import { startTestServer } from './support/testServer.ts';
 
 const { context, clock, pool, createClient, connectSocket } = await startTestServer();
@@ -20,7 +25,7 @@ const countUnread = async (user) =>
   (await createClient(user).get('/notifications/unread-count')).body.unreadCount;
 
 async function arrangeLinkRequest() {
-  const pair = await createCompanyPair(context);
+  const pair = await createSenderAndRecipient(context);
   await notifyLinkRequest(context, pair, { note: 'We met in Hall 3.' });
   return { pair, admin: pair.recipient.admin };
 }
@@ -40,8 +45,8 @@ describe('list', () => {
     ]);
   });
 
-  test('leads from a meeting to its thread', async () => {
-    const pair = await createCompanyPair(context);
+  test('has the path of a meeting’s thread', async () => {
+    const pair = await createSenderAndRecipient(context);
     const { conversationId } = await notifyMeetingProposal(context, pair);
 
     expect(await listItems(pair.recipient.admin)).toMatchObject([
@@ -50,7 +55,7 @@ describe('list', () => {
   });
 
   test('pages through notifications with one timestamp without a repeat', async () => {
-    const pair = await createCompanyPair(context);
+    const pair = await createSenderAndRecipient(context);
     for (let index = 0; index < 3; index++) await notifyMeetingProposal(context, pair);
     await pool.query('UPDATE notifications SET created_at = now()');
 
@@ -94,7 +99,7 @@ describe('list', () => {
     expect(await listItems(admin)).toEqual([]);
   });
 
-  test('loses notifications after 90 days', async () => {
+  test('has no notification older than 90 days', async () => {
     const { pair } = await arrangeLinkRequest();
     clock.advance(90 * DAY_MS + 1000);
     await notifyMeetingProposal(context, pair);
@@ -107,7 +112,7 @@ describe('list', () => {
   });
 
   test('is announced to the open app', async () => {
-    const pair = await createCompanyPair(context);
+    const pair = await createSenderAndRecipient(context);
     const socket = await connectSocket(pair.recipient.admin);
     const change = new Promise((resolve) => socket.once('resource:changed', resolve));
 
@@ -119,7 +124,7 @@ describe('list', () => {
 
 describe('subjects', () => {
   async function arrangeComment() {
-    const { sender, recipient } = await createCompanyPair(context);
+    const { sender, recipient } = await createSenderAndRecipient(context);
     const client = createClient(recipient.admin);
     const { body: article } = await client
       .post('/articles')
@@ -152,7 +157,7 @@ describe('subjects', () => {
   });
 
   test('a join request names the applicant', async () => {
-    const { recipient } = await createCompanyPair(context);
+    const { recipient } = await createSenderAndRecipient(context);
     const applicant = await createUser(context, { displayName: 'Lena Brandt' });
 
     await createClient(applicant).post(`/companies/${recipient.id}/join-requests`);
@@ -163,7 +168,7 @@ describe('subjects', () => {
   });
 
   test('a request for an introduction names the target', async () => {
-    const { sender, recipient } = await createCompanyPair(context);
+    const { sender, recipient } = await createSenderAndRecipient(context);
     const target = await createCompany(context, { name: 'Granvik Steel' });
     await createLink(context, sender.id, recipient.id);
     await createLink(context, recipient.id, target.id);
@@ -186,7 +191,7 @@ describe('subjects', () => {
 
 describe('blocks', () => {
   test.each(BLOCK_CASES)('no notification is created when %s', async (_description, block) => {
-    const pair = await createCompanyPair(context);
+    const pair = await createSenderAndRecipient(context);
     await block(context, pair);
 
     await notifyLinkRequest(context, pair);
@@ -246,7 +251,7 @@ describe('unread count', () => {
   });
 
   test('omits a meeting proposal that the user has read in its thread', async () => {
-    const pair = await createCompanyPair(context);
+    const pair = await createSenderAndRecipient(context);
     const message = await notifyMeetingProposal(context, pair);
 
     await markMessageRead(context, pair.recipient.admin, message);

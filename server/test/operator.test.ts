@@ -1,21 +1,20 @@
 import { execFile } from 'node:child_process';
 import { once } from 'node:events';
 import { promisify } from 'node:util';
-import { describe, expect, onTestFinished, test } from 'vitest';
 import { io } from 'socket.io-client';
-import { createCompany, createMember, createUser } from '../dev/factories.ts';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { createCompanies, createCompany, createMember, createUser } from '../dev/factories.ts';
 import { findCommand } from '../src/operator/commandLine.ts';
 import { startRuntime } from '../src/runtime.ts';
-import { createCommentedArticle, createCompanies } from './support/links.ts';
+import { createCommentedArticle } from './support/articles.ts';
 import { createMessagingHelpers } from './support/messaging.ts';
 import { startTestServer } from './support/testServer.ts';
 
 const server = await startTestServer();
-const { context, createClient } = server;
-const { sendMessage, listItems } = createMessagingHelpers(server);
+const { context, createClient, getAccount, listItems } = server;
+const { sendMessage } = createMessagingHelpers(server);
 
 const runCommand = (name, ...args) => findCommand(name, args).run(context, args);
-const getAccount = async (user) => (await createClient(user).get('/me')).body;
 const signIn = ({ email, password }) =>
   createClient().post('/auth/login').send({ email, password });
 
@@ -60,7 +59,7 @@ describe('reports', () => {
 });
 
 describe('remove', () => {
-  test('takes an article away from its readers', async () => {
+  test('hides an article from its readers', async () => {
     const [author, reader] = await createCompanies(context, 2);
     const { article } = await createCommentedArticle(context, author, reader.admin);
 
@@ -69,7 +68,7 @@ describe('remove', () => {
     expect(await listItems(reader.admin, `/companies/${author.id}/articles`)).toEqual([]);
   });
 
-  test('takes a comment off its article', async () => {
+  test('hides a comment', async () => {
     const [author, reader] = await createCompanies(context, 2);
     const { article, comment } = await createCommentedArticle(context, author, reader.admin);
 
@@ -140,7 +139,10 @@ describe('appoint-admin', () => {
 
       await runCommand('appoint-admin', company.id, user.email);
 
-      expect((await getAccount(user)).membership).toMatchObject({ role: 'admin', status: 'active' });
+      expect((await getAccount(user)).membership).toMatchObject({
+        role: 'admin',
+        status: 'active',
+      });
     },
   );
 

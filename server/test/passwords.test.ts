@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { createUser } from '../dev/factories.ts';
 import { HOUR_MS } from '../src/lib/time.ts';
 import { createSession } from '../src/services/sessions.ts';
-import { getEmailToken } from './support/accounts.ts';
+import { getEmailToken } from './support/emails.ts';
 import { startTestServer } from './support/testServer.ts';
 
 const { context, clock, pool, emails, createClient, connectSocket, runDueJobs } =
@@ -124,7 +124,7 @@ describe('reset confirmation', () => {
     await expect.poll(() => socket.connected).toBe(false);
   });
 
-  test('lifts the limit on failed sign-ins', async () => {
+  test('resets the limit on failed sign-ins', async () => {
     const user = await createUser(context);
     for (let attempt = 0; attempt < 10; attempt++) await signIn(user.email, 'wrong');
 

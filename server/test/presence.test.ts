@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { DEFAULT_VENUE } from '../dev/demoPresence.ts';
-import { createCompany } from '../dev/factories.ts';
+import { createCompanies, createCompany } from '../dev/factories.ts';
 import { getDestination } from '../dev/geodesy.ts';
 import { presencePings } from '../src/db/tables/presence.ts';
 import { snapToGrid } from '../src/lib/geography.ts';
@@ -60,7 +60,7 @@ describe('POST /presence', () => {
 });
 
 test("DELETE /presence deletes only the caller's ping", async () => {
-  const [own, other] = [await createCompany(context), await createCompany(context)];
+  const [own, other] = await createCompanies(context, 2);
   await sendPing(own.admin);
   await sendPing(other.admin);
 

@@ -1,23 +1,23 @@
 import { expect, test } from 'vitest';
-import { createCompany, createLink, createMember } from '../dev/factories.ts';
+import {
+  createCompanies,
+  createCompany,
+  createCompanyBlock,
+  createLink,
+  createMember,
+} from '../dev/factories.ts';
 import { profileViews } from '../src/db/tables/profileViews.ts';
-import { companyBlocks } from '../src/db/tables/safety.ts';
 import { DAY_MS, HOUR_MS } from '../src/lib/time.ts';
 import { startTestServer } from './support/testServer.ts';
 
 const { context, clock, createClient } = await startTestServer();
 
-const createPair = async () => [await createCompany(context), await createCompany(context)];
 const viewProfile = (user, { id }) => createClient(user).post(`/companies/${id}/views`).expect(204);
 const listViewers = async ({ admin }, query = {}) =>
   (await createClient(admin).get('/profile-viewers').query(query)).body;
-const blockCompany = (company, blockedCompany) =>
-  context.database
-    .insert(companyBlocks)
-    .values({ companyId: company.id, blockedCompanyId: blockedCompany.id, createdAt: clock.now() });
 
 test('views by two colleagues within 24 hours count once', async () => {
-  const [viewed, viewer] = await createPair();
+  const [viewed, viewer] = await createCompanies(context, 2);
   await viewProfile(viewer.admin, viewed);
   clock.advance(23 * HOUR_MS);
   await viewProfile(await createMember(context, viewer.id), viewed);
@@ -28,7 +28,7 @@ test('views by two colleagues within 24 hours count once', async () => {
 });
 
 test('an uncounted view does not extend the 24 hours', async () => {
-  const [viewed, viewer] = await createPair();
+  const [viewed, viewer] = await createCompanies(context, 2);
   for (const hourCount of [0, 20, 5]) {
     clock.advance(hourCount * HOUR_MS);
     await viewProfile(viewer.admin, viewed);
@@ -41,7 +41,7 @@ test('an uncounted view does not extend the 24 hours', async () => {
 });
 
 test('30 concurrent views count once', async () => {
-  const [viewed, viewer] = await createPair();
+  const [viewed, viewer] = await createCompanies(context, 2);
 
   await Promise.all(Array.from({ length: 30 }, () => viewProfile(viewer.admin, viewed)));
 
@@ -57,8 +57,8 @@ test("a view of one's own company is not counted", async () => {
 });
 
 test("a blocked company's view is not stored", async () => {
-  const [viewed, viewer] = await createPair();
-  await blockCompany(viewed, viewer);
+  const [viewed, viewer] = await createCompanies(context, 2);
+  await createCompanyBlock(context, viewed.id, viewer.id);
 
   await viewProfile(viewer.admin, viewed);
 
@@ -66,10 +66,10 @@ test("a blocked company's view is not stored", async () => {
 });
 
 test('a block hides earlier views', async () => {
-  const [viewed, viewer] = await createPair();
+  const [viewed, viewer] = await createCompanies(context, 2);
   await viewProfile(viewer.admin, viewed);
 
-  await blockCompany(viewer, viewed);
+  await createCompanyBlock(context, viewer.id, viewed.id);
 
   expect(await listViewers(viewed)).toMatchObject({ items: [], totals: { viewCount: 0 } });
 });
@@ -78,7 +78,7 @@ test.each([
   [7, 0],
   [30, 1],
 ])('an 8-day-old view gives a %i-day period %i rows', async (days, expectedRowCount) => {
-  const [viewed, viewer] = await createPair();
+  const [viewed, viewer] = await createCompanies(context, 2);
   await viewProfile(viewer.admin, viewed);
   clock.advance(8 * DAY_MS);
 
@@ -93,7 +93,7 @@ test('a period other than 7, 30 or 90 days is refused', async () => {
 
 test('viewers page by their latest view', async () => {
   const viewed = await createCompany(context);
-  const [returning, other] = await createPair();
+  const [returning, other] = await createCompanies(context, 2);
   for (const viewer of [returning, other, returning]) {
     await viewProfile(viewer.admin, viewed);
     clock.advance(DAY_MS);
@@ -107,7 +107,7 @@ test('viewers page by their latest view', async () => {
 });
 
 test('a row has the link state and does not identify the person', async () => {
-  const [viewed, viewer] = await createPair();
+  const [viewed, viewer] = await createCompanies(context, 2);
   await createLink(context, viewed.id, viewer.id);
   await viewProfile(viewer.admin, viewed);
 

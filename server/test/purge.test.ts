@@ -84,7 +84,7 @@ describe('an image', () => {
 
   const createImage = async () => storeImage(context, await createPng(), null);
 
-  async function createArticle(values) {
+  async function postArticle(values) {
     const { admin } = await createCompany(context);
     await createClient(admin)
       .post('/articles')
@@ -111,14 +111,14 @@ describe('an image', () => {
   });
 
   test('is kept as a cover', async () => {
-    await createArticle({ coverImageId: (await createImage()).id });
+    await postArticle({ coverImageId: (await createImage()).id });
 
     expect(await countImagesAfterPurge(31)).toBe(1);
   });
 
   test('is kept wherever an article body names it, in any letter case', async () => {
     const [first, second] = [await createImage(), await createImage()];
-    await createArticle({
+    await postArticle({
       bodyMd: `![Pump](${first.url})\n\n![Valve](/images/${second.id.toUpperCase()})`,
     });
 

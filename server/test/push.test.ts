@@ -3,12 +3,12 @@ import { createMember, createUser } from '../dev/factories.ts';
 import { DAY_MS } from '../src/lib/time.ts';
 import {
   BLOCK_CASES,
-  createCompanyPair,
-  deliverMessage,
+  createMessageWithAlerts,
+  createSenderAndRecipient,
   notifyLinkRequest,
   notifyMeetingProposal,
   notifyMessage,
-} from './support/accounts.ts';
+} from './support/notifications.ts';
 import { startTestServer } from './support/testServer.ts';
 
 const { context, clock, pool, pushes, createClient, runDueJobs } = await startTestServer();
@@ -17,13 +17,13 @@ const registerToken = (user, token) =>
   createClient(user).post('/push-tokens').send({ token, platform: 'ios' });
 
 async function arrangeDevice() {
-  const pair = await createCompanyPair(context);
+  const pair = await createSenderAndRecipient(context);
   await registerToken(pair.recipient.admin, 'device-1').expect(204);
   return pair;
 }
 
 async function deliverAndPush({ sender, recipient }) {
-  const message = await deliverMessage(context, sender.admin, recipient.id);
+  const message = await createMessageWithAlerts(context, sender.admin, recipient.id);
   await runDueJobs();
   return message;
 }

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { createCompany } from '../dev/factories.ts';
+import { createCompanies, createCompany } from '../dev/factories.ts';
 import { listOpenReports } from '../src/services/moderation.ts';
-import { createCommentedArticle, createCompanies } from './support/links.ts';
+import { createCommentedArticle } from './support/articles.ts';
 import { createMessagingHelpers } from './support/messaging.ts';
 import { startTestServer } from './support/testServer.ts';
 

@@ -4,7 +4,7 @@ import { SMTPServer } from 'smtp-server';
 import { afterAll, beforeEach, expect, test, vi } from 'vitest';
 import { createSmtpMailer } from '../src/lib/mailer.ts';
 import { MINUTE_MS } from '../src/lib/time.ts';
-import { createCompanyPair, notifyLinkRequest } from './support/accounts.ts';
+import { createSenderAndRecipient, notifyLinkRequest } from './support/notifications.ts';
 import { startTestServer } from './support/testServer.ts';
 
 const receivedEmails = [];
@@ -65,7 +65,7 @@ test('sign-up succeeds while SMTP is down, and its email is sent when SMTP retur
 });
 
 test('an unread email that failed is sent once when SMTP returns', async () => {
-  await notifyLinkRequest(context, await createCompanyPair(context));
+  await notifyLinkRequest(context, await createSenderAndRecipient(context));
   clock.advance(15 * MINUTE_MS);
   await runDueJobs();
   await runDueJobs();

@@ -1,7 +1,12 @@
 import { beforeEach, describe, expect, test } from 'vitest';
-import { createArticle } from '../dev/articleFactories.ts';
-import { createCompany, createLink, createMember } from '../dev/factories.ts';
-import { insertBlock, listAllItems } from './support/matching.ts';
+import {
+  createArticle,
+  createCompany,
+  createCompanyBlock,
+  createLink,
+  createMember,
+} from '../dev/factories.ts';
+import { listAllItems } from './support/pagination.ts';
 import { startTestServer } from './support/testServer.ts';
 
 const { context, createClient } = await startTestServer();
@@ -52,7 +57,7 @@ describe('suggestions', () => {
   });
 
   test('omit a company that blocks the caller’s', async () => {
-    await insertBlock(context, await createCompany(context), own);
+    await createCompanyBlock(context, (await createCompany(context)).id, own.id);
 
     expect(await listNames('/suggestions')).toEqual([]);
   });
@@ -111,7 +116,7 @@ describe('shared connections', () => {
 
   test('omit a blocked company', async () => {
     const cedar = await createCompanyLinkedTo('Cedar', await createCompanyLinkedTo('Birch', own));
-    await insertBlock(context, own, cedar);
+    await createCompanyBlock(context, own.id, cedar.id);
 
     expect(await listNames('/shared-connections')).toEqual([]);
   });

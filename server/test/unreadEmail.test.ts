@@ -1,21 +1,21 @@
 import { describe, expect, test } from 'vitest';
-import { createMember } from '../dev/factories.ts';
+import { createMember, markMessageRead } from '../dev/factories.ts';
 import { MINUTE_MS } from '../src/lib/time.ts';
 import { sendUnreadEmail } from '../src/services/unreadEmail.ts';
+import { getEmailToken } from './support/emails.ts';
 import {
   BLOCK_CASES,
-  createCompanyPair,
-  deliverMessage,
-  getEmailToken,
-  markMessageRead,
+  createMessageWithAlerts,
+  createSenderAndRecipient,
   notifyLinkRequest,
   notifyMeetingProposal,
-} from './support/accounts.ts';
+} from './support/notifications.ts';
 import { startTestServer } from './support/testServer.ts';
 
 const { context, clock, pool, emails, createClient, runDueJobs } = await startTestServer();
 
-const sendMessage = ({ sender, recipient }) => deliverMessage(context, sender.admin, recipient.id);
+const sendMessage = ({ sender, recipient }) =>
+  createMessageWithAlerts(context, sender.admin, recipient.id);
 const getSubjects = () => emails.map(({ subject }) => subject);
 
 async function advanceMinutes(minuteCount) {
@@ -26,7 +26,7 @@ async function advanceMinutes(minuteCount) {
 }
 
 async function arrangeUnreadMessage() {
-  const pair = await createCompanyPair(context);
+  const pair = await createSenderAndRecipient(context);
   return { pair, admin: pair.recipient.admin, message: await sendMessage(pair) };
 }
 
@@ -91,6 +91,20 @@ describe('timing', () => {
     ]);
   });
 
+  test('an email whose process died before sending is sent an hour later', async () => {
+    const { admin } = await arrangeUnreadMessage();
+    clock.advance(15 * MINUTE_MS);
+    // The send never settles, so the job stops between its record and the SMTP server.
+    await new Promise((resolve) => {
+      const mailer = { send: (email) => new Promise(() => resolve(email)) };
+      void sendUnreadEmail({ ...context, mailer }, admin.userId);
+    });
+
+    await advanceMinutes(61);
+
+    expect(getSubjects()).toEqual(['Halden Valves sent you a message']);
+  });
+
   test('concurrent jobs send one email', async () => {
     const { admin } = await arrangeUnreadMessage();
     clock.advance(15 * MINUTE_MS);
@@ -118,7 +132,7 @@ describe('content', () => {
   });
 
   test('a request that a colleague has decided is not reported', async () => {
-    await notifyLinkRequest(context, await createCompanyPair(context));
+    await notifyLinkRequest(context, await createSenderAndRecipient(context));
     await pool.query("UPDATE links SET status = 'accepted'");
 
     await advanceMinutes(15);
@@ -222,6 +236,12 @@ describe('unsubscribe', () => {
       .query({ token: getEmailToken(emails[0]) });
 
     expect(response.status).toBe(204);
+  });
+
+  test("a GET of the header's URL redirects to the web page", async () => {
+    const response = await createClient().get('/unsubscribe').query({ token: 'a&b' }).expect(303);
+
+    expect(response.headers.location).toBe('http://localhost:8081/unsubscribe?token=a%26b');
   });
 
   test('an unknown token is refused', async () => {

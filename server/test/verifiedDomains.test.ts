@@ -64,7 +64,7 @@ test('a later admin with another domain does not replace the badge', async () =>
 test.each([
   ['is demoted', (client, path) => client.patch(path).send({ role: 'member' })],
   ['is removed', (client, path) => client.delete(path)],
-])('the badge goes when its admin %s', async (_name, revokeRole) => {
+])('the badge is removed when its admin %s', async (_name, revokeRole) => {
   const company = await createCompany(context);
   const verifiedAdmin = await promoteVerifiedMember(company, 'jo@nordwell.example');
 

@@ -57,8 +57,6 @@ export type DeleteAccountRequest = z.infer<typeof deleteAccountRequestSchema>;
 export const deletionPreviewSchema = z
   .object({
     companyEffect: z.enum(['none', 'successor_required', 'archived']),
-    /** The 100 longest-standing members, when a successor is required. */
-    successors: z.array(z.object({ membershipId: idOutputSchema, user: userSummarySchema })),
   })
   .meta({ id: 'DeletionPreview' });
 export type DeletionPreview = z.infer<typeof deletionPreviewSchema>;

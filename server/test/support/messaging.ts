@@ -1,15 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq, isNull } from 'drizzle-orm';
-import { createCompany } from '../../dev/factories.ts';
+import { createCompany, createCompanyBlock, createUserBlock } from '../../dev/factories.ts';
 import { companies } from '../../src/db/tables/companies.ts';
 import { memberships } from '../../src/db/tables/memberships.ts';
 import { notifications } from '../../src/db/tables/notifications.ts';
-import { companyBlocks, userBlocks } from '../../src/db/tables/safety.ts';
 import { getConversationId } from '../../src/lib/conversationId.ts';
 import { addMilliseconds, HOUR_MS } from '../../src/lib/time.ts';
 
 /** Returns the messaging helpers for a server from `startTestServer`. */
-export function createMessagingHelpers({ context, connectSocket, createClient }) {
+export function createMessagingHelpers({ context, connectSocket }) {
   /** Creates two unlinked companies. `ana` and `ben` are their admins. */
   async function createCompanyPair() {
     const nordwell = await createCompany(context, { name: 'Nordwell' }, { displayName: 'Ana' });
@@ -43,10 +42,6 @@ export function createMessagingHelpers({ context, connectSocket, createClient })
     return message;
   }
 
-  async function listItems(user, path) {
-    return (await createClient(user).get(path).expect(200)).body.items;
-  }
-
   /** Connects `user` and records the payloads of `eventName`. */
   async function recordEvents(user, eventName) {
     const socket = await connectSocket(user);
@@ -71,16 +66,10 @@ export function createMessagingHelpers({ context, connectSocket, createClient })
   }
 
   const blockUser = (user, blockedUser) =>
-    context.database
-      .insert(userBlocks)
-      .values({ userId: user.userId, blockedUserId: blockedUser.userId, createdAt: new Date() });
+    createUserBlock(context, user.userId, blockedUser.userId);
 
   const blockCompany = (user, blockedUser) =>
-    context.database.insert(companyBlocks).values({
-      companyId: user.companyId,
-      blockedCompanyId: blockedUser.companyId,
-      createdAt: new Date(),
-    });
+    createCompanyBlock(context, user.companyId, blockedUser.companyId);
 
   const setCompanyStatus = (user, status) =>
     context.database.update(companies).set({ status }).where(eq(companies.id, user.companyId));
@@ -95,7 +84,6 @@ export function createMessagingHelpers({ context, connectSocket, createClient })
     createCompanyPair,
     sendMessage,
     proposeMeeting,
-    listItems,
     recordEvents,
     listUnreadNotificationTypes,
     blockUser,

@@ -55,6 +55,12 @@ export async function startTestServer(overrides = {}) {
     await dropDatabase(databaseUrl);
   });
 
+  /** Returns an HTTP client for `user`, or an anonymous one. */
+  function createClient(user?) {
+    const client = supertest.agent(url);
+    return user ? client.auth(user.token, { type: 'bearer' }) : client;
+  }
+
   return {
     url,
     pool,
@@ -64,11 +70,12 @@ export async function startTestServer(overrides = {}) {
     pushes: pushSender.pushes,
     runDueJobs: () => runDueJobs(server.context, pool),
 
-    /** Returns an HTTP client for `user`, or an anonymous one. */
-    createClient(user?) {
-      const client = supertest.agent(url);
-      return user ? client.auth(user.token, { type: 'bearer' }) : client;
-    },
+    createClient,
+
+    getAccount: async (user) => (await createClient(user).get('/me').expect(200)).body,
+
+    /** Returns the items of the first page of the list at `path`. */
+    listItems: async (user, path) => (await createClient(user).get(path).expect(200)).body.items,
 
     /** Resolves with a connected socket, or rejects with the error code of the handshake. */
     connectSocket(user) {

@@ -1,10 +1,8 @@
-import { getOnlyRow } from '../src/db/client.ts';
-import { articles, comments } from '../src/db/tables/articles.ts';
-import { createExcerpt } from '../src/lib/markdown.ts';
-import type { Context } from '../src/services/context.ts';
-import type { TestMember } from './factories.ts';
-
-type FactoryContext = Pick<Context, 'database' | 'clock'>;
+import { getOnlyRow } from '../../src/db/client.ts';
+import { articles, comments } from '../../src/db/tables/articles.ts';
+import { createExcerpt } from '../../src/lib/markdown.ts';
+import type { TestMember } from './companies.ts';
+import type { FactoryContext } from './context.ts';
 
 /** Creates an article that is, by default, published. */
 export async function createArticle(

@@ -23,7 +23,12 @@ export default defineConfig(
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
   },
-  { rules: { '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }] } },
+  {
+    rules: {
+      curly: ['error', 'multi-line'],
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+    },
+  },
   restrictImports(['src/**'], []),
   restrictImports(['src/routes/**'], ['db', 'socket', 'jobs']),
   restrictImports(['src/services/**'], ['routes', 'http', 'socket', 'jobs'], ['express']),

@@ -8,7 +8,7 @@ const databaseEnvironmentSchema = z.object({
 
 const environmentSchema = databaseEnvironmentSchema.extend({
   WEB_URL: httpUrlSchema,
-  API_URL: httpUrlSchema,
+  API_URL: httpUrlSchema.optional(),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().includes('@'),
   HOST: z.string().default('0.0.0.0'),
@@ -31,7 +31,7 @@ export interface Config {
   trustedProxyCount: number;
   logLevel: string;
   /** The server's public address, without a trailing slash. */
-  apiUrl: string;
+  apiUrl: string | null;
   termsUrl: string | null;
   privacyUrl: string | null;
   supportEmail: string | null;
@@ -70,7 +70,7 @@ export function readConfig(environment: NodeJS.ProcessEnv): Config {
     port: variables.PORT,
     trustedProxyCount: variables.TRUST_PROXY,
     logLevel: variables.LOG_LEVEL,
-    apiUrl: removeTrailingSlash(variables.API_URL),
+    apiUrl: variables.API_URL ? removeTrailingSlash(variables.API_URL) : null,
     termsUrl: variables.TERMS_URL ?? null,
     privacyUrl: variables.PRIVACY_URL ?? null,
     supportEmail: variables.SUPPORT_EMAIL ?? null,

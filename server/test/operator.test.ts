@@ -103,6 +103,20 @@ describe('suspensions', () => {
     expect((await signIn(user)).body.code).toBe('account_suspended');
   });
 
+  test("a restored admin's domain is the badge only until the next suspension", async () => {
+    const adminValues = { email: 'ana@nordwell.example', emailVerifiedAt: new Date() };
+    const company = await createCompany(context, {}, adminValues);
+    const colleague = await createMember(context, company.id);
+    const domains = [];
+
+    for (const commandName of ['restore-user', 'suspend-user']) {
+      await runCommand(commandName, company.admin.userId);
+      domains.push((await getAccount(colleague)).membership.company.verifiedDomain);
+    }
+
+    expect(domains).toEqual(['nordwell.example', null]);
+  });
+
   test('a restored user can sign in', async () => {
     const user = await createUser(context);
     await runCommand('suspend-user', user.userId);

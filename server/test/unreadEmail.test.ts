@@ -210,6 +210,20 @@ describe('unsubscribe', () => {
     });
   });
 
+  test('without API_URL the header names the web page and offers no one-click', async () => {
+    const { admin } = await arrangeUnreadMessage();
+    clock.advance(15 * MINUTE_MS);
+
+    await sendUnreadEmail(
+      { ...context, config: { ...context.config, apiUrl: null } },
+      admin.userId,
+    );
+
+    expect(emails[0].headers).toEqual({
+      'List-Unsubscribe': expect.stringContaining('<http://localhost:8081/unsubscribe?token='),
+    });
+  });
+
   test("a mail client's anonymous POST stops further emails", async () => {
     const { pair } = await arrangeUnreadMessage();
     await advanceMinutes(15);

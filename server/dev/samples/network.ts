@@ -7,7 +7,7 @@ import {
   type Scene,
 } from './scene.ts';
 
-export const SAMPLE_POSITION = { lat: 52.520817, lng: 13.409419 };
+const SAMPLE_POSITION = { lat: 52.520817, lng: 13.409419 };
 
 const getDiscoveryInput: Sample = () => ({
   query: { radius: '5' },

@@ -29,7 +29,7 @@ export const CURSOR_PLACEHOLDERS: Cursor = [
  */
 export function bindCursor(
   cursor: Cursor | undefined,
-  firstPageKey: 'infinity' | '-infinity',
+  firstPageKey: 'infinity' | '-infinity' | number,
 ): { cursorKey: unknown; cursorId: unknown } {
   const [cursorKey, cursorId] = cursor ?? [firstPageKey, NIL_UUID];
   return { cursorKey, cursorId };

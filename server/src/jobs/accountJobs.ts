@@ -1,7 +1,7 @@
 import { sendVerificationEmail, verificationEmailJobType } from '../services/emailVerification.ts';
+import { invitationEmailJobType, sendInvitationEmail } from '../services/invitationEmail.ts';
 import { passwordResetEmailJobType, sendPasswordResetEmail } from '../services/passwordReset.ts';
 import { defineJob, type Job } from './defineJob.ts';
-import { invitationEmailJob } from './invitationEmail.ts';
 
 export const accountJobs: Job[] = [
   defineJob(verificationEmailJobType, (context, { userId }) =>
@@ -10,5 +10,7 @@ export const accountJobs: Job[] = [
   defineJob(passwordResetEmailJobType, (context, { userId }) =>
     sendPasswordResetEmail(context, userId),
   ),
-  invitationEmailJob,
+  defineJob(invitationEmailJobType, (context, { invitationId }) =>
+    sendInvitationEmail(context, invitationId),
+  ),
 ];

@@ -21,7 +21,6 @@ import { companySummarySchema, userSummarySchema } from './summaries.ts';
 const MAX_UTC_OFFSET_MINUTES = 14 * 60;
 
 const leadStageSchema = z.enum(leadStage.enumValues).meta({ id: 'LeadStage' });
-export type LeadStage = z.infer<typeof leadStageSchema>;
 
 const companyNameSchema = createSingleLineSchema(2, 80);
 

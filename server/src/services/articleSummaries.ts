@@ -25,11 +25,10 @@ export const articleSummaryColumns = {
   company: companySummaryColumns,
   author: userSummaryColumns,
   likeCount,
-  commentCount: sql<number>`(SELECT count(*)::int FROM comments WHERE article_id = articles.id AND NOT deleted)`,
 };
 
 /** A scalar subquery, because PostgreSQL can plan EXISTS as a scan of all of the user's likes. */
-export function selectIsLiked(userId: string | SQLWrapper): SQL<boolean> {
+function selectIsLiked(userId: string | SQLWrapper): SQL<boolean> {
   return sql`(SELECT true FROM likes WHERE article_id = articles.id AND user_id = ${userId}) IS NOT NULL`;
 }
 

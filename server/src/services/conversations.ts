@@ -1,5 +1,6 @@
-import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { definePreparedQuery } from '../db/client.ts';
+import { bindCursor, CURSOR_PLACEHOLDERS, isBeforeCursor } from '../db/cursors.ts';
 import { users } from '../db/tables/accounts.ts';
 import { companies } from '../db/tables/companies.ts';
 import { memberships } from '../db/tables/memberships.ts';
@@ -28,10 +29,9 @@ function selectSidePage(
     SELECT conversations.id, last_message_at, last_sequence, ${otherColumn} AS other_company_id
     FROM conversations JOIN companies ON companies.id = ${otherColumn}
     WHERE ${ownColumn} = ${reader.companyId} AND ${isCompanyReadable}
-      AND (last_message_at, conversations.id)
-        < (${sql.placeholder('cursorTime')}, ${sql.placeholder('cursorId')})
+      AND ${isBeforeCursor([conversations.lastMessageAt, conversations.id], CURSOR_PLACEHOLDERS)}
     ORDER BY last_message_at DESC, conversations.id DESC
-    LIMIT ${sql.placeholder('rowCount')}
+    LIMIT ${sql.placeholder('rowLimit')}
   )`;
 }
 
@@ -41,7 +41,7 @@ const getConversationsQuery = definePreparedQuery((database) => {
     UNION ALL
     ${selectSidePage(conversations.companyBId, conversations.companyAId)}
     ORDER BY last_message_at DESC, id DESC
-    LIMIT ${sql.placeholder('rowCount')}
+    LIMIT ${sql.placeholder('rowLimit')}
   ) AS page`;
   return database
     .select({
@@ -87,9 +87,8 @@ export async function listConversations(
   const rows = await getConversationsQuery(context.database).execute({
     userId: caller.userId,
     companyId: caller.companyId,
-    cursorTime: cursor?.[0] ?? 'infinity',
-    cursorId: cursor?.[1] ?? '',
-    rowCount: limit + 1,
+    ...bindCursor(cursor, 'infinity'),
+    rowLimit: limit + 1,
   });
   const items = rows.map((row) => ({
     ...row,
@@ -110,7 +109,7 @@ export async function getConversation(
   const recipients = await context.database
     .select({ ...userSummaryColumns, isDecisionMaker: memberships.isDecisionMaker })
     .from(memberships)
-    .innerJoin(users, eq(users.id, memberships.userId))
+    .innerJoin(users, and(eq(users.id, memberships.userId), isNull(users.suspendedAt)))
     .where(and(eq(memberships.companyId, company.id), eq(memberships.status, 'active')))
     .orderBy(desc(memberships.isDecisionMaker), users.displayName, users.id);
   return { id: conversationId, company, canSend, recipients };

@@ -1,3 +1,4 @@
+import { bindCursor } from '../db/cursors.ts';
 import { ApiError } from '../lib/errors.ts';
 import { KM_PER_LATITUDE_DEGREE, snapToGrid, type Position } from '../lib/geography.ts';
 import { createPage } from '../lib/pagination.ts';
@@ -18,8 +19,6 @@ const DISCOVERY_LIMIT: RateLimit = {
 };
 /** Distances that exceed the radius by less than this are rounded down to it. */
 const ROUNDING_MARGIN_KM = 0.05;
-/** Sorts before every row. */
-const FIRST_PAGE_CURSOR = [-1, '00000000-0000-0000-0000-000000000000'];
 
 async function getOrigin(context: Context, caller: Member, position?: Position): Promise<Position> {
   const origin = position ? snapToGrid(position) : await findPingPosition(context, caller.userId);
@@ -43,7 +42,7 @@ async function prepareSearch(
   await context.rateLimiter.consume(DISCOVERY_LIMIT, caller.userId);
   const { lat, lng } = await getOrigin(context, caller, position);
   const latitudeSpan = (query.radius + ROUNDING_MARGIN_KM) / KM_PER_LATITUDE_DEGREE;
-  const [cursorDistanceKm, cursorId] = query.cursor ?? FIRST_PAGE_CURSOR;
+
   return {
     lat,
     lng,
@@ -53,8 +52,7 @@ async function prepareSearch(
     pingCutoff: getPingCutoff(context),
     ownUserId: caller.userId,
     ownCompanyId: caller.companyId,
-    cursorDistanceKm,
-    cursorId,
+    ...bindCursor(query.cursor, -1),
     rowLimit: query.limit + 1,
   };
 }

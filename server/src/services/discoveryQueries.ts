@@ -1,5 +1,6 @@
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { definePreparedQuery } from '../db/client.ts';
+import { CURSOR_PLACEHOLDERS, isAfterCursor } from '../db/cursors.ts';
 import { users } from '../db/tables/accounts.ts';
 import { companies } from '../db/tables/companies.ts';
 import { memberships } from '../db/tables/memberships.ts';
@@ -43,7 +44,7 @@ const distanceKm = sql<number>`page.distance_km`;
 /** Ends a query with the page after the cursor, so that only those rows are joined. */
 function selectPage(idColumn: SQL): SQL {
   return sql`
-    (distance_km, ${idColumn}) > (${sql.placeholder('cursorDistanceKm')}, ${sql.placeholder('cursorId')})
+    ${isAfterCursor([sql`distance_km`, idColumn], CURSOR_PLACEHOLDERS)}
     ORDER BY distance_km, ${idColumn} LIMIT ${sql.placeholder('rowLimit')}`;
 }
 

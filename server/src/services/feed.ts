@@ -1,5 +1,6 @@
 import { desc, eq, sql, type SQL } from 'drizzle-orm';
 import { definePreparedQuery } from '../db/client.ts';
+import { bindCursor, CURSOR_PLACEHOLDERS, isBeforeCursor } from '../db/cursors.ts';
 import { users } from '../db/tables/accounts.ts';
 import { articles } from '../db/tables/articles.ts';
 import { companies } from '../db/tables/companies.ts';
@@ -7,11 +8,8 @@ import { createPage, type Page } from '../lib/pagination.ts';
 import type { ArticleSummary } from '../schemas/articles.ts';
 import type { PageQuery, TimeCursor } from '../schemas/pagination.ts';
 import type { Member } from './access.ts';
-import { articleSummaryColumns, selectIsLiked } from './articleSummaries.ts';
+import { articleSummaryColumns, selectReaderColumns } from './articleSummaries.ts';
 import type { Context } from './context.ts';
-
-/** Sorts after every article, so that the first page uses the same statement as the others. */
-const FIRST_PAGE_CURSOR = ['infinity', '00000000-0000-0000-0000-000000000000'];
 
 type PageLoader = (
   context: Context,
@@ -33,7 +31,7 @@ function definePageLoader(statementName: string, companyIds: SQL): PageLoader {
     CROSS JOIN LATERAL (
       SELECT id, published_at FROM articles
       WHERE company_id = sources.id AND status = 'published'
-        AND (published_at, id) < (${sql.placeholder('beforeTime')}, ${sql.placeholder('beforeId')})
+        AND ${isBeforeCursor([sql`published_at`, sql`id`], CURSOR_PLACEHOLDERS)}
       ORDER BY published_at DESC, id DESC LIMIT ${rowLimit}
     ) AS newest
     WHERE sources.id NOT IN (SELECT id FROM companies WHERE status = 'suspended')
@@ -41,7 +39,7 @@ function definePageLoader(statementName: string, companyIds: SQL): PageLoader {
 
   const getQuery = definePreparedQuery((database) =>
     database
-      .select({ ...articleSummaryColumns, isLiked: selectIsLiked(sql.placeholder('userId')) })
+      .select({ ...articleSummaryColumns, ...selectReaderColumns(sql.placeholder('userId')) })
       .from(articles)
       .innerJoin(companies, eq(companies.id, articles.companyId))
       .leftJoin(users, eq(users.id, articles.authorId))
@@ -51,11 +49,9 @@ function definePageLoader(statementName: string, companyIds: SQL): PageLoader {
   );
 
   return async (context, parameters, { limit, cursor }) => {
-    const [beforeTime, beforeId] = cursor ?? FIRST_PAGE_CURSOR;
     const rows = await getQuery(context.database).execute({
       ...parameters,
-      beforeTime,
-      beforeId,
+      ...bindCursor(cursor, 'infinity'),
       rowLimit: limit + 1,
     });
     return createPage(rows, limit, (row) => [row.publishedAt ?? row.updatedAt, row.id]);

@@ -1,4 +1,5 @@
 import { and, desc, eq, ne, sql, type SQL } from 'drizzle-orm';
+import { isBeforeCursor } from '../db/cursors.ts';
 import { companies } from '../db/tables/companies.ts';
 import { createPage, type Page } from '../lib/pagination.ts';
 import { addMilliseconds, DAY_MS } from '../lib/time.ts';
@@ -75,7 +76,7 @@ export async function listInterestedCompanies(
           SELECT FROM leads
           WHERE owner_company_id = ${caller.companyId} AND leads.company_id = ${companies.id}
         )`,
-        cursor && sql`(${lastActivityAt}, ${companies.id}) < (${cursor[0]}, ${cursor[1]})`,
+        isBeforeCursor([lastActivityAt, companies.id], cursor),
       ),
     )
     .orderBy(desc(lastActivityAt), desc(companies.id))

@@ -78,5 +78,3 @@ export async function sendInvitationEmail(context: Context, invitationId: string
     }),
   });
 }
-
-export { invitationEmailJobType as INVITATION_EMAIL_JOB };

@@ -3,9 +3,10 @@ import { desc, eq } from 'drizzle-orm';
 import { groupBy, sentenceCase } from 'es-toolkit';
 import { users } from '../db/tables/accounts.ts';
 import { leadNotes, leads } from '../db/tables/leads.ts';
+import { formatUtcDay } from '../lib/time.ts';
 import type { Member } from './access.ts';
 import type { Context } from './context.ts';
-import { findLeads } from './leadQueries.ts';
+import { loadLeads } from './leadQueries.ts';
 
 /** Excel breaks a row whose cell has more than 32,767 characters. */
 const MAX_CELL_LENGTH = 32_000;
@@ -30,15 +31,11 @@ interface Note {
   createdAt: Date;
 }
 
-function formatUtcDate(date: Date): string {
-  return date.toISOString().slice(0, 10);
-}
-
 /** Joins the notes on one line: Excel splits a row at a line break if its separator is not a comma. */
 function formatNotes(notes: Note[]): string {
   const text = notes
     .map(({ createdAt, authorName, body }) => {
-      return `${formatUtcDate(createdAt)} ${authorName ?? 'Deleted user'}: ${body}`;
+      return `${formatUtcDay(createdAt)} ${authorName ?? 'Deleted user'}: ${body}`;
     })
     .join(' | ')
     .replace(/\s+/g, ' ');
@@ -63,7 +60,7 @@ function loadNotes(context: Context, caller: Member): Promise<Note[]> {
 /** Returns every lead as CSV. The byte order mark makes Excel read it as UTF-8. */
 export async function exportLeads(context: Context, caller: Member): Promise<string> {
   const notesByLeadId = groupBy(await loadNotes(context, caller), ({ leadId }) => leadId);
-  const records = (await findLeads(context, caller)).map((lead) => [
+  const records = (await loadLeads(context, caller)).map((lead) => [
     lead.companyName,
     sentenceCase(lead.stage),
     lead.owner?.displayName,
@@ -71,8 +68,8 @@ export async function exportLeads(context: Context, caller: Member): Promise<str
     lead.company && sentenceCase(lead.company.industry),
     lead.company?.city,
     lead.company?.country,
-    formatUtcDate(lead.createdAt),
-    formatUtcDate(lead.updatedAt),
+    formatUtcDay(lead.createdAt),
+    formatUtcDay(lead.updatedAt),
     formatNotes(notesByLeadId[lead.id] ?? []),
   ]);
   return stringify([COLUMNS, ...records], {

@@ -1,4 +1,5 @@
 import { and, count, desc, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import { isBeforeCursor } from '../db/cursors.ts';
 import { users } from '../db/tables/accounts.ts';
 import { companies } from '../db/tables/companies.ts';
 import { leadNotes, leads } from '../db/tables/leads.ts';
@@ -10,7 +11,7 @@ import type { Context } from './context.ts';
 import { companySummaryColumns, userSummaryColumns } from './summaries.ts';
 
 /** Every read of a lead goes through this function, which restricts it to the caller's company. */
-export async function findLeads(
+export async function loadLeads(
   context: Context,
   caller: Member,
   condition?: SQL,
@@ -37,7 +38,7 @@ export async function findLeads(
 }
 
 export async function getLead(context: Context, caller: Member, leadId: string): Promise<Lead> {
-  const [lead] = await findLeads(context, caller, eq(leads.id, leadId));
+  const [lead] = await loadLeads(context, caller, eq(leads.id, leadId));
   if (!lead) throw createNotFoundError('lead', leadId);
   return lead;
 }
@@ -55,9 +56,9 @@ export async function listLeads(
   const condition = and(
     hasOwner,
     stage && eq(leads.stage, stage),
-    cursor && sql`(${leads.updatedAt}, ${leads.id}) < (${cursor[0]}, ${cursor[1]})`,
+    isBeforeCursor([leads.updatedAt, leads.id], cursor),
   );
-  const rows = await findLeads(context, caller, condition, limit + 1);
+  const rows = await loadLeads(context, caller, condition, limit + 1);
   const stageCounts = await context.database
     .select({ stage: leads.stage, leadCount: count() })
     .from(leads)

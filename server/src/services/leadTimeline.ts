@@ -1,4 +1,5 @@
 import { desc, eq, sql, type SQL } from 'drizzle-orm';
+import { isBeforeCursor } from '../db/cursors.ts';
 import { users } from '../db/tables/accounts.ts';
 import { articles } from '../db/tables/articles.ts';
 import { leadEvents } from '../db/tables/leads.ts';
@@ -97,7 +98,7 @@ export async function listLeadTimeline(
     .leftJoin(leadEvents, sql`${leadEvents.id} = ${subjectId} AND ${leadEvents.leadId} = ${leadId}`)
     .leftJoin(articles, sql`${articles.id} = ${subjectId} AND entries.type = 'comment'`)
     .leftJoin(messages, sql`${messages.id} = ${subjectId} AND entries.type = 'meeting'`)
-    .where(cursor && sql`(${occurredAt}, ${id}) < (${cursor[0]}, ${cursor[1]})`)
+    .where(isBeforeCursor([occurredAt, id], cursor))
     .orderBy(desc(occurredAt), desc(id))
     .limit(limit + 1);
   return createPage(rows, limit, (entry) => [entry.occurredAt, entry.id]);

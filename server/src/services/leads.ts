@@ -1,17 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { eq, type SQL } from 'drizzle-orm';
-import { getOnlyRow } from '../db/client.ts';
-import { companies } from '../db/tables/companies.ts';
 import { leadEvents, leads } from '../db/tables/leads.ts';
 import { ApiError, createValidationError } from '../lib/errors.ts';
 import { normalizeText } from '../lib/text.ts';
 import type { CreateLeadRequest, Lead, UpdateLeadRequest } from '../schemas/leads.ts';
 import type { Member } from './access.ts';
-import { listActiveUserIds } from './activeMembers.ts';
+import { isActiveMember } from './activeMembers.ts';
 import { emitCompanyChange } from './changeEvents.ts';
+import { getCompany } from './companies.ts';
 import { lockCompanies } from './companyLocks.ts';
 import { runInTransaction, type Context } from './context.ts';
-import { findLeads, getLead } from './leadQueries.ts';
+import { getLead, loadLeads } from './leadQueries.ts';
 import { assertCompanyReachable } from './reachability.ts';
 
 type LeadValues = Partial<typeof leads.$inferInsert>;
@@ -57,12 +56,7 @@ async function resolveSubject(
     throw createInvalidFieldError('companyId', 'must not be the company of the caller');
   }
   await assertCompanyReachable(context, caller.companyId, companyId);
-  const { name } = getOnlyRow(
-    await context.database
-      .select({ name: companies.name })
-      .from(companies)
-      .where(eq(companies.id, companyId)),
-  );
+  const { name } = await getCompany(context, companyId);
   return { companyId, companyName: name, normalizedCompanyName: null };
 }
 
@@ -70,10 +64,6 @@ function hasSubject(subject: LeadSubject): SQL {
   return subject.companyId === null
     ? eq(leads.normalizedCompanyName, subject.normalizedCompanyName)
     : eq(leads.companyId, subject.companyId);
-}
-
-async function isActiveMember(context: Context, caller: Member, userId: string): Promise<boolean> {
-  return (await listActiveUserIds(context, [caller.companyId])).includes(userId);
 }
 
 /** Returns the existing lead if the company already has one with that id or about that company. */
@@ -85,11 +75,11 @@ export function createLead(
   const { id = randomUUID(), stage = 'new' } = request;
   return runLeadChange(context, caller, async (context) => {
     const subject = await resolveSubject(context, caller, request);
-    const [existingLead] = await findLeads(context, caller, hasSubject(subject));
+    const [existingLead] = await loadLeads(context, caller, hasSubject(subject));
     if (existingLead) return existingLead;
 
     // The membership can have ended while this request waited for the lock.
-    const isMember = await isActiveMember(context, caller, caller.userId);
+    const isMember = await isActiveMember(context, caller.companyId, caller.userId);
     const createdAt = context.clock.now();
     const insertedRows = await context.database
       .insert(leads)
@@ -125,7 +115,7 @@ async function resolveSubjectChange(
     throw createInvalidFieldError(field, `cannot change: lead ${lead.id} has a company`);
   }
   const subject = await resolveSubject(context, caller, request);
-  const [existingLead] = await findLeads(context, caller, hasSubject(subject));
+  const [existingLead] = await loadLeads(context, caller, hasSubject(subject));
   if (existingLead && existingLead.id !== lead.id) {
     throw new ApiError(409, 'lead_exists', `lead ${existingLead.id} is about the same company`);
   }
@@ -150,7 +140,7 @@ export function updateLead(
   const { stage, ownerUserId } = request;
   return runLeadChange(context, caller, async (context) => {
     const lead = await getLead(context, caller, leadId);
-    if (ownerUserId && !(await isActiveMember(context, caller, ownerUserId))) {
+    if (ownerUserId && !(await isActiveMember(context, caller.companyId, ownerUserId))) {
       throw new ApiError(409, 'owner_not_member', `user ${ownerUserId} is not an active member`);
     }
     const now = context.clock.now();

@@ -39,7 +39,7 @@ function prepareHistoryQuery(
       ),
     )
     .orderBy(order(messages.sequence))
-    .limit(sql.placeholder('rowCount'))
+    .limit(sql.placeholder('rowLimit'))
     .prepare(`list_${direction}_messages`);
 }
 
@@ -59,7 +59,7 @@ export async function listMessages(
     otherCompanyId: getOtherCompanyId(caller, conversationId),
     userId: caller.userId,
     sequence: cursor?.[0] ?? afterSequence ?? MAX_SEQUENCE,
-    rowCount: limit + 1,
+    rowLimit: limit + 1,
   });
   // No rows can also mean that the other company is missing or suspended.
   if (rows.length === 0) await authorizeConversation(context, caller, conversationId);

@@ -7,7 +7,7 @@ import { generateToken, hashToken } from '../lib/secrets.ts';
 import { addMilliseconds, DAY_MS, HOUR_MS } from '../lib/time.ts';
 import type { Context } from './context.ts';
 
-export const SESSION_IDLE_TIMEOUT_MS = 30 * DAY_MS;
+const SESSION_IDLE_TIMEOUT_MS = 30 * DAY_MS;
 export const SESSION_LIFETIME_MS = 90 * DAY_MS;
 /** `lastUsedAt` is updated at most this often, so that reads rarely write. */
 const LAST_USED_RESOLUTION_MS = HOUR_MS;

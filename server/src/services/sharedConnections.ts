@@ -55,11 +55,11 @@ export async function listSharedConnections(
   );
   const page = createPage(candidates, limit, ({ rankValue, company }) => [rankValue, company.id]);
   const candidateIds = page.items.map(({ company }) => company.id);
-  const linkStates = await loadLinkStates(context, caller.companyId, candidateIds);
-  const sharedRowsByCandidateId = groupBy(
-    await loadSharedCompanies(context, caller.companyId, candidateIds),
-    ({ candidateId }) => candidateId,
-  );
+  const [linkStates, sharedRows] = await Promise.all([
+    loadLinkStates(context, caller.companyId, candidateIds),
+    loadSharedCompanies(context, caller.companyId, candidateIds),
+  ]);
+  const sharedRowsByCandidateId = groupBy(sharedRows, ({ candidateId }) => candidateId);
 
   const items = page.items.map(({ company, rankValue }) => ({
     company,

@@ -1,10 +1,9 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
-import { getOnlyRow } from '../db/client.ts';
-import { companies } from '../db/tables/companies.ts';
 import { suggestionDismissals } from '../db/tables/links.ts';
 import type { SuggestionFilter, SuggestionPage } from '../schemas/suggestions.ts';
 import type { Member } from './access.ts';
 import { emitCompanyChange } from './changeEvents.ts';
+import { getCompany } from './companies.ts';
 import { listTopCompanies } from './companyRanking.ts';
 import type { Context } from './context.ts';
 import { getLinkState, loadLinkStates } from './linkStatus.ts';
@@ -92,12 +91,7 @@ export async function listSuggestions(
   const companyIds = rankedCompanies.map(({ company }) => company.id);
   const matches = await loadMatches(context, caller.companyId, companyIds);
   const linkStates = await loadLinkStates(context, caller.companyId, companyIds);
-  const { offerings, needs } = getOnlyRow(
-    await context.database
-      .select({ offerings: companies.offerings, needs: companies.needs })
-      .from(companies)
-      .where(eq(companies.id, caller.companyId)),
-  );
+  const { offerings, needs } = await getCompany(context, caller.companyId);
 
   return {
     items: rankedCompanies.flatMap(({ company }) => {

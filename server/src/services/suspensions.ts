@@ -6,9 +6,11 @@ import { createNotFoundError } from '../lib/errors.ts';
 import { listActiveUserIds } from './activeMembers.ts';
 import { emitCompanyChange } from './changeEvents.ts';
 import { runInTransaction, type Context } from './context.ts';
+import { findCurrentMembership } from './membershipRules.ts';
 import { resolveReportsOfSubject } from './moderation.ts';
 import { deletePing } from './presence.ts';
 import { revokeSessions } from './sessions.ts';
+import { refreshVerifiedDomain } from './verifiedDomains.ts';
 
 async function updateSuspendedAt(
   context: Context,
@@ -21,6 +23,9 @@ async function updateSuspendedAt(
     .where(eq(users.id, userId))
     .returning({ id: users.id });
   if (updatedRows.length === 0) throw createNotFoundError('user', userId);
+
+  const membership = await findCurrentMembership(context, userId);
+  if (membership) await refreshVerifiedDomain(context, membership.companyId);
 }
 
 /** Signs the user out everywhere, refuses their sign-ins and resolves the reports about them. */
@@ -34,7 +39,7 @@ export async function suspendUser(context: Context, userId: string): Promise<voi
 }
 
 export async function restoreUser(context: Context, userId: string): Promise<void> {
-  await updateSuspendedAt(context, userId, null);
+  await runInTransaction(context, (context) => updateSuspendedAt(context, userId, null));
 }
 
 /** Hides the company and its content, locks its members out of it and resolves its reports. */

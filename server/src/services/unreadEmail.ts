@@ -63,6 +63,15 @@ export async function enqueueUnreadEmails(context: Context, companyId: string): 
   for (const { userId } of recipients) await enqueueUnreadEmail(context, userId);
 }
 
+/** One-click unsubscription (RFC 8058) is a POST to this server, so it needs `apiUrl`. */
+function createUnsubscribeHeaders(config: Config, token: string): Record<string, string> {
+  if (!config.apiUrl) return { 'List-Unsubscribe': `<${getUnsubscribePageUrl(config, token)}>` };
+  return {
+    'List-Unsubscribe': `<${config.apiUrl}/unsubscribe?token=${token}>`,
+    'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
+  };
+}
+
 function renderUnreadEmail(
   config: Config,
   [oldestItem, ...otherItems]: [UnreadItem, ...UnreadItem[]],
@@ -84,11 +93,7 @@ function renderUnreadEmail(
       url: getUnsubscribePageUrl(config, token),
     },
   });
-  const headers = {
-    'List-Unsubscribe': `<${config.apiUrl}/unsubscribe?token=${token}>`,
-    'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
-  };
-  return { ...content, headers };
+  return { ...content, headers: createUnsubscribeHeaders(config, token) };
 }
 
 /**

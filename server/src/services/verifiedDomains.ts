@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 import publicMailProviders from 'email-providers/all.json' with { type: 'json' };
 import { users } from '../db/tables/accounts.ts';
 import { companies } from '../db/tables/companies.ts';
@@ -27,7 +27,7 @@ const PUBLIC_MAIL_DOMAINS = new Set([...publicMailProviders, ...UNLISTED_MAIL_PR
 /**
  * Sets the company's badge to the domain of its longest-standing admin who has verified an address
  * that is not at a public mail provider. Call it inside each transaction that changes the admins
- * or verifies the address of one.
+ * or verifies, suspends or restores one.
  */
 export async function refreshVerifiedDomain(context: Context, companyId: string): Promise<void> {
   await lockCompanies(context, [companyId]);
@@ -41,6 +41,7 @@ export async function refreshVerifiedDomain(context: Context, companyId: string)
         eq(memberships.status, 'active'),
         eq(memberships.role, 'admin'),
         isNotNull(users.emailVerifiedAt),
+        isNull(users.suspendedAt),
       ),
     )
     .orderBy(memberships.createdAt, memberships.id);

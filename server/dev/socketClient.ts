@@ -26,7 +26,8 @@ export async function emitValidEvent<Result>(
   const acknowledgement = (await socket.emitWithAck(eventName, payload)) as Result & {
     ok: boolean;
   };
-  if (!acknowledgement.ok)
+  if (!acknowledgement.ok) {
     throw new Error(`${eventName} returned ${JSON.stringify(acknowledgement)}`);
+  }
   return acknowledgement;
 }

@@ -62,10 +62,12 @@ function describeProblem(description: string): ZodOpenApiResponseObject {
 
 function describeSuccess(route: Route): ZodOpenApiResponseObject {
   const description = STATUS_CODES[route.status] ?? '';
-  if (route.response)
+  if (route.response) {
     return { description, content: { 'application/json': { schema: route.response } } };
-  if (route.rawResponseType)
+  }
+  if (route.rawResponseType) {
     return { description, content: { [route.rawResponseType]: { schema: z.string() } } };
+  }
   return { description };
 }
 

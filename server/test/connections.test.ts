@@ -13,8 +13,9 @@ const getNames = (response) => response.body.items.map(({ company }) => company.
 
 async function createCompanyLinkedWith(...companyValues) {
   const own = await createCompany(context);
-  for (const values of companyValues)
+  for (const values of companyValues) {
     await createLink(context, own.id, (await createCompany(context, values)).id);
+  }
   return own;
 }
 
@@ -85,8 +86,9 @@ test('the connections shared with a company omit its other connections', async (
 test('link requests with one timestamp each appear once across pages', async () => {
   const [own, ...requesters] = await createCompanies(context, 4);
   const createdAt = clock.now();
-  for (const { id } of requesters)
+  for (const { id } of requesters) {
     await createLink(context, id, own.id, { status: 'pending', createdAt });
+  }
   const client = createClient(own.admin);
 
   const first = await client.get('/links').query({ limit: 2 });

@@ -23,8 +23,9 @@ const {
 
 async function createThread(messageCount) {
   const pair = await createCompanyPair();
-  for (const index of range(messageCount))
+  for (const index of range(messageCount)) {
     await sendMessage(pair.ana, pair.ben, { text: `Message ${index}` });
+  }
   return { ...pair, historyPath: `/conversations/${pair.conversationId}/messages` };
 }
 

@@ -81,8 +81,9 @@ test('a verified address gets no further verification email', async () => {
 
 test('the fourth resend in an hour is refused', async () => {
   const client = createClient(await createUser(context));
-  for (let attempt = 0; attempt < 3; attempt++)
+  for (let attempt = 0; attempt < 3; attempt++) {
     await client.post('/auth/verify/resend').expect(202);
+  }
 
   expect((await client.post('/auth/verify/resend')).status).toBe(429);
 });

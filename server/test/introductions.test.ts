@@ -141,8 +141,9 @@ describe('an accepted introduction', () => {
 
   test('stays pending when the requester has reached its daily limit', async () => {
     const { requester, introducer, target, introduction } = await createPendingIntroduction();
-    for (let index = 0; index < 100; index++)
+    for (let index = 0; index < 100; index++) {
       await createLink(context, requester.id, target.id, { status: 'cancelled' });
+    }
 
     await decideIntroduction(introducer.admin, introduction, 'accept').expect(409);
 

@@ -80,8 +80,9 @@ describe('sending', () => {
     ['different addresses', 50, (index) => `colleague${index}@nordwell.example`],
   ])('limits invitations to %s to %i a day', async (_name, maxCount, getEmail) => {
     const { admin } = await createCompany(context);
-    for (let index = 0; index < maxCount; index++)
+    for (let index = 0; index < maxCount; index++) {
       await postInvitation(admin, getEmail(index)).expect(201);
+    }
 
     const response = await postInvitation(admin, getEmail(maxCount));
 

@@ -14,8 +14,9 @@ const requestLink = (user, target, note?) =>
   createClient(user).post('/links').send({ targetCompanyId: target.id, note });
 
 async function createCancelledRequests(requester, target, requestCount) {
-  for (let index = 0; index < requestCount; index++)
+  for (let index = 0; index < requestCount; index++) {
     await createLink(context, requester.id, target.id, { status: 'cancelled' });
+  }
 }
 
 describe('a link request', () => {

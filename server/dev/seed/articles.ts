@@ -2,10 +2,10 @@ import { readFile } from 'node:fs/promises';
 import { range } from 'es-toolkit';
 import { articles, articleViews, comments, likes } from '../../src/db/tables/articles.ts';
 import { createExcerpt } from '../../src/lib/markdown.ts';
+import { formatUtcDay } from '../../src/lib/time.ts';
 import { demoArticles, type DemoArticle } from './content/articles.ts';
 import { personKeys, type PersonKey } from './content/companies.ts';
 import {
-  formatDay,
   getCompanyId,
   getDemoId,
   getRandomFraction,
@@ -42,7 +42,7 @@ async function seedViews(context: SeedContext, article: DemoArticle): Promise<vo
       .map((reader) => ({
         articleId: getArticleId(article.slug),
         userId: getUserId(reader),
-        day: formatDay(getTimeDaysAgo(context, Math.ceil(article.ageDays) - 1 - dayIndex)),
+        day: formatUtcDay(getTimeDaysAgo(context, Math.ceil(article.ageDays) - 1 - dayIndex)),
       })),
   );
   await context.database.insert(articleViews).values(rows);
@@ -118,6 +118,7 @@ export async function seedArticles(
   context: SeedContext,
   coverIds: Map<string, string>,
 ): Promise<void> {
-  for (const article of demoArticles)
+  for (const article of demoArticles) {
     await seedArticle(context, article, coverIds.get(article.slug));
+  }
 }

@@ -110,7 +110,8 @@ export async function seedCompanies(
   logoIds: Map<string, string>,
 ): Promise<void> {
   const passwordHash = await hashPassword(TEST_PASSWORD);
-  for (const slug of companySlugs)
+  for (const slug of companySlugs) {
     await seedCompany(context, slug, passwordHash, logoIds.get(slug));
+  }
   await seedNewUsers(context, passwordHash);
 }

@@ -38,8 +38,3 @@ export function getTimeHoursAgo(context: SeedContext, hourCount: number): Date {
 export function getTimeDaysAgo(context: SeedContext, dayCount: number): Date {
   return addMilliseconds(context.clock.now(), -dayCount * DAY_MS);
 }
-
-/** Returns the UTC day of `time` as `YYYY-MM-DD`. */
-export function formatDay(time: Date): string {
-  return time.toISOString().slice(0, 10);
-}

@@ -1,5 +1,6 @@
 import { leadEvents, leadNotes, leads } from '../../src/db/tables/leads.ts';
 import { normalizeText } from '../../src/lib/text.ts';
+import { formatUtcDay } from '../../src/lib/time.ts';
 import {
   demoCompanies,
   NORDWELL_ADMIN,
@@ -8,7 +9,6 @@ import {
   type PersonKey,
 } from './content/companies.ts';
 import {
-  formatDay,
   getCompanyId,
   getDemoId,
   getTimeDaysAgo,
@@ -129,7 +129,7 @@ async function seedLead(context: SeedContext, lead: DemoLead): Promise<void> {
     stage,
     ownerUserId,
     followUpOn:
-      followUpInDays === undefined ? null : formatDay(getTimeDaysAgo(context, -followUpInDays)),
+      followUpInDays === undefined ? null : formatUtcDay(getTimeDaysAgo(context, -followUpInDays)),
     followUpNotifiedAt,
     createdAt: getTimeDaysAgo(context, ageDays),
     updatedAt: getNoteTime(notes.length),

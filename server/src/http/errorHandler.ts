@@ -8,8 +8,9 @@ export const MAX_JSON_BODY_BYTES = 512 * 1024;
 
 /** Translates the 4xx errors of Express and its body parser, whose messages can quote the input. */
 function translateExpressError(error: unknown): ApiError | undefined {
-  if (error instanceof ApiError || !(error instanceof Error) || !('status' in error))
+  if (error instanceof ApiError || !(error instanceof Error) || !('status' in error)) {
     return undefined;
+  }
   switch (error.status) {
     case 400:
       return error instanceof URIError

@@ -25,6 +25,7 @@ export function setSessionCookie(config: Config, response: Response, token: stri
 }
 
 export function clearSessionCookie(config: Config, response: Response): void {
-  if (isFromWebApp(config, response.req))
+  if (isFromWebApp(config, response.req)) {
     response.clearCookie(COOKIE_NAME, getCookieOptions(config));
+  }
 }

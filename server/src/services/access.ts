@@ -32,14 +32,16 @@ async function loadCaller(
   if (access === 'public') return null;
 
   const session = token ? await findActiveSession(context, token) : undefined;
-  if (!session)
+  if (!session) {
     throw new ApiError(401, 'unauthenticated', 'the bearer token is missing, expired or revoked');
+  }
 
   const { userId, sessionId, membership } = session;
   if (access === 'user') return { userId, sessionId, companyId: membership?.companyId ?? null };
 
-  if (!membership)
+  if (!membership) {
     throw new ApiError(403, 'membership_required', `user ${userId} has no active membership`);
+  }
   if (session.companyStatus === 'suspended') {
     throw new ApiError(403, 'company_suspended', `company ${membership.companyId} is suspended`);
   }

@@ -10,7 +10,7 @@ import { authorizeCaller, type SignedInUser } from './access.ts';
 import { getUser, userColumns } from './accounts.ts';
 import { runInTransaction, type Context } from './context.ts';
 import { enqueueVerificationEmail } from './emailVerification.ts';
-import { deletePing } from './presence.ts';
+import { deleteUserPing } from './presence.ts';
 import { createSession, revokeSessions } from './sessions.ts';
 
 /** High because every visitor of a trade fair can share one IP address. */
@@ -77,8 +77,9 @@ export async function signIn(
   if (!account || !isPasswordCorrect) {
     throw new ApiError(401, 'invalid_credentials', 'email or password is incorrect');
   }
-  if (account.suspendedAt)
+  if (account.suspendedAt) {
     throw new ApiError(403, 'account_suspended', `user ${account.user.id} is suspended`);
+  }
 
   await resetFailedSignIns(context, request.email, ipAddress);
   return { token: await createSession(context, account.user.id), user: account.user };
@@ -92,6 +93,6 @@ export async function restoreSession(context: Context, token: string): Promise<S
 export async function signOut(context: Context, caller: SignedInUser): Promise<void> {
   await runInTransaction(context, async (context) => {
     await revokeSessions(context, eq(sessions.id, caller.sessionId));
-    await deletePing(context, caller.userId);
+    await deleteUserPing(context, caller.userId);
   });
 }

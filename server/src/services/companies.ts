@@ -52,8 +52,9 @@ async function getRepeatedCompany(
   companyId: string | undefined,
 ): Promise<Company> {
   const membership = await findCurrentMembership(context, caller.userId);
-  if (membership?.status !== 'active' || membership.companyId !== companyId)
+  if (membership?.status !== 'active' || membership.companyId !== companyId) {
     throw new ApiError(409, 'id_taken', `id ${companyId} belongs to another company`);
+  }
   return getCompany(context, companyId);
 }
 
@@ -62,8 +63,9 @@ export async function createCompany(
   caller: SignedInUser,
   request: CreateCompanyRequest,
 ): Promise<Company> {
-  if (request.logoImageId)
+  if (request.logoImageId) {
     await assertImageUsable(context, caller, request.logoImageId, 'logoImageId');
+  }
 
   return runInTransaction(context, async (context) => {
     const [company] = await context.database
@@ -93,8 +95,9 @@ export async function updateCompany(
   request: UpdateCompanyRequest,
 ): Promise<Company> {
   if (companyId !== caller.companyId) throw createNotFoundError('company', companyId);
-  if (request.logoImageId)
+  if (request.logoImageId) {
     await assertImageUsable(context, caller, request.logoImageId, 'logoImageId');
+  }
 
   return runInTransaction(context, async (context) => {
     await lockCompanies(context, [companyId]);

@@ -149,8 +149,9 @@ export async function decideIntroduction(
     introductionId,
   );
   const decidingCompany = decision === 'cancelled' ? requester : introducer;
-  if (decidingCompany.id !== caller.companyId)
+  if (decidingCompany.id !== caller.companyId) {
     throw createNotFoundError('introduction', introductionId);
+  }
 
   return runInTransaction(context, async (context) => {
     await lockCompanies(context, [requester.id, introducer.id, target.id]);
@@ -165,8 +166,9 @@ export async function decideIntroduction(
       .update(introductions)
       .set({ status: decision, decidedAt: context.clock.now() })
       .where(eq(introductions.id, introductionId));
-    if (decision === 'accepted')
+    if (decision === 'accepted') {
       await sendIntroducedLinkRequest(context, introduction, introducerNote);
+    }
     if (decision !== 'cancelled') await notifyRequester(context, caller, introduction, decision);
     await emitCompanyChange(context, [requester.id, introducer.id], ['introductions']);
     return { ...introduction, status: decision };

@@ -18,8 +18,9 @@ export async function getInvitationByToken(
   token: string,
 ): Promise<OpenInvitation> {
   const invitation = await findOpenInvitation(context, eq(invitations.tokenHash, hashToken(token)));
-  if (!invitation)
+  if (!invitation) {
     throw new ApiError(404, 'invitation_invalid', 'token is unknown, used, revoked or expired');
+  }
   return invitation;
 }
 

@@ -34,8 +34,9 @@ export async function requestToJoin(
     const company = await getCompany(context, companyId);
     if (company.status !== 'active') throw createCompanyUnavailableError(companyId);
     const currentMembership = await findCurrentMembership(context, userId);
-    if (currentMembership?.companyId === companyId)
+    if (currentMembership?.companyId === companyId) {
       return getMembership(context, currentMembership.id);
+    }
 
     const { id } = await insertMembership(context, {
       userId,
@@ -84,12 +85,13 @@ export async function approveJoinRequest(
   return runInTransaction(context, async (context) => {
     const { status, userId } = await lockManagedMembership(context, caller, membershipId);
     if (status === 'active') return getMembership(context, membershipId);
-    if (status === 'removed')
+    if (status === 'removed') {
       throw new ApiError(
         409,
         'join_request_closed',
         `membership ${membershipId} is no longer pending`,
       );
+    }
 
     const membership = await activateMembership(context, membershipId);
     await createNotifications(context, {

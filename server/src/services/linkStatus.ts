@@ -60,8 +60,9 @@ export function toLinkState(
   now: Date,
 ): LinkState {
   if (companyId === ownCompanyId) return OWN_STATE;
-  if (link.status === 'accepted')
+  if (link.status === 'accepted') {
     return { linkStatus: 'linked', linkId: link.id, canRequestAt: null };
+  }
   if (link.status === 'pending') {
     const linkStatus = link.requesterCompanyId === ownCompanyId ? 'outgoing' : 'incoming';
     return { linkStatus, linkId: link.id, canRequestAt: null };

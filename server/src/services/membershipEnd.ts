@@ -14,7 +14,7 @@ import {
   type MembershipRow,
 } from './membershipRules.ts';
 import { createNotifications } from './notificationCreation.ts';
-import { deletePing } from './presence.ts';
+import { deleteUserPing } from './presence.ts';
 import { refreshVerifiedDomain } from './verifiedDomains.ts';
 
 type EndReason = NonNullable<MembershipRow['endReason']>;
@@ -40,7 +40,7 @@ export async function closeMembership(
     .where(eq(memberships.id, id));
 
   if (membership.status === 'active') {
-    await deletePing(context, userId);
+    await deleteUserPing(context, userId);
     await database
       .delete(notifications)
       .where(and(eq(notifications.userId, userId), eq(notifications.companyId, companyId)));
@@ -70,8 +70,9 @@ export async function endMembership(
   await runInTransaction(context, async (context) => {
     const membership = await lockMembership(context, membershipId);
     const isOwn = membership?.userId === caller.userId;
-    if (!membership || (!isOwn && membership.companyId !== caller.companyId))
+    if (!membership || (!isOwn && membership.companyId !== caller.companyId)) {
       throw createNotFoundError('membership', membershipId);
+    }
     if (!isOwn) await assertActiveAdmin(context, caller.userId, membership.companyId);
     if (membership.status === 'removed') return;
 

@@ -40,12 +40,13 @@ export async function assertActiveAdmin(
   companyId: string,
 ): Promise<void> {
   const membership = await findCurrentMembership(context, userId);
-  if (membership?.companyId !== companyId || membership.role !== 'admin')
+  if (membership?.companyId !== companyId || membership.role !== 'admin') {
     throw new ApiError(
       403,
       'admin_required',
       `user ${userId} is not an admin of company ${companyId}`,
     );
+  }
 }
 
 /** Locks and returns a membership of the company of which `caller` is an admin. */
@@ -55,8 +56,9 @@ export async function lockManagedMembership(
   membershipId: string,
 ): Promise<MembershipRow> {
   const membership = await lockMembership(context, membershipId);
-  if (membership?.companyId !== caller.companyId)
+  if (membership?.companyId !== caller.companyId) {
     throw createNotFoundError('membership', membershipId);
+  }
   await assertActiveAdmin(context, caller.userId, membership.companyId);
   return membership;
 }

@@ -83,8 +83,9 @@ export async function removeContent(
     if (!subject) throw createNotFoundError(type, id);
     await REMOVALS[type](context, id);
     await resolveReportsOfSubject(context, id);
-    if (subject.readerCompanyIds)
+    if (subject.readerCompanyIds) {
       await emitCompanyChange(context, subject.readerCompanyIds, ['conversations', 'meetings']);
+    }
   });
   await eraseDeletedText(context, id);
 }

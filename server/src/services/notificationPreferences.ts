@@ -58,8 +58,9 @@ export async function updatePreference(
   { userId }: SignedInUser,
   { category, channel, isEnabled }: NotificationPreference,
 ): Promise<void> {
-  if (!isChannelUsed(category, channel))
+  if (!isChannelUsed(category, channel)) {
     throw createNotFoundError('preference', `${category}/${channel}`);
+  }
   if (isEnabled) {
     await context.database
       .delete(notificationOptOuts)

@@ -13,7 +13,7 @@ import { resetFailedSignIns } from './authentication.ts';
 import { runInTransaction, type Context } from './context.ts';
 import { enqueueJob, type JobType } from './jobQueue.ts';
 import { replacePassword } from './passwords.ts';
-import { deletePing } from './presence.ts';
+import { deleteUserPing } from './presence.ts';
 import { revokeSessions } from './sessions.ts';
 
 const RESET_EMAIL_LIMIT: RateLimit = { name: 'reset_emails', maxCount: 3, windowMs: HOUR_MS };
@@ -70,7 +70,7 @@ export async function confirmPasswordReset(
     const userId = await consumeAccountToken(context, request.token, 'password_reset');
     await replacePassword(context, userId, await hashPassword(request.password));
     await revokeSessions(context, eq(sessions.userId, userId));
-    await deletePing(context, userId);
+    await deleteUserPing(context, userId);
     return getUser(context, userId);
   });
   // Failed sign-ins usually precede a reset, and must not lock out the new password.

@@ -8,7 +8,7 @@ import type { PingRequest } from '../schemas/presence.ts';
 import type { Member, SignedInUser } from './access.ts';
 import type { Context } from './context.ts';
 
-export const PING_LIFETIME_MS = 30 * MINUTE_MS;
+const PING_LIFETIME_MS = 30 * MINUTE_MS;
 const PING_LIMIT: RateLimit = { name: 'pings', maxCount: 120, windowMs: MINUTE_MS };
 const MAX_DELETED_PING_ID_COUNT = 20;
 
@@ -51,6 +51,10 @@ export async function findPingPosition(
   return position;
 }
 
+export async function deleteUserPing(context: Context, userId: string): Promise<void> {
+  await context.database.delete(presencePings).where(eq(presencePings.userId, userId));
+}
+
 /** Records `pingId` first, because a ping that timed out on the client can still be in transit. */
 export async function deletePing(
   context: Context,
@@ -64,5 +68,5 @@ export async function deletePing(
       .set({ deletedPingIds: sql`(${pingIds})[1:${MAX_DELETED_PING_ID_COUNT}]` })
       .where(eq(sessions.id, caller.sessionId));
   }
-  await context.database.delete(presencePings).where(eq(presencePings.userId, caller.userId));
+  await deleteUserPing(context, caller.userId);
 }

@@ -26,8 +26,9 @@ export async function createReport(
 ): Promise<void> {
   await context.rateLimiter.consume(REPORT_LIMIT, caller.userId);
   const subject = await findReportSubject(context.database, subjectType, subjectId);
-  if (!subject || !canReadSubject(caller, subject))
+  if (!subject || !canReadSubject(caller, subject)) {
     throw createNotFoundError(subjectType, subjectId);
+  }
 
   await context.database
     .insert(reports)

@@ -8,7 +8,7 @@ import { emitCompanyChange } from './changeEvents.ts';
 import { runInTransaction, type Context } from './context.ts';
 import { findCurrentMembership } from './membershipRules.ts';
 import { resolveReportsOfSubject } from './moderation.ts';
-import { deletePing } from './presence.ts';
+import { deleteUserPing } from './presence.ts';
 import { revokeSessions } from './sessions.ts';
 import { refreshVerifiedDomain } from './verifiedDomains.ts';
 
@@ -33,7 +33,7 @@ export async function suspendUser(context: Context, userId: string): Promise<voi
   await runInTransaction(context, async (context) => {
     await updateSuspendedAt(context, userId, context.clock.now());
     await revokeSessions(context, eq(sessions.userId, userId));
-    await deletePing(context, userId);
+    await deleteUserPing(context, userId);
     await resolveReportsOfSubject(context, userId);
   });
 }

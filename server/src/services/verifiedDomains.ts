@@ -58,6 +58,7 @@ export async function refreshVerifiedDomain(context: Context, companyId: string)
       ),
     )
     .returning({ id: companies.id });
-  if (changedCompanies.length > 0)
+  if (changedCompanies.length > 0) {
     await emitCompanyChange(context, [companyId], ['account', 'companies']);
+  }
 }

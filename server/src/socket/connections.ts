@@ -51,8 +51,9 @@ export function acceptConnections(socketServer: Server, context: Context, drain:
         const finishOperation = drain.startOperation();
         const acknowledgement = await serveEvent(context, drain, socket, event, args[0]);
         const acknowledge = args.at(-1);
-        if (typeof acknowledge === 'function')
+        if (typeof acknowledge === 'function') {
           (acknowledge as (value: object) => void)(acknowledgement);
+        }
         finishOperation();
       });
     }

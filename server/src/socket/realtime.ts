@@ -16,8 +16,9 @@ export function createRealtime(socketServer: Server): Realtime {
       if (userIds.length > 0) socketServer.to(userIds.map(getUserRoom)).emit(eventName, payload);
     },
     disconnectSessions(sessionIds) {
-      if (sessionIds.length > 0)
+      if (sessionIds.length > 0) {
         socketServer.in(sessionIds.map(getSessionRoom)).disconnectSockets(true);
+      }
     },
   };
 }

@@ -23,8 +23,9 @@ async function rejectAllWrites(pool) {
   const { rows } = await pool.query(
     "SELECT tablename FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'rate_limits'",
   );
-  for (const { tablename } of rows)
+  for (const { tablename } of rows) {
     await pool.query(`ALTER TABLE ${tablename} ADD CHECK (false) NOT VALID`);
+  }
 }
 
 /** Performs every operation after `beforeCalls`. Returns the log and what must not be in it. */
@@ -40,8 +41,9 @@ async function logEveryOperation(beforeCalls?) {
   }
 
   await beforeCalls?.(pool);
-  for (const { operationId, token, input } of calls)
+  for (const { operationId, token, input } of calls) {
     await performOperation(server.url, operationId, token, input);
+  }
   await server.stop('SIGTERM');
 
   const tokens = calls.flatMap(({ token, input }) => [

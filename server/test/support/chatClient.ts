@@ -19,8 +19,9 @@ export function startChatClient(serverUrls, user, conversationId) {
   /** The messages from sequence 1 up to the first gap. */
   function getThread() {
     const thread = [];
-    while (messagesBySequence.has(thread.length + 1))
+    while (messagesBySequence.has(thread.length + 1)) {
       thread.push(messagesBySequence.get(thread.length + 1));
+    }
     return thread;
   }
 

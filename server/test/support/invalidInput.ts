@@ -65,8 +65,9 @@ export function listFields({ parameters, bodySchema }) {
 }
 
 function getValueArbitrary([location, name]) {
-  if (name === 'cursor')
+  if (name === 'cursor') {
     return fc.oneof({ arbitrary: cursorArbitrary, weight: 5 }, stringArbitrary);
+  }
   // Node's HTTP client refuses other characters in a header.
   if (location === 'headers') return stringArbitrary.filter((text) => /^[ -~]*$/.test(text));
   return location === 'body' ? valueArbitrary : stringArbitrary;

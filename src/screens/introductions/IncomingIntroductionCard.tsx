@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { CompanyLink } from '@/components/companies/CompanyIdentity';
 import { AnswerButtons } from '@/components/links/AnswerButtons';
 import { QuotedNote } from '@/components/links/QuotedNote';
+import { RequestHeader } from '@/components/links/RequestHeader';
 import { Card } from '@/components/ui/Card';
 import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { Icon } from '@/components/ui/Icon';
@@ -10,7 +11,6 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useActionStyle } from '@/hooks/useActionStyle';
 import { useCloseIntroduction, type Introduction } from '@/hooks/useIntroductions';
-import { formatAge } from '@/lib/dates';
 import { IntroduceButton } from './IntroduceButton';
 
 const LOGO_SIZE = 44;
@@ -27,17 +27,16 @@ export function IncomingIntroductionCard({
   return (
     <Card gap="md">
       <Column gap="sm">
-        <Row gap="sm" align="flex-start">
-          <CompanyLink company={requester} logoSize={LOGO_SIZE} />
-          <Text variant="caption" color="mutedText">
-            {formatAge(introduction.createdAt)}
-          </Text>
-        </Row>
+        <RequestHeader
+          company={requester}
+          logoSize={LOGO_SIZE}
+          createdAt={introduction.createdAt}
+        />
         <Row gap="md">
           <Column align="center" style={{ width: LOGO_SIZE }}>
             <Icon icon={ArrowDown} size={16} color="accentText" />
           </Column>
-          <Text variant="small" color="accentText">
+          <Text variant="small" color="accentText" style={{ flexShrink: 1 }}>
             would like to meet
           </Text>
         </Row>

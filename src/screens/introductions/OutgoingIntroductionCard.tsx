@@ -1,14 +1,12 @@
 import type { ReactNode } from 'react';
-import { CompanyLink } from '@/components/companies/CompanyIdentity';
 import { QuotedNote } from '@/components/links/QuotedNote';
+import { RequestHeader } from '@/components/links/RequestHeader';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { Row } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/constants/theme';
 import { useCloseIntroduction, type Introduction } from '@/hooks/useIntroductions';
-import { formatAge } from '@/lib/dates';
 
 const STATUS_CHIPS: Record<Introduction['status'], { label: string; tone: Tone }> = {
   pending: { label: 'Waiting for an answer', tone: 'warning' },
@@ -27,12 +25,11 @@ export function OutgoingIntroductionCard({
 
   return (
     <Card gap="md">
-      <Row gap="sm" align="flex-start">
-        <CompanyLink company={target} subtitle={`Through ${introducer.name}`} />
-        <Text variant="caption" color="mutedText">
-          {formatAge(introduction.createdAt)}
-        </Text>
-      </Row>
+      <RequestHeader
+        company={target}
+        subtitle={`Through ${introducer.name}`}
+        createdAt={introduction.createdAt}
+      />
       <QuotedNote note={introduction.note} author={introduction.requestedBy} />
       <Row gap="sm" justify="space-between" wraps>
         <Chip {...STATUS_CHIPS[status]} />

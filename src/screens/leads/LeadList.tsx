@@ -29,8 +29,10 @@ function LeadCard({ lead }: { lead: Schemas['Lead'] }): ReactNode {
   return (
     <Card isPadded={false}>
       <Touchable href={`/leads/${lead.id}`} style={styles.cardLink} activeStyle={styles.activeCard}>
-        <Row gap="sm" align="flex-start">
-          <LeadIdentity lead={lead} />
+        <Row gap="sm" align="flex-start" wraps>
+          <Row style={styles.identity}>
+            <LeadIdentity lead={lead} />
+          </Row>
           <StageLabel stage={lead.stage} />
         </Row>
         <LeadDetails lead={lead} />
@@ -105,6 +107,8 @@ export function LeadList({ owner, ownerFilter }: LeadViewProps): ReactNode {
 
 const styles = StyleSheet.create({
   cardLink: { gap: SPACING.md, padding: SPACING.lg, outlineOffset: -2 },
+  // The stage wraps below the name once less than this width is left for it.
+  identity: { flexGrow: 1, flexShrink: 1, flexBasis: 210 },
   activeCard: { opacity: 0.85 },
   takeOver: { margin: SPACING.lg, marginTop: 0 },
 });

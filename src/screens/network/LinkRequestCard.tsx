@@ -1,30 +1,27 @@
 import type { ReactNode } from 'react';
-import { CompanyLink } from '@/components/companies/CompanyIdentity';
 import { AnswerButtons } from '@/components/links/AnswerButtons';
 import { LinkActionButton } from '@/components/links/LinkActionButton';
 import { LinkRequestNotes } from '@/components/links/LinkRequestNotes';
+import { RequestHeader } from '@/components/links/RequestHeader';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
 import { useActionStyle } from '@/hooks/useActionStyle';
 import type { Link } from '@/hooks/useLinks';
-import { formatAge } from '@/lib/dates';
 
 export function LinkRequestCard({ link }: { link: Link }): ReactNode {
-  const buttonProps = { linkId: link.id, companyName: link.company.name, style: useActionStyle() };
+  const buttonProps = { linkId: link.id, companyName: link.company.name };
+  const style = useActionStyle();
   return (
     <Card gap="md">
-      <Row gap="sm" align="flex-start">
-        <CompanyLink company={link.company} />
-        <Text variant="caption" color="mutedText">
-          {formatAge(link.createdAt)}
-        </Text>
-      </Row>
+      <RequestHeader company={link.company} createdAt={link.createdAt} />
       <LinkRequestNotes link={link} />
       {link.requesterCompanyId === link.company.id ? (
-        <AnswerButtons key={link.id}><LinkActionButton {...buttonProps} action="accept" /><LinkActionButton {...buttonProps} action="decline" /></AnswerButtons>
+        <AnswerButtons key={link.id}>
+          <LinkActionButton {...buttonProps} action="accept" style={style} />
+          <LinkActionButton {...buttonProps} action="decline" style={style} />
+        </AnswerButtons>
       ) : (
-        <Row>
+        <Row justify="flex-end">
           <LinkActionButton {...buttonProps} action="cancel" />
         </Row>
       )}

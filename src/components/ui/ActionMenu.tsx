@@ -1,10 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactNode } from 'react';
-import { Button } from './Button';
+import { ConfirmPrompt } from './ConfirmPrompt';
 import { ListRow, RowGroup } from './RowGroup';
 import { Sheet } from './Sheet';
-import { Column } from './Stack';
-import { Text } from './Text';
 
 export interface ActionMenuItem {
   label: string;
@@ -57,18 +55,12 @@ export function ActionMenu({ title, items, onClose }: ActionMenuProps): ReactNod
       )}
       {openItem?.content}
       {openItem?.confirmation && (
-        <>
-          <Text color="secondaryText">{openItem.confirmation.message}</Text>
-          <Column gap="sm">
-            <Button
-              label={openItem.confirmation.confirmLabel}
-              variant={openItem.isDestructive ? 'danger' : 'primary'}
-              size="large"
-              onPress={() => runItem(openItem)}
-            />
-            <Button label="Cancel" variant="secondary" size="large" onPress={() => onClose()} />
-          </Column>
-        </>
+        <ConfirmPrompt
+          {...openItem.confirmation}
+          isDestructive={openItem.isDestructive ?? false}
+          onConfirm={() => runItem(openItem)}
+          onCancel={onClose}
+        />
       )}
     </Sheet>
   );

@@ -1,49 +1,23 @@
 import type { ReactNode } from 'react';
-import { Button } from './Button';
+import { ConfirmPrompt, type ConfirmPromptProps } from './ConfirmPrompt';
 import { Sheet } from './Sheet';
-import { Column } from './Stack';
-import { Text } from './Text';
 
-interface ConfirmSheetProps {
+interface ConfirmSheetProps extends Omit<ConfirmPromptProps, 'onCancel'> {
   title: string;
-  message: string;
-  confirmLabel: string;
-  cancelLabel?: string;
-  isDestructive?: boolean;
   isOpen: boolean;
-  isLoading?: boolean;
-  onConfirm(): void;
   onClose(): void;
 }
 
 /** Asks before an action that cannot be undone. The caller closes it when the action has succeeded. */
 export function ConfirmSheet({
-  message,
-  confirmLabel,
-  cancelLabel = 'Cancel',
-  isDestructive = true,
-  isLoading,
-  onConfirm,
-  ...props
+  title,
+  isOpen,
+  onClose,
+  ...promptProps
 }: ConfirmSheetProps): ReactNode {
   return (
-    <Sheet {...props}>
-      <Text color="secondaryText">{message}</Text>
-      <Column gap="sm">
-        <Button
-          label={confirmLabel}
-          variant={isDestructive ? 'danger' : 'primary'}
-          size="large"
-          isLoading={isLoading}
-          onPress={() => onConfirm()}
-        />
-        <Button
-          label={cancelLabel}
-          variant="secondary"
-          size="large"
-          onPress={() => props.onClose()}
-        />
-      </Column>
+    <Sheet title={title} isOpen={isOpen} onClose={onClose}>
+      <ConfirmPrompt {...promptProps} onCancel={onClose} />
     </Sheet>
   );
 }

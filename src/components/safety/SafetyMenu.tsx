@@ -42,10 +42,7 @@ function isOwnSubject({ subject, company, user }: SafetyOptions, member: Current
 }
 
 /** The open menu of `SafetyMenu`, for a caller that opens it another way, such as by a long press. */
-export function SafetySheet({
-  onClose,
-  ...options
-}: SafetyOptions & { onClose(): void }): ReactNode {
+function SafetySheet({ onClose, ...options }: SafetyOptions & { onClose(): void }): ReactNode {
   const { subject, company, user } = options;
   const member = useMember();
   const blockCompany = useCompanyBlockAction('block');

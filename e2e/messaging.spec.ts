@@ -8,11 +8,9 @@ import {
 import { pressByKeyboard } from './support/keyboard';
 import { expect, test } from './support/test';
 
-/** Longer than the socket's largest delay between attempts. */
-const RECONNECT_TIMEOUT_MS = 20_000;
-
 const getComposer = (page) => page.getByRole('textbox', { name: 'Message' });
 const getBubble = (page, text) => page.getByText(text, { exact: true });
+const getDeliveryMarks = (page, name) => page.getByRole('img', { name, exact: true });
 
 async function sendText(page, text) {
   await getComposer(page).fill(text);
@@ -34,30 +32,28 @@ test('two users talk live', async ({ openAs }) => {
 });
 
 test.describe('two tabs', () => {
-  /** Opens the thread in two tabs whose sockets are refused, and queues a message in each. */
+  /** Opens the thread in two tabs whose sockets stay connecting, and queues a message in each. */
   async function queueInTwoTabs(openAs) {
     const { ana, conversationId, threadPath } = await createCompanyPair();
     const context = (await openAs(ana, 'about:blank')).context();
-    let isConnected = false;
-    await context.routeWebSocket(/socket\.io/, (socket) =>
-      isConnected ? socket.connectToServer() : socket.close(),
-    );
+    let allowSockets;
+    const socketsAllowed = new Promise((resolve) => (allowSockets = resolve));
+    await context.routeWebSocket(/socket\.io/, async (socket) => {
+      await socketsAllowed;
+      socket.connectToServer();
+    });
     const tabs = [await context.newPage(), await context.newPage()];
     for (const tab of tabs) {
       await tab.goto(threadPath);
       await expect(tab.getByText('Start the conversation')).toBeVisible();
     }
     await sendText(tabs[0], 'First tab');
-    await expect(getBubble(tabs[1], 'First tab')).toBeVisible();
+    await expect(getDeliveryMarks(tabs[1], 'Queued')).toHaveCount(1);
+    // The tabs share the draft too.
+    await expect(getComposer(tabs[1])).toHaveValue('');
     await sendText(tabs[1], 'Second tab');
-    await expect(getBubble(tabs[0], 'Second tab')).toBeVisible();
-    return { tabs, conversationId, allowSockets: () => (isConnected = true) };
-  }
-
-  async function waitUntilSent(tab) {
-    await expect(tab.getByRole('img', { name: 'Sent', exact: true })).toHaveCount(2, {
-      timeout: RECONNECT_TIMEOUT_MS,
-    });
+    await expect(getDeliveryMarks(tabs[0], 'Queued')).toHaveCount(2);
+    return { tabs, conversationId, allowSockets };
   }
 
   test('a message queued in each tab is delivered once', async ({ openAs }) => {
@@ -65,7 +61,7 @@ test.describe('two tabs', () => {
 
     allowSockets();
 
-    await Promise.all(tabs.map(waitUntilSent));
+    for (const tab of tabs) await expect(getDeliveryMarks(tab, 'Sent')).toHaveCount(2);
     expect(await listStoredTexts(conversationId)).toEqual(['First tab', 'Second tab']);
   });
 
@@ -75,7 +71,7 @@ test.describe('two tabs', () => {
     await tabs[0].close();
     allowSockets();
 
-    await waitUntilSent(tabs[1]);
+    await expect(getDeliveryMarks(tabs[1], 'Sent')).toHaveCount(2);
     expect(await listStoredTexts(conversationId)).toEqual(['First tab', 'Second tab']);
   });
 });

@@ -120,5 +120,5 @@ export function MeetingActions({ meeting, onReschedule }: MeetingActionsProps): 
 
 const styles = StyleSheet.create({
   row: { maxWidth: 400 },
-  button: { flexGrow: 1, paddingHorizontal: SPACING.md },
+  button: { flexGrow: 1, paddingHorizontal: SPACING.sm },
 });

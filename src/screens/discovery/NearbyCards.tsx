@@ -52,20 +52,25 @@ export function NearbyCompanyCard({ nearby }: { nearby: Schemas['NearbyCompany']
   const ownCompanyId = useMember().company.id;
   return (
     <Card gap="md">
-      <Row>
+      <Row gap="sm">
         <CompanyLink company={company} />
+        <BookmarkButton key={company.id} company={company} />
+      </Row>
+      <Row>
+        <Column isFlexible>
+          <DistanceLine
+            distanceKm={distanceKm}
+            detail={`${formatCount(memberCount, 'person', 'people')} here`}
+          />
+        </Column>
         <IconButton
           icon={MessageSquare}
           label={`Message ${company.name}`}
           color="accentText"
           href={getThreadHref(ownCompanyId, company.id)}
+          style={styles.message}
         />
-        <BookmarkButton key={company.id} company={company} />
       </Row>
-      <DistanceLine
-        distanceKm={distanceKm}
-        detail={`${formatCount(memberCount, 'person', 'people')} here`}
-      />
       <MatchReasons reasons={reasons} />
     </Card>
   );
@@ -109,7 +114,8 @@ export function NearbyPersonCard({ nearby }: { nearby: Schemas['NearbyPerson'] }
 }
 
 const styles = StyleSheet.create({
-  // The icon, not its touch target, aligns with the card's padding.
+  // The icons, not their touch targets, align with the card's padding.
   bookmark: { marginRight: -SPACING.md },
+  message: { marginRight: -SPACING.md, marginVertical: -SPACING.md },
   link: { flex: 1, minWidth: 0, borderRadius: RADII.control },
 });

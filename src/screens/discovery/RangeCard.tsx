@@ -76,7 +76,7 @@ function useVisibilityDescription(): string {
     return 'You’ll be visible as soon as you’re back online.';
   if (isVisible) return 'Others see who you are and how far, never where.';
   if (isDeletionPending && isOffline) return 'You’ll be hidden as soon as you’re back online.';
-  return 'Let others see who you are and how far, never where.';
+  return 'When on, others see who you are and how far, never where.';
 }
 
 function VisibilitySwitch(): ReactNode {

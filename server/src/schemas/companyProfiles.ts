@@ -6,7 +6,9 @@ import { userSummarySchema } from './summaries.ts';
 
 const profileMemberSchema = userSummarySchema
   .extend({
- isDecisionMaker: z.boolean(), isBlocked: z.boolean().meta({ description: 'Whether the caller blocks this person.' }) })
+    isDecisionMaker: z.boolean(),
+    isBlocked: z.boolean().meta({ description: 'Whether the caller blocks this person.' }),
+  })
   .meta({ id: 'ProfileMember', description: '`id` is the id of the user.' });
 export type ProfileMember = z.infer<typeof profileMemberSchema>;
 

@@ -17,7 +17,11 @@ function Description({ text }: { text: string }): ReactNode {
   const [isCollapsed, setIsCollapsed] = useState(text.length > MAX_UNCOLLAPSED_LENGTH);
   return (
     <Column>
-      <Text selectable color="secondaryText" numberOfLines={isCollapsed ? COLLAPSED_LINE_COUNT : undefined}>
+      <Text
+        selectable
+        color="secondaryText"
+        numberOfLines={isCollapsed ? COLLAPSED_LINE_COUNT : undefined}
+      >
         {text}
       </Text>
       {isCollapsed && (

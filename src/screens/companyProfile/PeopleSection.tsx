@@ -29,7 +29,11 @@ function MemberRow({
 }): ReactNode {
   const ownCompanyId = useMember().company.id;
   const unblockUser = useUserBlockAction('unblock');
-  const unblockItem = { label: `Unblock ${member.displayName}`, icon: UserCheck, onPress: () => unblockUser.run(member) };
+  const unblockItem = {
+    label: `Unblock ${member.displayName}`,
+    icon: UserCheck,
+    onPress: () => unblockUser.run(member),
+  };
   return (
     <Row gap="md" style={styles.row}>
       <UserAvatar user={member} />
@@ -68,7 +72,11 @@ function MemberRow({
   );
 }
 
-export function PeopleSection({ profile: { id, members } }: { profile: CompanyProfile }): ReactNode {
+export function PeopleSection({
+  profile: { id, members },
+}: {
+  profile: CompanyProfile;
+}): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
   if (members.length === 0) return null;
   const shownMembers = isExpanded ? members : members.slice(0, COLLAPSED_MEMBER_COUNT);

@@ -29,3 +29,12 @@ export function invalidateResources(resources: Resource[]): Promise<void> {
       query.meta?.dependsOn.some((resource) => resources.includes(resource)) ?? false,
   });
 }
+
+/** Refetches what came from the server, after a time in which its changes were not reported. */
+export function invalidateServerQueries(): void {
+  // Queries of the device, such as its position, have no `meta`.
+  void queryClient.invalidateQueries(
+    { predicate: (query) => query.meta !== undefined },
+    { cancelRefetch: false },
+  );
+}

@@ -2,7 +2,7 @@ import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { monitorConnectivity } from '@/api/connectivity';
-import { queryClient } from '@/api/queryClient';
+import { invalidateServerQueries } from '@/api/queryClient';
 import { useNetworkStore } from '@/store/network';
 
 /** Refetches on return to the foreground or the network. */
@@ -12,7 +12,7 @@ export function useAppLifecycle(): void {
   useEffect(
     () =>
       useNetworkStore.subscribe(({ isOffline }) => {
-        if (!isOffline) void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
+        if (!isOffline) invalidateServerQueries();
       }),
     [],
   );

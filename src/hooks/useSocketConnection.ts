@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { handleAccessError } from '@/api/client';
-import { invalidateResources, queryClient } from '@/api/queryClient';
+import { invalidateResources, invalidateServerQueries } from '@/api/queryClient';
 import { getSocket } from '@/api/socket';
 import type { Schemas } from '@/api/types';
 import { useNetworkStore } from '@/store/network';
@@ -29,12 +29,7 @@ export function useSocketConnection(): void {
       void invalidateResources(resources);
     }
 
-    // Changes that happened while disconnected were not reported.
-    function refetchQueries(): void {
-      void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
-    }
-
-    socket.on('connect', refetchQueries);
+    socket.on('connect', invalidateServerQueries);
     socket.on('connect_error', handleConnectError);
     socket.on('disconnect', scheduleReconnect);
     socket.on('resource:changed', handleResourceChange);
@@ -48,7 +43,7 @@ export function useSocketConnection(): void {
     return () => {
       unsubscribe();
       clearTimeout(reconnectTimer);
-      socket.off('connect', refetchQueries);
+      socket.off('connect', invalidateServerQueries);
       socket.off('connect_error', handleConnectError);
       socket.off('disconnect', scheduleReconnect);
       socket.off('resource:changed', handleResourceChange);

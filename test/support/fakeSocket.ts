@@ -28,6 +28,8 @@ export function createFakeSocket({ getRefusalCode = (_request) => undefined } = 
   const socket = Object.assign(emitter, {
     connected: false,
     timeout: () => socket,
+    // Closing the transport makes the real client reconnect, which this does at once.
+    io: { engine: { close: () => socket.emit('connect') } },
     emitWithAck: (_eventName, request) =>
       new Promise((resolve, reject) => {
         sentRequests.push(request);

@@ -84,10 +84,10 @@ test('a day picked in the calendar is stored as that day west of UTC', async ({ 
   const page = await openAs(admin, `/leads/${lead.id}`, { timezoneId: 'America/Los_Angeles' });
   await page.clock.setFixedTime('2031-02-10T12:00:00Z');
 
-  await getButton(page, 'Follow-up').click();
+  await getButton(page, /^Follow-up/).click();
   await page.getByTestId('react-native-paper-dates-day-2031-1-20').click();
 
-  await expect(getButton(page, 'Follow-up')).toContainText('20 Feb');
+  await expect(getButton(page, /^Follow-up/)).toContainText('20 Feb');
   expect((await requestAs(admin, 'GET', `/leads/${lead.id}`)).followUpOn).toBe('2031-02-20');
 });
 

@@ -68,7 +68,7 @@ test("a member who changed companies while the app was closed sees only the new 
   await renderApp({ phone });
 
   await waitFor(() => expect(screen.getByText('New article')).toBeOnTheScreen());
-  expect(screen.queryByText('Former article')).toBeNull();
+  expect(screen.queryByText('Former article')).not.toBeOnTheScreen();
 });
 
 describe('after an expired sign-in', () => {
@@ -84,7 +84,7 @@ describe('after an expired sign-in', () => {
     await submitSignIn(secondCompany.admin);
 
     await waitFor(() => expect(screen.getByText(secondCompany.partnerName)).toBeOnTheScreen());
-    expect(screen.queryByText(firstCompany.partnerName)).toBeNull();
+    expect(screen.queryByText(firstCompany.partnerName)).not.toBeOnTheScreen();
   });
 
   test('the same user returns to their article while the queued message is sent', async () => {

@@ -70,7 +70,7 @@ describe('a request without a response', () => {
     await restartApp(phone, CONNECTIONS_PATH);
 
     await screen.findByText(partner.name);
-    expect(screen.queryByText('Offline')).toBeNull();
+    expect(screen.queryByText('Offline')).not.toBeOnTheScreen();
     expect(
       await screen.findByText('Offline', {}, { timeout: 3 * REQUEST_TIMEOUT_MS }),
     ).toBeOnTheScreen();
@@ -85,7 +85,7 @@ describe('the Offline banner', () => {
 
     setAirplaneMode(phone, false);
 
-    await waitFor(() => expect(screen.queryByText('Offline')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Offline')).not.toBeOnTheScreen());
   });
 
   test('clears when the device reports offline while the API answers', async () => {

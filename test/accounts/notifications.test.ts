@@ -107,7 +107,7 @@ describe('push', () => {
 
     await press('Not now');
 
-    expect(screen.queryByText('Don’t miss a reply')).toBeNull();
+    expect(screen.queryByText('Don’t miss a reply')).not.toBeOnTheScreen();
   });
 
   test('a permitted phone registers its token at start', async () => {

@@ -16,7 +16,7 @@ test('a report without details closes at once', async () => {
 
   await press('Close');
 
-  expect(screen.queryByText('Report company')).toBeNull();
+  expect(screen.queryByText('Report company')).not.toBeOnTheScreen();
 });
 
 test('typed details are kept when the user declines to discard them', async () => {
@@ -36,5 +36,5 @@ test('discarding typed details closes the report', async () => {
   await press('Close');
   await press('Discard');
 
-  expect(screen.queryByText('Report company')).toBeNull();
+  expect(screen.queryByText('Report company')).not.toBeOnTheScreen();
 });

@@ -49,7 +49,7 @@ describe('the nearby list', () => {
     await press('1 km', 'radio');
 
     await screen.findByText('Nobody within 1 km');
-    expect(screen.queryByText(company.name)).toBeNull();
+    expect(screen.queryByText(company.name)).not.toBeOnTheScreen();
   });
 
   test('the empty state widens the search', async () => {

@@ -94,7 +94,7 @@ describe('Company Profile', () => {
     await openProfile(await createMember(own.id), other);
 
     await screen.findByText('An admin of your company can answer this.');
-    expect(screen.queryByRole('button', { name: 'Accept' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Accept' })).not.toBeOnTheScreen();
   });
 
   test('shows a declined company the date of its next request', async () => {
@@ -104,7 +104,7 @@ describe('Company Profile', () => {
     await openProfile(own.admin, other);
 
     await screen.findByText(/^Your request was declined\. You can send another on \d+ \w+/);
-    expect(screen.queryByRole('button', { name: 'Request link' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Request link' })).not.toBeOnTheScreen();
   });
 
   test('opens from the cache after a restart in airplane mode', async () => {
@@ -261,7 +261,7 @@ describe('safety', () => {
     await press('Options for this company');
 
     await screen.findByText('Report company');
-    expect(screen.queryByText(`Block ${other.name}`)).toBeNull();
+    expect(screen.queryByText(`Block ${other.name}`)).not.toBeOnTheScreen();
   });
 
   test('a user blocks a person from the profile', async () => {

@@ -107,7 +107,7 @@ describe('conversations', () => {
     await press('Block person');
 
     await screen.findByText('Message from a person you blocked');
-    expect(screen.queryByText('Hello')).toBeNull();
+    expect(screen.queryByText('Hello')).not.toBeOnTheScreen();
   });
 
   test('typing renders no message row', async () => {

@@ -54,7 +54,7 @@ export function FollowUpSheet({
         <Button
           label="Clear follow-up"
           variant="secondary"
-          isLoading={updateLead.isPending}
+          disabled={updateLead.isPending}
           onPress={() => setFollowUp(null)}
         />
       )}

@@ -73,10 +73,10 @@ export async function sendRequest(serverUrl: string, request: HttpRequest): Prom
   return { status: response.statusCode ?? 0, text: await readText(response) };
 }
 
-/** Returns the response's text. Throws unless the status is 2xx. */
+/** Returns the response's text. Throws for a status of 400 or more. */
 export async function sendValidRequest(serverUrl: string, request: HttpRequest): Promise<string> {
   const { status, text } = await sendRequest(serverUrl, request);
-  if (status >= 300) throw new Error(`${request.method} ${request.path} returned ${text}`);
+  if (status >= 400) throw new Error(`${request.method} ${request.path} returned ${text}`);
   return text;
 }
 

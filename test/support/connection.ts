@@ -2,6 +2,8 @@
 const { fetch: nodeFetch, WebSocket: NodeWebSocket } = globalThis.nodeNetworking;
 
 const openSockets = new Set();
+// Node stops forwarding `abort` to the signal of a request that was garbage-collected.
+const interceptedRequests = [];
 let isConnected = true;
 let interceptor = null;
 
@@ -19,7 +21,9 @@ export function interceptRequests(handleRequest) {
 export async function appFetch(input, init) {
   if (!isConnected) throw new TypeError('Network request failed');
   const request = new Request(input, init);
-  return interceptor ? interceptor(request, () => nodeFetch(request)) : nodeFetch(request);
+  if (!interceptor) return nodeFetch(request);
+  interceptedRequests.push(request);
+  return interceptor(request, () => nodeFetch(request));
 }
 
 export class AppWebSocket extends NodeWebSocket {

@@ -13,7 +13,8 @@ export function MessagesScreen(): ReactNode {
   const { hasSidebar } = useLayout();
   const { items, query } = useConversations();
   const { icon, label, href } = NAVIGATION.meetings;
-  const isSplit = hasSidebar && (items.length > 0 || query.isPending);
+  // A failure keeps the split view: changing it would remount the list, which requests again.
+  const isSplit = hasSidebar && (items.length > 0 || query.data === undefined);
 
   return (
     <TabScreen

@@ -1,20 +1,7 @@
 import type { Page } from '@playwright/test';
-import { createCompany, createLink, createMember, requestAs, runSql } from '../../testData';
+import { createCompany, requestAs } from '../../testData';
+import { getProfilePath } from '../profilePath';
 import type { Scene, SceneUser } from '../scene';
-
-const LONG_NAME =
-  'Norddeutsche Wasseraufbereitungs- und Hochdruckpumpentechnik Beteiligungs GmbH KG';
-
-/** Matches the start of the name, which `--long-text` extends. */
-function getProfilePath(companyName: string): () => Promise<string> {
-  return async () => {
-    const [company] = await runSql<{ id: string }>(
-      'SELECT id FROM companies WHERE starts_with(name, $1)',
-      [companyName],
-    );
-    return `/companies/${company?.id}`;
-  };
-}
 
 function pressButtons(...names: string[]): (page: Page) => Promise<void> {
   return async (page) => {
@@ -33,45 +20,11 @@ async function createAdminWithBlockedPerson(): Promise<SceneUser> {
   return admin;
 }
 
-/** Creates a company with the longest allowed text, which asks `user`'s company for a link. */
-async function createLongTextProfile(user: SceneUser): Promise<string> {
-  const { membership } = await requestAs<{ membership: { companyId: string } }>(user, 'GET', '/me');
-  const company = await createCompany({
-    name: LONG_NAME,
-    city: 'Llanfairpwllgwyngyllgogerychwyrndrobwllllantysiliogogogoch',
-    verifiedDomain: 'wasseraufbereitung-hochdruckpumpentechnik.example',
-    description: 'We design, build and service water treatment plants. '.repeat(37),
-    offerings: ['Hochdruckpumpeninstandhaltungsvertraege', 'Filters'],
-  });
-  await createMember(company.id, {
-    displayName: 'Maximiliane Wolfeschlegelsteinhausenbergerdorff',
-    title: 'Senior vice president of strategic procurement and supplier development',
-    isDecisionMaker: true,
-  });
-  const note = 'We met in hall 3 and would like to continue the conversation. '.repeat(4);
-  await createLink(company.id, membership.companyId, { status: 'pending', note });
-  return `/companies/${company.id}`;
-}
-
 const unlinkedProfile = getProfilePath('Valvetta');
 const linkedProfile = getProfilePath('Brauwerk Elbtal');
 const COMPANY_OPTIONS = 'Options for this company';
 
 export const scenes: Scene[] = [
-  { name: 'links-profile-unlinked', path: unlinkedProfile },
-  { name: 'links-profile-linked', path: linkedProfile },
-  {
-    name: 'links-profile-people',
-    path: linkedProfile,
-    interact: (page) =>
-      page.getByRole('heading', { name: 'We offer' }).evaluate((node) => node.scrollIntoView()),
-  },
-  { name: 'links-profile-incoming', path: getProfilePath('Müllerhoff Anlagenbau') },
-  { name: 'links-profile-outgoing', path: getProfilePath('Thermavik') },
-  { name: 'links-profile-cooldown', path: getProfilePath('Granvik Minerals') },
-  { name: 'links-profile-blocked', path: getProfilePath('Dealrush Trading') },
-  { name: 'links-profile-own', path: getProfilePath('Nordwell Pumps') },
-  { name: 'links-profile-long-text', user: createNewAdmin, path: createLongTextProfile },
   { name: 'links-request-sheet', path: unlinkedProfile, interact: pressButtons('Request link') },
   { name: 'links-unlink-sheet', path: linkedProfile, interact: pressButtons('Unlink') },
   { name: 'links-options-sheet', path: unlinkedProfile, interact: pressButtons(COMPANY_OPTIONS) },

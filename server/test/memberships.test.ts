@@ -42,6 +42,18 @@ describe('listing', () => {
       member.membershipId,
     ]);
   });
+
+  test.each(['MULLER', 'buyer jörg', 'jm@halden'])('finds a member by "%s"', async (query) => {
+    const { admin, member } = await createTeam({
+      displayName: 'Jörg Müller',
+      title: 'Buyer',
+      email: 'jm@halden.example',
+    });
+
+    const response = await createClient(admin).get('/memberships').query({ query });
+
+    expect(response.body.items).toMatchObject([{ id: member.membershipId }]);
+  });
 });
 
 describe('roles', () => {

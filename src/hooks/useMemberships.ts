@@ -10,11 +10,12 @@ export const MEMBERSHIP_EXISTS_MESSAGE =
   'You already belong to a company, or have asked to join one.';
 const LAST_ADMIN_MESSAGE = 'A company needs an admin. Make someone else an admin first.';
 
-/** The members or the join requests of the admin's company. */
-export function useMemberships(status: 'active' | 'pending'): ApiList<Membership> {
+/** The members or the join requests of the admin's company that match `query`. */
+export function useMemberships(status: 'active' | 'pending', query = ''): ApiList<Membership> {
   return useApiList('/memberships', {
-    params: { query: { status, limit: 100 } },
+    params: { query: { status, query, limit: 100 } },
     dependsOn: ['memberships'],
+    keepsPreviousData: true,
   });
 }
 

@@ -45,6 +45,9 @@ export const accountSamples: Record<string, Sample> = {
   changePassword: ({ caller }) => ({
     body: { currentPassword: caller.password, newPassword: SAMPLE_PASSWORD },
   }),
+  changeEmail: ({ caller }) => ({
+    body: { email: `${randomUUID()}@example.com`, password: caller.password },
+  }),
   getAccount: getEmptyInput,
   previewAccountDeletion: getEmptyInput,
   updateProfile: () => ({ body: { displayName: 'Ana Berg', title: 'Buyer' } }),

@@ -75,6 +75,7 @@ export const companySamples: Record<string, Sample> = {
   }),
 
   requestToJoin: getOtherCompanyInput,
+  listCompanyMembers: getOtherCompanyInput,
   listMemberships: getEmptyInput,
   approveJoinRequest: async (scene) => ({ params: await createMembershipParams(scene, 'pending') }),
   updateMembership: async (scene) => ({

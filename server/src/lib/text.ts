@@ -9,3 +9,11 @@ export function normalizeText(text: string): string {
 export function escapeLikePattern(text: string): string {
   return text.replace(/[\\%_]/g, '\\$&');
 }
+
+/** True when each word of `query` occurs in one of `texts`, compared in normalized form. */
+export function includesEveryWord(texts: string[], query: string): boolean {
+  const normalizedText = normalizeText(texts.join(' '));
+  return normalizeText(query)
+    .split(' ')
+    .every((word) => normalizedText.includes(word));
+}

@@ -2,6 +2,7 @@ import { defineRoute, type Route } from '../http/defineRoute.ts';
 import { clearSessionCookie } from '../http/sessionCookie.ts';
 import {
   accountSchema,
+  changeEmailRequestSchema,
   deleteAccountRequestSchema,
   deletionPreviewSchema,
   supportLinksSchema,
@@ -9,6 +10,7 @@ import {
 } from '../schemas/accounts.ts';
 import { deleteAccount, previewDeletion } from '../services/accountDeletion.ts';
 import { getAccount, updateProfile } from '../services/accounts.ts';
+import { changeEmail } from '../services/emailChange.ts';
 
 export const accountRoutes: Route[] = [
   defineRoute(
@@ -33,6 +35,18 @@ export const accountRoutes: Route[] = [
       response: accountSchema,
     },
     ({ context, caller, body }) => updateProfile(context, caller, body),
+  ),
+  defineRoute(
+    {
+      method: 'put',
+      path: '/me/email',
+      operationId: 'changeEmail',
+      summary: "Replace the caller's unverified email address and send a verification link to it",
+      access: 'user',
+      body: changeEmailRequestSchema,
+      errors: { incorrect_password: 403, email_taken: 409, email_verified: 409, rate_limited: 429 },
+    },
+    ({ context, caller, body }) => changeEmail(context, caller, body),
   ),
   defineRoute(
     {

@@ -1,5 +1,7 @@
 import { defineRoute, type Route } from '../http/defineRoute.ts';
 import {
+  companyMemberSchema,
+  companyMembersQuerySchema,
   membershipParamsSchema,
   membershipSchema,
   membershipsQuerySchema,
@@ -7,11 +9,26 @@ import {
 } from '../schemas/memberships.ts';
 import { createPageSchema } from '../schemas/pagination.ts';
 import { companyParamsSchema } from '../schemas/summaries.ts';
+import { listCompanyMembers } from '../services/companyMembers.ts';
 import { approveJoinRequest, requestToJoin } from '../services/joinRequests.ts';
 import { endMembership } from '../services/membershipEnd.ts';
 import { listMemberships, updateMembership } from '../services/memberships.ts';
 
 export const membershipRoutes: Route[] = [
+  defineRoute(
+    {
+      method: 'get',
+      path: '/companies/{companyId}/members',
+      operationId: 'listCompanyMembers',
+      summary: "List or search a company's people, decision makers first",
+      access: 'member',
+      params: companyParamsSchema,
+      query: companyMembersQuerySchema,
+      response: createPageSchema(companyMemberSchema),
+    },
+    ({ context, caller, params, query }) =>
+      listCompanyMembers(context, caller, params.companyId, query),
+  ),
   defineRoute(
     {
       method: 'post',

@@ -43,6 +43,11 @@ export const changePasswordRequestSchema = z
   .meta({ id: 'ChangePasswordRequest' });
 export type ChangePasswordRequest = z.infer<typeof changePasswordRequestSchema>;
 
+export const changeEmailRequestSchema = z
+  .object({ email: emailSchema, password: currentPasswordSchema })
+  .meta({ id: 'ChangeEmailRequest' });
+export type ChangeEmailRequest = z.infer<typeof changeEmailRequestSchema>;
+
 export const updateProfileRequestSchema = z
   .object({ displayName: displayNameSchema, title: createSingleLineSchema(0, 80) })
   .partial()

@@ -4,7 +4,7 @@ import { linkStateSchema } from './links.ts';
 import { matchSchema } from './matching.ts';
 import { userSummarySchema } from './summaries.ts';
 
-const profileMemberSchema = userSummarySchema
+export const profileMemberSchema = userSummarySchema
   .extend({
     isDecisionMaker: z.boolean(),
     isBlocked: z.boolean().meta({ description: 'Whether the caller blocks this person.' }),
@@ -15,7 +15,12 @@ export type ProfileMember = z.infer<typeof profileMemberSchema>;
 export const companyProfileSchema = companySchema
   .extend({
     ...linkStateSchema.shape,
-    members: z.array(profileMemberSchema).meta({ description: 'Decision makers come first.' }),
+    members: z
+      .array(profileMemberSchema)
+      .meta({
+        description: 'The first 100 of `listCompanyMembers`: decision makers first, then by name.',
+      }),
+    memberCount: z.int(),
     match: matchSchema.nullable().meta({ description: 'Null for an own or unreachable company.' }),
     isReachable: z.boolean().meta({ description: 'False when archived or blocked either way.' }),
     isBlocked: z.boolean().meta({ description: "Whether the caller's company blocks this one." }),

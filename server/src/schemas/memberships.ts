@@ -1,15 +1,24 @@
 import { z } from 'zod';
 import { membershipRole, membershipStatus } from '../db/tables/memberships.ts';
-import { timePageQuerySchema } from './pagination.ts';
-import { idOutputSchema, idSchema, timestampSchema } from './primitives.ts';
+import { profileMemberSchema } from './companyProfiles.ts';
+import { createCursorSchema, limitSchema, timePageQuerySchema } from './pagination.ts';
+import {
+  createSingleLineSchema,
+  idOutputSchema,
+  idSchema,
+  storableStringSchema,
+  timestampSchema,
+} from './primitives.ts';
 import { userSummarySchema } from './summaries.ts';
 
 const membershipRoleSchema = z.enum(membershipRole.enumValues).meta({ id: 'MembershipRole' });
+const searchQuerySchema = createSingleLineSchema(0, 80).default('');
 
 export const membershipParamsSchema = z.object({ membershipId: idSchema });
 
 export const membershipsQuerySchema = timePageQuerySchema.extend({
   status: z.enum(['pending', 'active']).default('active'),
+  query: searchQuerySchema,
 });
 export type MembershipsQuery = z.infer<typeof membershipsQuerySchema>;
 
@@ -32,3 +41,20 @@ export const membershipSchema = z
   })
   .meta({ id: 'Membership' });
 export type Membership = z.infer<typeof membershipSchema>;
+
+export const companyMembersQuerySchema = z.object({
+  limit: limitSchema,
+  cursor: createCursorSchema(z.tuple([z.literal([0, 1]), storableStringSchema, idSchema])),
+  query: searchQuerySchema,
+});
+export type CompanyMembersQuery = z.infer<typeof companyMembersQuerySchema>;
+
+export const companyMemberSchema = profileMemberSchema
+  .extend({
+    role: z
+      .enum(membershipRole.enumValues)
+      .nullable()
+      .meta({ description: "Null unless the company is the caller's." }),
+  })
+  .meta({ id: 'CompanyMember', description: '`id` is the id of the user.' });
+export type CompanyMember = z.infer<typeof companyMemberSchema>;

@@ -3,7 +3,8 @@ import { accountTokens, type accountTokenPurpose } from '../db/tables/accounts.t
 import { ApiError } from '../lib/errors.ts';
 import { generateToken, hashToken } from '../lib/secrets.ts';
 import { addMilliseconds, DAY_MS, HOUR_MS } from '../lib/time.ts';
-import type { Context } from './context.ts';
+import { lockUser } from './accounts.ts';
+import { runInTransaction, type Context } from './context.ts';
 
 type TokenPurpose = (typeof accountTokenPurpose.enumValues)[number];
 
@@ -24,6 +25,22 @@ export async function createAccountToken(
     .insert(accountTokens)
     .values({ tokenHash: hashToken(token), userId, purpose, expiresAt });
   return token;
+}
+
+/**
+ * Returns a new token and the address to send it to, or null when the user is deleted or the token
+ * is of no use. Under the user's lock, an address change either precedes the token or deletes it.
+ */
+export function createTokenForEmail(
+  context: Context,
+  userId: string,
+  purpose: TokenPurpose,
+): Promise<{ email: string; token: string } | null> {
+  return runInTransaction(context, async (context) => {
+    const user = await lockUser(context, userId);
+    if (!user || (purpose === 'email_verification' && user.isEmailVerified)) return null;
+    return { email: user.email, token: await createAccountToken(context, userId, purpose) };
+  });
 }
 
 /** Deletes `token` and returns its user's id. With `expectedUserId`, another user's token is invalid. */

@@ -22,6 +22,16 @@ export async function getUser(context: Context, userId: string): Promise<User> {
   return user;
 }
 
+/** Returns the user, whose address then cannot change until the transaction ends. */
+export async function lockUser(context: Context, userId: string): Promise<User | undefined> {
+  const [user] = await context.database
+    .select(userColumns)
+    .from(users)
+    .where(eq(users.id, userId))
+    .for('no key update');
+  return user;
+}
+
 export async function getUserIdByEmail(context: Context, email: string): Promise<string> {
   const [user] = await context.database
     .select({ id: users.id })

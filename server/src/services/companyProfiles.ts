@@ -16,13 +16,15 @@ const MAX_LISTED_MEMBER_COUNT = 100;
 const companyIdPlaceholder = sql.placeholder('companyId');
 const ownCompanyIdPlaceholder = sql.placeholder('ownCompanyId');
 
+const fromActiveMembers = sql`FROM memberships JOIN users ON users.id = memberships.user_id
+  WHERE memberships.company_id = ${companyIdPlaceholder}
+    AND memberships.status = 'active' AND users.suspended_at IS NULL`;
+
 const listedMembers = sql<ProfileMember[]>`(
   SELECT coalesce(json_agg(member), '[]') FROM (
     SELECT users.id, display_name AS "displayName", title, is_decision_maker AS "isDecisionMaker",
       NOT ${isUserUnblocked(sql.placeholder('userId'), sql`users.id`)} AS "isBlocked"
-    FROM memberships JOIN users ON users.id = memberships.user_id
-    WHERE memberships.company_id = ${companyIdPlaceholder}
-      AND memberships.status = 'active' AND users.suspended_at IS NULL
+    ${fromActiveMembers}
     ORDER BY is_decision_maker DESC, display_name, users.id
     LIMIT ${sql.raw(String(MAX_LISTED_MEMBER_COUNT))}
   ) AS member
@@ -46,6 +48,7 @@ const getProfileQuery = definePreparedQuery((database) => {
       needs: companies.needs,
       createdAt: companies.createdAt,
       members: listedMembers,
+      memberCount: sql`(SELECT count(*) ${fromActiveMembers})`.mapWith(Number),
       isReachable: isCompanyReachable(ownCompanyIdPlaceholder),
       isBlocked: exists(ownBlock).mapWith(Boolean),
       link: decidingLinkColumns,
@@ -73,5 +76,5 @@ export async function getCompanyProfile(
   const linkState = toLinkState({ companyId, link }, ownCompanyId, context.clock.now());
   return company.isReachable
     ? { ...company, ...linkState, match: matches.get(companyId) ?? null }
-    : { ...company, ...linkState, match: null, members: [] };
+    : { ...company, ...linkState, match: null, members: [], memberCount: 0 };
 }

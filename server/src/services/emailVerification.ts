@@ -1,12 +1,12 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { users } from '../db/tables/accounts.ts';
 import { renderEmail } from '../lib/emailLayout.ts';
 import type { RateLimit } from '../lib/rateLimiter.ts';
 import { HOUR_MS } from '../lib/time.ts';
 import type { SignedInUser } from './access.ts';
-import { getAccount } from './accounts.ts';
-import { consumeAccountToken, createAccountToken, deleteAccountTokens } from './accountTokens.ts';
+import { getAccount, lockUser } from './accounts.ts';
+import { consumeAccountToken, createTokenForEmail, deleteAccountTokens } from './accountTokens.ts';
 import { emitCompanyChange, emitUserChange } from './changeEvents.ts';
 import { runInTransaction, type Context } from './context.ts';
 import { enqueueJob, type JobType } from './jobQueue.ts';
@@ -32,13 +32,9 @@ export async function resendVerificationEmail(
 }
 
 export async function sendVerificationEmail(context: Context, userId: string): Promise<void> {
-  const [user] = await context.database
-    .select({ email: users.email })
-    .from(users)
-    .where(and(eq(users.id, userId), isNull(users.emailVerifiedAt)));
-  if (!user) return;
+  const recipient = await createTokenForEmail(context, userId, 'email_verification');
+  if (!recipient) return;
 
-  const token = await createAccountToken(context, userId, 'email_verification');
   // The display name is left out: anyone can sign up with any name and another person's address.
   const content = renderEmail({
     subject: 'Verify your email address',
@@ -48,10 +44,10 @@ export async function sendVerificationEmail(context: Context, userId: string): P
     ],
     action: {
       label: 'Verify email address',
-      url: `${context.config.webUrl}/verify-email?token=${token}`,
+      url: `${context.config.webUrl}/verify-email?token=${recipient.token}`,
     },
   });
-  await context.mailer.send({ to: user.email, ...content });
+  await context.mailer.send({ to: recipient.email, ...content });
 }
 
 /** Succeeds without a change when the address is verified already, so that a retry is safe. */
@@ -64,6 +60,8 @@ export async function verifyEmail(
   if (user.isEmailVerified) return;
 
   await runInTransaction(context, async (context) => {
+    // An address change locks the user and then the tokens. The same order prevents a deadlock.
+    await lockUser(context, userId);
     await consumeAccountToken(context, token, 'email_verification', userId);
     await deleteAccountTokens(context, userId, 'email_verification');
     await context.database

@@ -5,7 +5,7 @@ import { ApiError } from '../lib/errors.ts';
 import { hashToken } from '../lib/secrets.ts';
 import type { Membership } from '../schemas/memberships.ts';
 import type { SignedInUser } from './access.ts';
-import { getUser } from './accounts.ts';
+import { lockUser } from './accounts.ts';
 import { lockCompanies } from './companyLocks.ts';
 import { runInTransaction, type Context } from './context.ts';
 import { findOpenInvitation, type OpenInvitation } from './invitationEmail.ts';
@@ -61,8 +61,8 @@ export async function acceptInvitation(
   return runInTransaction(context, async (context) => {
     await lockAffectedCompanies(context, userId, token);
     const invitation = await getInvitationByToken(context, token);
-    const user = await getUser(context, userId);
-    if (user.email !== invitation.email) {
+    const user = await lockUser(context, userId);
+    if (user?.email !== invitation.email) {
       const detail = `invitation ${invitation.id} is for another address than that of user ${userId}`;
       throw new ApiError(403, 'invitation_email_mismatch', detail);
     }

@@ -1,10 +1,11 @@
-import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns } from 'drizzle-orm';
 import { getOnlyRow } from '../db/client.ts';
 import { isAfterCursor } from '../db/cursors.ts';
 import { users } from '../db/tables/accounts.ts';
 import { memberships } from '../db/tables/memberships.ts';
 import { ApiError } from '../lib/errors.ts';
 import { createPage, type Page } from '../lib/pagination.ts';
+import { includesEveryWord } from '../lib/text.ts';
 import type {
   Membership,
   MembershipsQuery,
@@ -21,36 +22,45 @@ import {
 } from './membershipRules.ts';
 import { refreshVerifiedDomain } from './verifiedDomains.ts';
 
-function loadMemberships(
-  context: Context,
-  condition: SQL | undefined,
-  limit: number,
-): Promise<Membership[]> {
-  return context.database
-    .select({ ...getTableColumns(memberships), user: userColumns })
-    .from(memberships)
-    .innerJoin(users, eq(users.id, memberships.userId))
-    .where(condition)
-    .orderBy(memberships.createdAt, memberships.id)
-    .limit(limit);
-}
+const membershipColumns = { ...getTableColumns(memberships), user: userColumns };
 
 export async function getMembership(context: Context, membershipId: string): Promise<Membership> {
-  return getOnlyRow(await loadMemberships(context, eq(memberships.id, membershipId), 1));
+  return getOnlyRow(
+    await context.database
+      .select(membershipColumns)
+      .from(memberships)
+      .innerJoin(users, eq(users.id, memberships.userId))
+      .where(eq(memberships.id, membershipId)),
+  );
 }
 
-/** Lists the members or the join requests of the caller's company, oldest first. */
+/**
+ * Lists the members or the join requests of the caller's company, oldest first. Each word of
+ * `query` must occur in the name, the title or the email address.
+ */
 export async function listMemberships(
   context: Context,
   caller: Member,
-  { status, limit, cursor }: MembershipsQuery,
+  { status, query, limit, cursor }: MembershipsQuery,
 ): Promise<Page<Membership>> {
-  const condition = and(
-    eq(memberships.companyId, caller.companyId),
-    eq(memberships.status, status),
-    isAfterCursor([memberships.createdAt, memberships.id], cursor),
-  );
-  const rows = await loadMemberships(context, condition, limit + 1);
+  const selectMemberships = context.database
+    .select(membershipColumns)
+    .from(memberships)
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .where(
+      and(
+        eq(memberships.companyId, caller.companyId),
+        eq(memberships.status, status),
+        isAfterCursor([memberships.createdAt, memberships.id], cursor),
+      ),
+    )
+    .orderBy(memberships.createdAt, memberships.id);
+  // People have no normalized columns, so a search filters the company's rows after loading them.
+  const rows = query
+    ? (await selectMemberships).filter(({ user }) =>
+        includesEveryWord([user.displayName, user.title, user.email], query),
+      )
+    : await selectMemberships.limit(limit + 1);
   return createPage(rows, limit, ({ createdAt, id }) => [createdAt, id]);
 }
 

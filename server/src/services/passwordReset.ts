@@ -8,7 +8,7 @@ import { hashPassword } from '../lib/secrets.ts';
 import { HOUR_MS } from '../lib/time.ts';
 import type { ConfirmPasswordResetRequest } from '../schemas/accounts.ts';
 import { getUser } from './accounts.ts';
-import { consumeAccountToken, createAccountToken } from './accountTokens.ts';
+import { consumeAccountToken, createTokenForEmail } from './accountTokens.ts';
 import { resetFailedSignIns } from './authentication.ts';
 import { runInTransaction, type Context } from './context.ts';
 import { enqueueJob, type JobType } from './jobQueue.ts';
@@ -39,13 +39,9 @@ export async function requestPasswordReset(context: Context, email: string): Pro
 }
 
 export async function sendPasswordResetEmail(context: Context, userId: string): Promise<void> {
-  const [user] = await context.database
-    .select({ email: users.email })
-    .from(users)
-    .where(eq(users.id, userId));
-  if (!user) return;
+  const recipient = await createTokenForEmail(context, userId, 'password_reset');
+  if (!recipient) return;
 
-  const token = await createAccountToken(context, userId, 'password_reset');
   const content = renderEmail({
     subject: 'Reset your password',
     paragraphs: [
@@ -54,10 +50,10 @@ export async function sendPasswordResetEmail(context: Context, userId: string): 
     ],
     action: {
       label: 'Set a new password',
-      url: `${context.config.webUrl}/reset-password?token=${token}`,
+      url: `${context.config.webUrl}/reset-password?token=${recipient.token}`,
     },
   });
-  await context.mailer.send({ to: user.email, ...content });
+  await context.mailer.send({ to: recipient.email, ...content });
 }
 
 export async function confirmPasswordReset(

@@ -31,6 +31,7 @@ const OWN_ADMIN = { ...ANY_ADMIN, otherAdmin: 'not_found' };
 export const authorizationTable = {
   getAccount: SIGNED_IN,
   updateProfile: SIGNED_IN,
+  changeEmail: SIGNED_IN,
   previewAccountDeletion: SIGNED_IN,
   deleteAccount: SIGNED_IN,
   getSupportLinks: PUBLIC,
@@ -112,6 +113,7 @@ export const authorizationTable = {
   cancelMeeting: OWN_MEMBER,
   getMeetingCalendarFile: OWN_MEMBER,
   requestToJoin: WITHOUT_MEMBERSHIP,
+  listCompanyMembers: ANY_MEMBER,
   listMemberships: ANY_ADMIN,
   approveJoinRequest: OWN_ADMIN,
   updateMembership: OWN_ADMIN,

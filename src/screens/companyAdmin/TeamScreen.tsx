@@ -1,45 +1,52 @@
-import Star from 'lucide-react-native/icons/star';
-import type { ReactNode } from 'react';
-import { LeaveCompanyRow } from '@/components/companies/LeaveCompanyRow';
-import { Chip } from '@/components/ui/Chip';
-import { QueryView } from '@/components/ui/QueryView';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { Screen, ScreenScroll } from '@/components/ui/Screen';
+import { useState, type ReactNode } from 'react';
+import { LeaveCompanySheet } from '@/components/companies/LeaveCompanySheet';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { PagedList } from '@/components/ui/PagedList';
+import { Screen } from '@/components/ui/Screen';
 import { Row } from '@/components/ui/Stack';
-import { SPACING } from '@/constants/theme';
+import { Text } from '@/components/ui/Text';
 import { useMember } from '@/hooks/useAccount';
-import { useCompanyProfile } from '@/hooks/useCompanyProfile';
-import { PersonIdentity } from './PersonIdentity';
+import { useCompanyMembers } from '@/hooks/useCompanyMembers';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { MemberIdentity } from './MemberIdentity';
+import { MemberSearchField, NoMatchingMembersState } from './MemberSearch';
 
 /** What a member without the admin role sees in place of Company Admin. */
 export function TeamScreen(): ReactNode {
   const { company } = useMember();
-  const profile = useCompanyProfile(company.id);
+  const [searchText, setSearchText] = useState('');
+  const members = useCompanyMembers(company.id, useDebouncedValue(searchText.trim()));
+  const [isLeaving, setIsLeaving] = useState(false);
+
   return (
-    <Screen title="Team" backHref="/menu" isInSidebar>
-      <ScreenScroll>
-        <QueryView query={profile}>
-          {({ members }) => (
-            <RowGroup title="Members" footer="Admins invite colleagues and set roles.">
-              {members.map((member) => (
-                <Row key={member.id} style={{ padding: SPACING.lg }}>
-                  <PersonIdentity
-                    user={member}
-                    chips={
-                      member.isDecisionMaker && (
-                        <Chip icon={Star} tone="accent" label="Decision maker" />
-                      )
-                    }
-                  />
-                </Row>
-              ))}
-            </RowGroup>
-          )}
-        </QueryView>
-        <RowGroup>
-          <LeaveCompanyRow />
-        </RowGroup>
-      </ScreenScroll>
+    <Screen
+      title="Team"
+      backHref="/menu"
+      isInSidebar
+      actions={<Button label="Leave company" variant="ghost" onPress={() => setIsLeaving(true)} />}
+    >
+      <PagedList
+        list={members}
+        header={
+          <>
+            <MemberSearchField value={searchText} onChangeText={setSearchText} />
+            <Text variant="small" color="mutedText">
+              Admins invite colleagues and set roles.
+            </Text>
+          </>
+        }
+        keyExtractor={({ id }) => id}
+        renderItem={(member) => (
+          <Card>
+            <Row>
+              <MemberIdentity {...member} user={member} />
+            </Row>
+          </Card>
+        )}
+        emptyState={<NoMatchingMembersState onClear={() => setSearchText('')} />}
+      />
+      {isLeaving && <LeaveCompanySheet onClose={() => setIsLeaving(false)} />}
     </Screen>
   );
 }

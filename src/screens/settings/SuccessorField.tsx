@@ -1,8 +1,9 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { QueryView } from '@/components/ui/QueryView';
 import { SelectField, type SelectFieldProps } from '@/components/ui/SelectField';
 import { RowSkeletons } from '@/components/ui/Skeleton';
 import { useAccount } from '@/hooks/useAccount';
+import { useAllPages } from '@/hooks/useAllPages';
 import { useMemberships } from '@/hooks/useMemberships';
 import { joinDetails } from '@/lib/text';
 
@@ -11,14 +12,7 @@ export function SuccessorField(
   props: Omit<SelectFieldProps<string>, 'label' | 'options'>,
 ): ReactNode {
   const ownUserId = useAccount().user.id;
-  const { items, query } = useMemberships('active');
-  const { hasNextPage, isFetching, isError, fetchNextPage } = query;
-
-  // The field searches its options on the device, so it needs every page.
-  useEffect(() => {
-    if (hasNextPage && !isFetching && !isError) void fetchNextPage();
-  }, [hasNextPage, isFetching, isError, fetchNextPage, items]);
-
+  const { items, query } = useAllPages(useMemberships('active'));
   const options = items
     .filter(({ user }) => user.id !== ownUserId)
     .map(({ id, user }) => ({
@@ -29,7 +23,7 @@ export function SuccessorField(
 
   return (
     <QueryView
-      query={{ ...query, data: hasNextPage ? undefined : query.data }}
+      query={{ ...query, data: query.hasNextPage ? undefined : query.data }}
       skeleton={<RowSkeletons rowCount={1} />}
     >
       {() => <SelectField label="New admin" options={options} {...props} />}

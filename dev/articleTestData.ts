@@ -3,6 +3,7 @@ import { requestAs, type TestUser } from './testData';
 interface TestArticle {
   id: string;
   title: string;
+  version: number;
   publishedAt: string | null;
 }
 

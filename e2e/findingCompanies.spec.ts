@@ -1,4 +1,5 @@
 import { createCompany, createLink, createUniqueName } from '../dev/testData';
+import { focusByKeyboard, pressByKeyboard } from './support/keyboard';
 import { expect, test } from './support/test';
 
 async function createChain() {
@@ -59,4 +60,22 @@ test('a search and its filter survive a reload', async ({ openAs }) => {
   await expect(page.getByRole('main').getByRole('link')).toHaveText([
     new RegExp(swedishCompany.name),
   ]);
+});
+
+test('a company can be searched, filtered and opened with the keyboard alone', async ({
+  openAs,
+}) => {
+  const tag = createUniqueName('gaskets');
+  const swedishCompany = await createCompany({ offerings: [tag], country: 'SE' });
+  const page = await openAs((await createCompany()).admin, '/search');
+  await expect(page.getByRole('textbox', { name: 'Search companies' })).toBeFocused();
+  await page.keyboard.type(tag);
+  await pressByKeyboard(page.getByRole('button', { name: 'Country' }));
+  await focusByKeyboard(page.getByRole('textbox', { name: 'Search the list' }));
+  await page.keyboard.type('sweden\n');
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await pressByKeyboard(page.getByRole('link', { name: swedishCompany.name }));
+
+  await expect(page.getByRole('heading', { name: swedishCompany.name })).toBeVisible();
 });

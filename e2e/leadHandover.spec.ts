@@ -16,13 +16,16 @@ test('a comment becomes a lead whose history outlasts its owner', async ({ openA
     await page.getByRole('textbox', { name: 'Your comment' }).fill('Do you ship to Dresden?');
     await getButton(page, 'Post comment').click();
     await expect(page.getByRole('textbox', { name: 'Your comment' })).toBeEmpty();
+    await page.close();
   });
 
   await test.step('a member saves the lead, adds a note and proposes a meeting', async () => {
     const page = await openAs(owner, '/leads?tab=interested');
     await expect(page.getByText('Commented on “Sizing a pump”')).toBeVisible();
     await getButton(page, 'Save as lead').click();
-    await getButton(page, 'Open').click();
+    await expect(page.getByText('No new interest')).toBeVisible();
+    await page.getByRole('tab', { name: 'Pipeline' }).click();
+    await page.getByRole('region', { name: 'New' }).getByRole('link').click();
     await getButton(page, 'Add note').click();
     await page.getByRole('textbox', { name: 'Note' }).fill('Needs three pumps by May');
     await getButton(page, 'Save note').click();
@@ -32,12 +35,15 @@ test('a comment becomes a lead whose history outlasts its owner', async ({ openA
     await getButton(page, 'Propose meeting').click();
     await page.getByRole('textbox', { name: 'Place' }).fill('Hall 3');
     await getButton(page, 'Send proposal').click();
+    await expect(page.getByRole('img', { name: 'Sent', exact: true })).toBeVisible();
+    await page.close();
   });
 
   await test.step('the customer accepts the meeting', async () => {
     const page = await openAs(customer.admin, '/meetings');
     await getButton(page, 'Accept').click();
     await expect(page.getByText('Accepted', { exact: true })).toBeVisible();
+    await page.close();
   });
 
   await test.step('an admin removes the owner', async () => {
@@ -46,6 +52,7 @@ test('a comment becomes a lead whose history outlasts its owner', async ({ openA
     await getButton(page, 'Remove from company').click();
     await getButton(page, /^Remove$/).click();
     await expect(page.getByText('Jonas Berg', { exact: true })).toHaveCount(0);
+    await page.close();
   });
 
   const page = await openAs(await createMember(own.id), '/leads');

@@ -1,5 +1,6 @@
 import { publishArticle } from '../dev/articleTestData';
 import { createCompany, createLink, createMember, requestAs, runSql } from '../dev/testData';
+import { focusByKeyboard, pressByKeyboard } from './support/keyboard';
 import { expect, test } from './support/test';
 
 const waitForPost = (page, pathSuffix) =>
@@ -73,6 +74,29 @@ test('a shorter period excludes an older profile view', async ({ openAs }) => {
   await expect(page.getByText('No views yet')).toBeVisible();
 });
 
+test('the selected period survives a reload', async ({ openAs }) => {
+  const page = await openAs((await createCompany()).admin, '/profile-viewers');
+  await page.getByRole('radio', { name: '90 days' }).click();
+  await expect(page).toHaveURL(/days=90/);
+
+  await page.reload();
+
+  await expect(page.getByRole('radio', { name: '90 days' })).toBeChecked();
+});
+
+test('Article Stats counts a new view on the next visit', async ({ openAs }) => {
+  const [{ admin }, reader] = [await createCompany(), await createCompany()];
+  const { id, title } = await publishArticle(admin);
+  const page = await openAs(admin, '/statistics');
+  await page.getByRole('link', { name: title }).click();
+  await expect(page.getByRole('heading', { name: 'Comments' })).toBeVisible();
+  await requestAs(reader.admin, 'POST', `/articles/${id}/views`);
+
+  await page.goBack();
+
+  await expect(page.getByRole('group', { name: 'Views: 1' })).toBeVisible();
+});
+
 test('a profile viewer can be saved as a lead', async ({ openAs }) => {
   const [viewed, viewer] = [await createCompany(), await createCompany()];
   await requestAs(viewer.admin, 'POST', `/companies/${viewed.id}/views`);
@@ -83,14 +107,14 @@ test('a profile viewer can be saved as a lead', async ({ openAs }) => {
   await expect(page.getByRole('link', { name: `Open lead: ${viewer.name}` })).toBeVisible();
 });
 
-test('a column heading sorts the statistics', async ({ openAs }) => {
+test('a column heading sorts the statistics, also by keyboard', async ({ openAs }) => {
   const { admin } = await createCompany();
   const { id } = await publishArticle(admin, { title: 'Older and liked' });
   await publishArticle(admin, { title: 'Newer article' });
   await requestAs(admin, 'PUT', `/articles/${id}/like`);
   const page = await openAs(admin, '/statistics');
 
-  await page.getByRole('button', { name: 'Likes' }).click();
+  await pressByKeyboard(page.getByRole('button', { name: 'Likes' }));
 
   await expect(page.getByRole('table').getByRole('link')).toHaveText([
     'Older and liked',
@@ -117,6 +141,19 @@ test('Comment on a card without comments focuses the comment field', async ({ op
   await page.getByRole('link', { name: 'Comment', exact: true }).click();
 
   await expect(page.getByRole('textbox', { name: 'Your comment' })).toBeFocused();
+});
+
+test('an article can be opened and commented on with the keyboard alone', async ({ openAs }) => {
+  const { admin } = await createCompany();
+  const { title } = await publishArticle(admin);
+  const page = await openAs(admin);
+  await pressByKeyboard(page.getByRole('link', { name: title }));
+  await focusByKeyboard(page.getByRole('textbox', { name: 'Your comment' }));
+  await page.keyboard.type('Very useful.');
+
+  await pressByKeyboard(page.getByRole('button', { name: 'Post comment' }));
+
+  await expect(page.getByRole('heading', { name: '1 comment' })).toBeVisible();
 });
 
 test.describe('Markdown', () => {

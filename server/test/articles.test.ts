@@ -13,7 +13,10 @@ const postDraft = (user, overrides = {}) =>
     .post('/articles')
     .send({ ...content, ...overrides });
 const getArticle = (user, { id }) => createClient(user).get(`/articles/${id}`);
-const patchArticle = (user, { id }, body) => createClient(user).patch(`/articles/${id}`).send(body);
+const patchArticle = (user, { id }, body) =>
+  createClient(user)
+    .patch(`/articles/${id}`)
+    .send({ version: 1, ...body });
 const publishArticle = (user, { id }) => createClient(user).post(`/articles/${id}/publish`);
 const deleteArticle = (user, { id }) => createClient(user).delete(`/articles/${id}`);
 const createAdmin = async (values?) => (await createCompany(context, values)).admin;
@@ -156,6 +159,15 @@ describe('editing', () => {
     const [saved, refused] = responses.sort((a, b) => a.status - b.status);
     expect(refused.body).toMatchObject({ status: 409, code: 'article_edit_conflict' });
     expect((await getArticle(admin, article)).body.bodyMd).toBe(saved.body.bodyMd);
+  });
+
+  test('a save without a version is refused', async () => {
+    const admin = await createAdmin();
+    const article = await createArticle(context, admin);
+
+    const response = await patchArticle(admin, article, { bodyMd: 'Revised.', version: undefined });
+
+    expect(response.body).toMatchObject({ status: 400, errors: [{ field: 'version' }] });
   });
 
   test('the retry of a committed save is not a conflict', async () => {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
+import { router } from 'expo-router';
 import { useState } from 'react';
-import { ApiError } from '@/api/errors';
+import { ApiError, hasErrorCode } from '@/api/errors';
 import { FIELD_LIMITS } from '@/api/generated/constants';
 import { describeFieldError, validateLength } from '@/lib/fieldValidation';
 import {
@@ -11,7 +12,7 @@ import {
   type ArticleDraft,
 } from '@/store/articleDrafts';
 import { hideSnackbar, showErrorSnackbar, showSnackbar } from '@/store/snackbar';
-import { useSaveArticle } from './useArticleMutations';
+import { usePublishArticle, useSaveArticle } from './useArticleMutations';
 import type { Article } from './useArticles';
 
 export const ARTICLE_LIMITS = FIELD_LIMITS.CreateArticleRequest;
@@ -23,7 +24,7 @@ export interface ArticleEditor {
   content: ArticleContent;
   errors: FieldErrors;
   hasUnsavedChanges: boolean;
-  /** True when another admin has saved the article since these changes were started. */
+  /** True when the article has been saved elsewhere since these changes were started. */
   hasConflict: boolean;
   pendingAction: SaveAction | null;
   /** Returns the current content, for a callback that outlives its render. */
@@ -43,6 +44,14 @@ function validateContent({ title, bodyMd }: ArticleContent): FieldErrors {
 
 function hasSameContent(a: ArticleContent, b: ArticleContent): boolean {
   return a.title === b.title && a.bodyMd === b.bodyMd && a.coverImageId === b.coverImageId;
+}
+
+/** Returns the saved content of `article`, or for null a blank draft with a new id. */
+function createDraft(article: Article | null): ArticleDraft {
+  if (!article)
+    return { id: randomUUID(), version: null, title: '', bodyMd: '', coverImageId: null };
+  const { id, version, title, bodyMd, coverImageId } = article;
+  return { id, version, title, bodyMd, coverImageId };
 }
 
 /**
@@ -65,24 +74,19 @@ export function useArticleEditor(
   onSaved: (article: Article, action: SaveAction) => void,
 ): ArticleEditor {
   const draftKey = article?.id ?? NEW_ARTICLE_KEY;
-  const [newArticleId] = useState(randomUUID);
   const [errors, setErrors] = useState<FieldErrors>({});
   const [pendingAction, setPendingAction] = useState<SaveAction | null>(null);
   const storedDraft = useArticleDraftStore(({ drafts }) => drafts[draftKey]);
   const saveArticle = useSaveArticle();
+  const publishArticle = usePublishArticle();
 
-  const savedDraft: ArticleDraft = {
-    id: article?.id ?? newArticleId,
-    version: article?.version ?? null,
-    title: article?.title ?? '',
-    bodyMd: article?.bodyMd ?? '',
-    coverImageId: article?.coverImageId ?? null,
-  };
+  const savedDraft = createDraft(article);
   const content = selectDraft(storedDraft, savedDraft);
   const hasUnsavedChanges = content !== savedDraft;
+  const isOutdated = content.id === article?.id && content.version !== article.version;
 
   function getDraft(): ArticleDraft {
-    return selectDraft(useArticleDraftStore.getState().drafts[draftKey], savedDraft);
+    return selectDraft(useArticleDraftStore.getState().drafts[draftKey], createDraft(article));
   }
 
   function changeContent(changes: Partial<ArticleContent>): void {
@@ -93,7 +97,28 @@ export function useArticleEditor(
     );
   }
 
-  function showSaveError(error: unknown, action: SaveAction): void {
+  function saveAsNewArticle(): void {
+    setArticleDraft(draftKey, { ...getDraft(), id: randomUUID(), version: null });
+    void submit('save');
+  }
+
+  /** Resolving a conflict needs the server's version, which only the article's own page loads. */
+  function continueOnEditPage(): void {
+    const draft = getDraft();
+    setArticleDraft(draftKey, undefined);
+    setArticleDraft(draft.id, draft);
+    router.replace(`/articles/${draft.id}/edit`);
+  }
+
+  function handleSaveError(error: unknown, action: SaveAction): void {
+    if (hasErrorCode(error, 'not_found')) {
+      return showSnackbar('Not saved, because this article was deleted.', {
+        label: 'Save as new draft',
+        onPress: saveAsNewArticle,
+      });
+    }
+    if (hasErrorCode(error, 'article_edit_conflict') && !article) continueOnEditPage();
+
     const fieldErrors = error instanceof ApiError ? error.problem.errors : undefined;
     if (!fieldErrors) return showErrorSnackbar(error, () => void submit(action));
     setErrors(
@@ -112,17 +137,19 @@ export function useArticleEditor(
     hideSnackbar();
     setPendingAction(action);
     try {
-      const savedArticle = await saveArticle.runAsync({
-        draft,
-        shouldPublish: action === 'publish',
-      });
+      let savedArticle = await saveArticle.runAsync(draft);
+      if (action === 'publish') {
+        // If publishing fails, the next save starts from this version.
+        setArticleDraft(draftKey, { ...getDraft(), version: savedArticle.version });
+        savedArticle = await publishArticle.runAsync(draft.id);
+      }
       // An upload that finished during the request has changed the draft, and must be kept.
       const latestDraft = { ...getDraft(), version: savedArticle.version };
       setArticleDraft(draftKey, undefined);
       if (!hasSameContent(latestDraft, draft)) setArticleDraft(savedArticle.id, latestDraft);
       onSaved(savedArticle, action);
     } catch (error) {
-      showSaveError(error, action);
+      handleSaveError(error, action);
     } finally {
       setPendingAction(null);
     }
@@ -146,7 +173,7 @@ export function useArticleEditor(
     content,
     errors,
     hasUnsavedChanges,
-    hasConflict: hasUnsavedChanges && content.version !== savedDraft.version && !pendingAction,
+    hasConflict: isOutdated && !pendingAction,
     pendingAction,
     getContent: getDraft,
     changeContent,

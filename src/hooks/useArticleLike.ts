@@ -11,7 +11,7 @@ interface ArticleLike {
   toggleLike(): void;
 }
 
-const LIST_PATHS: unknown[] = ['/feed', '/companies/{companyId}/articles'];
+const LIST_PATHS: unknown[] = ['/feed', '/articles', '/companies/{companyId}/articles'];
 
 function applyLike(article: ArticleSummary, isLiked: boolean): ArticleSummary {
   if (article.isLiked === isLiked) return article;

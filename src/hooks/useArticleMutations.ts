@@ -6,36 +6,39 @@ import type { Article } from './useArticles';
 
 const FIRST_VERSION = 1;
 
-interface SaveRequest {
-  draft: ArticleDraft;
-  shouldPublish: boolean;
-}
-
-async function saveArticle({ draft, shouldPublish }: SaveRequest): Promise<Article> {
-  const { id, version, ...content } = draft;
-  const params = { path: { articleId: id } };
+async function saveDraft({ id, version, ...content }: ArticleDraft): Promise<Article> {
   // A repeated POST returns the text of the first attempt, so a new article is also patched.
   if (version === null) await callApi('post', '/articles', { body: { id, ...content } });
-  const article = await callApi('patch', '/articles/{articleId}', {
-    params,
+  return callApi('patch', '/articles/{articleId}', {
+    params: { path: { articleId: id } },
     body: { ...content, version: version ?? FIRST_VERSION },
   });
-  return shouldPublish ? callApi('post', '/articles/{articleId}/publish', { params }) : article;
 }
 
-export function useSaveArticle(): ApiMutation<SaveRequest, Article> {
+function cacheArticle(article: Article): void {
+  queryClient.setQueryData(
+    getQueryKey('/articles/{articleId}', { path: { articleId: article.id } }),
+    article,
+  );
+}
+
+export function useSaveArticle(): ApiMutation<ArticleDraft, Article> {
   return useApiMutation({
-    mutationFn: saveArticle,
-    onSuccess: (article) =>
-      queryClient.setQueryData(
-        getQueryKey('/articles/{articleId}', { path: { articleId: article.id } }),
-        article,
-      ),
+    mutationFn: saveDraft,
+    onSuccess: cacheArticle,
     changes: ['articles'],
     errorMessages: {
-      article_edit_conflict: 'Not saved, because another admin changed this article.',
-      not_found: 'Another admin deleted this article. Copy your text to keep it.',
+      article_edit_conflict: 'Not saved, because this article has a newer version.',
     },
+  });
+}
+
+export function usePublishArticle(): ApiMutation<string, Article> {
+  return useApiMutation({
+    mutationFn: (articleId: string) =>
+      callApi('post', '/articles/{articleId}/publish', { params: { path: { articleId } } }),
+    onSuccess: cacheArticle,
+    changes: ['articles'],
   });
 }
 

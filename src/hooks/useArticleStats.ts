@@ -3,6 +3,9 @@ import type { ApiResult } from '@/api/client';
 import type { Schemas } from '@/api/types';
 import { useApiList, useApiQuery, type ApiList } from './useApiQuery';
 
+/** The server reports no change for a view or a like, so every visit refetches. */
+const STALE_TIME_MS = 0;
+
 export interface StatsOrder {
   sort: Schemas['ArticleStatsSort'];
   order: 'asc' | 'desc';
@@ -15,6 +18,7 @@ export function useArticleStats(
     params: { query: statsOrder },
     dependsOn: ['articles'],
     keepsPreviousData: true,
+    staleTime: STALE_TIME_MS,
   });
 }
 
@@ -25,5 +29,6 @@ export function useDailyViews(
     params: { query: { days } },
     dependsOn: ['articles'],
     keepsPreviousData: true,
+    staleTime: STALE_TIME_MS,
   });
 }

@@ -19,5 +19,7 @@ export function useProfileViewers(
     params: { query: { days } },
     dependsOn: ['links', 'blocks'],
     keepsPreviousData: true,
+    // The server reports no change for a view, so every visit refetches.
+    staleTime: 0,
   });
 }

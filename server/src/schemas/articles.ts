@@ -31,7 +31,6 @@ export const updateArticleRequestSchema = articleContentSchema
     version: z
       .int32()
       .min(1)
-      .optional()
       .meta({ description: 'The version that was edited. A stale one is refused.' }),
   })
   .meta({ id: 'UpdateArticleRequest' });

@@ -103,15 +103,15 @@ export function updateArticle(
   return runInTransaction(context, async (context) => {
     const article = await lockArticle(context, caller, articleId);
     assertNotDeleted(article);
-    const { title, bodyMd, coverImageId, version } = { ...article, ...request };
+    const { title, bodyMd, coverImageId } = { ...article, ...request };
     const hasNewCover = coverImageId !== article.coverImageId;
 
     // Checked before the version, so that the retry of a committed save is not a conflict.
     if (title === article.title && bodyMd === article.bodyMd && !hasNewCover) {
       return loadArticle(context, caller, articleId);
     }
-    if (version !== article.version) {
-      const detail = `version must be ${article.version}; received ${version}`;
+    if (request.version !== article.version) {
+      const detail = `version must be ${article.version}; received ${request.version}`;
       throw new ApiError(409, 'article_edit_conflict', detail);
     }
     if (coverImageId && hasNewCover) {

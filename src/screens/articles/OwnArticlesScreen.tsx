@@ -19,6 +19,7 @@ import { Row } from '@/components/ui/Stack';
 import { SPACING } from '@/constants/theme';
 import { useDeleteArticle } from '@/hooks/useArticleMutations';
 import { useOwnArticles, type ArticleSummary } from '@/hooks/useArticles';
+import { useTabParam } from '@/hooks/useTabParam';
 import { NEW_ARTICLE_KEY, useArticleDraftStore } from '@/store/articleDrafts';
 import { showSnackbar } from '@/store/snackbar';
 
@@ -87,7 +88,7 @@ function DeleteArticleSheet({
 }
 
 function OwnArticles(): ReactNode {
-  const [filter, setFilter] = useState<(typeof FILTERS)[number]['value']>('all');
+  const [filter, setFilter] = useTabParam('status', FILTERS);
   const [articleToDelete, setArticleToDelete] = useState<ArticleSummary | null>(null);
   const hasUnsavedArticle = useArticleDraftStore(({ drafts }) => Boolean(drafts[NEW_ARTICLE_KEY]));
   const articles = useOwnArticles(filter === 'all' ? undefined : filter);
@@ -104,7 +105,7 @@ function OwnArticles(): ReactNode {
           variant="tabs"
           options={FILTERS}
           value={filter}
-          onChange={(value) => setFilter(value)}
+          onChange={setFilter}
         />
       }
     >

@@ -16,6 +16,20 @@ const SCOPE_OPTIONS: SelectOption<Schemas['SearchScope']>[] = [
   { value: 'need', label: 'Needs' },
 ];
 
+interface FilterDefinition {
+  name: keyof Filters;
+  label: string;
+  /** The label of the option that clears the filter. */
+  anyLabel: string;
+  options: SelectOption<string>[];
+}
+
+const FILTER_DEFINITIONS: FilterDefinition[] = [
+  { name: 'scope', label: 'Search in', anyLabel: 'Everything', options: SCOPE_OPTIONS },
+  { name: 'industry', label: 'Industry', anyLabel: 'Any industry', options: INDUSTRY_OPTIONS },
+  { name: 'country', label: 'Country', anyLabel: 'Any country', options: COUNTRY_OPTIONS },
+];
+
 /** Reads the filters from the route's parameters, and ignores any value that is not an option. */
 export function parseFilters(params: Partial<Record<keyof Filters, string>>): Filters {
   return {
@@ -25,22 +39,14 @@ export function parseFilters(params: Partial<Record<keyof Filters, string>>): Fi
   };
 }
 
-interface FilterChipProps<Value extends string> {
-  label: string;
-  /** The label of the option that clears the filter. */
-  anyLabel: string;
-  options: SelectOption<Value>[];
-  value: Value | undefined;
-  onChange(value: Value | undefined): void;
+interface FilterChipProps {
+  definition: FilterDefinition;
+  value: string | undefined;
+  onChange(value: string | undefined): void;
 }
 
-function FilterChip<Value extends string>({
-  label,
-  anyLabel,
-  options,
-  value,
-  onChange,
-}: FilterChipProps<Value>): ReactNode {
+function FilterChip({ definition, value, onChange }: FilterChipProps): ReactNode {
+  const { label, anyLabel, options } = definition;
   const [isOpen, setIsOpen] = useState(false);
   const selectedLabel = options.find((option) => option.value === value)?.label;
 
@@ -60,7 +66,7 @@ function FilterChip<Value extends string>({
         isSelected={selectedLabel !== undefined}
         onPress={openSheet}
       />
-      <SelectSheet<Value | ''>
+      <SelectSheet
         title={label}
         options={[{ value: '', label: anyLabel }, ...options]}
         value={value ?? ''}
@@ -74,33 +80,20 @@ function FilterChip<Value extends string>({
 
 interface SearchFiltersProps {
   filters: Filters;
-  onChange(changedFilters: Filters): void;
+  onChange(name: keyof Filters, value: string | undefined): void;
 }
 
 export function SearchFilters({ filters, onChange }: SearchFiltersProps): ReactNode {
   return (
     <Row wraps style={{ columnGap: 6 }}>
-      <FilterChip
-        label="Search in"
-        anyLabel="Names, offerings and needs"
-        options={SCOPE_OPTIONS}
-        value={filters.scope}
-        onChange={(scope) => onChange({ scope })}
-      />
-      <FilterChip
-        label="Industry"
-        anyLabel="Any industry"
-        options={INDUSTRY_OPTIONS}
-        value={filters.industry}
-        onChange={(industry) => onChange({ industry })}
-      />
-      <FilterChip
-        label="Country"
-        anyLabel="Any country"
-        options={COUNTRY_OPTIONS}
-        value={filters.country}
-        onChange={(country) => onChange({ country })}
-      />
+      {FILTER_DEFINITIONS.map((definition) => (
+        <FilterChip
+          key={definition.name}
+          definition={definition}
+          value={filters[definition.name]}
+          onChange={(value) => onChange(definition.name, value)}
+        />
+      ))}
     </Row>
   );
 }

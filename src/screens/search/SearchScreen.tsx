@@ -101,7 +101,10 @@ export function SearchScreen(): ReactNode {
             onChangeText={changeQuery}
             autoFocus={!params.query}
           />
-          <SearchFilters filters={filters} onChange={(changes) => router.setParams(changes)} />
+          <SearchFilters
+            filters={filters}
+            onChange={(name, value) => router.setParams({ [name]: value })}
+          />
         </>
       }
     >

@@ -13,7 +13,7 @@ import { createStyles } from '@/hooks/useTheme';
 import { getAxisTicks } from '@/lib/chartAxis';
 import { formatDate } from '@/lib/dates';
 import { formatCount, formatNumber } from '@/lib/text';
-import { PeriodPicker, type PeriodDays } from './PeriodPicker';
+import { PeriodPicker, usePeriodParam } from './PeriodPicker';
 
 type DailyViews = Schemas['DailyViews'];
 
@@ -80,7 +80,7 @@ function Bars({ days, hoveredDay, onHover }: BarsProps): ReactNode {
 }
 
 export function DailyViewsChart(): ReactNode {
-  const [period, setPeriod] = useState<PeriodDays>('30');
+  const [period, setPeriod] = usePeriodParam();
   const [hoveredDay, setHoveredDay] = useState<DailyViews | null>(null);
   const query = useDailyViews(period);
 

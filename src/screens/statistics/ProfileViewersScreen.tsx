@@ -1,7 +1,7 @@
 import Building from 'lucide-react-native/icons/building';
 import Eye from 'lucide-react-native/icons/eye';
 import MessageSquare from 'lucide-react-native/icons/message-square';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Schemas } from '@/api/types';
 import { CompanyLink } from '@/components/companies/CompanyIdentity';
@@ -21,7 +21,7 @@ import { useProfileViewers } from '@/hooks/useProfileViews';
 import { getThreadHref } from '@/lib/conversationId';
 import { formatAge } from '@/lib/dates';
 import { formatCount } from '@/lib/text';
-import { PeriodPicker, type PeriodDays } from './PeriodPicker';
+import { PeriodPicker, usePeriodParam } from './PeriodPicker';
 import { StatTile } from './StatTile';
 
 const TITLE = 'Profile Viewers';
@@ -62,7 +62,7 @@ function ViewerRow({ viewer }: { viewer: Schemas['ProfileViewer'] }): ReactNode 
 }
 
 function ProfileViewers(): ReactNode {
-  const [period, setPeriod] = useState<PeriodDays>('30');
+  const [period, setPeriod] = usePeriodParam();
   const viewers = useProfileViewers(period);
   const totals = viewers.query.data?.pages[0]?.totals;
 

@@ -1,6 +1,11 @@
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { useRef, useState, type ReactNode } from 'react';
-import { useWindowDimensions, type TextInput, type TextInputKeyPressEvent } from 'react-native';
+import {
+  useWindowDimensions,
+  type TextInput,
+  type TextInputKeyPressEvent,
+  type TextInputScrollEvent,
+} from 'react-native';
 import { Field } from '@/components/ui/Field';
 import { LengthCounter } from '@/components/ui/FormTextField';
 import { Row } from '@/components/ui/Stack';
@@ -25,7 +30,19 @@ interface KeyEvent {
   metaKey?: boolean;
 }
 
-export function BodyField({ editor }: { editor: ArticleEditor }): ReactNode {
+/** In a browser, the scroll event of a text input has no `contentOffset`, only its element. */
+function getScrollRatio({ target }: TextInputScrollEvent): number {
+  const { scrollTop, scrollHeight, clientHeight } = target as unknown as HTMLTextAreaElement;
+  return scrollTop / Math.max(1, scrollHeight - clientHeight);
+}
+
+export interface BodyFieldProps {
+  editor: ArticleEditor;
+  /** Reports the part of the article that is being worked on, from 0 (start) to 1 (end). */
+  onPositionChange?(ratio: number): void;
+}
+
+export function BodyField({ editor, onPositionChange }: BodyFieldProps): ReactNode {
   const styles = useStyles();
   const { bodyMd } = editor.content;
   const isSaving = editor.pendingAction !== null;
@@ -35,13 +52,20 @@ export function BodyField({ editor }: { editor: ArticleEditor }): ReactNode {
   // Set only by the toolbar: a selection that is always controlled disturbs typing.
   const [requestedSelection, setRequestedSelection] = useState<Selection>();
 
+  function changeBody(text: string): void {
+    // An edit leaves the text after the selection as it was.
+    const trailingLength = editor.getContent().bodyMd.length - currentSelection.current.end;
+    onPositionChange?.(1 - trailingLength / Math.max(1, text.length));
+    editor.changeContent({ bodyMd: text });
+  }
+
   function applyFormat(format: Format): void {
     const { text, selection } = format({
       text: editor.getContent().bodyMd,
       selection: currentSelection.current,
     });
     inputRef.current?.focus();
-    editor.changeContent({ bodyMd: text });
+    changeBody(text);
     currentSelection.current = selection;
     setRequestedSelection(selection);
   }
@@ -89,7 +113,8 @@ export function BodyField({ editor }: { editor: ArticleEditor }): ReactNode {
         multiline
         readOnly={isSaving}
         value={bodyMd}
-        onChangeText={(text) => editor.changeContent({ bodyMd: text })}
+        onChangeText={changeBody}
+        onScroll={(event) => onPositionChange?.(getScrollRatio(event))}
         onKeyPress={applyShortcut}
         selection={requestedSelection}
         onSelectionChange={({ nativeEvent }) => {

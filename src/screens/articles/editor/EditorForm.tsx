@@ -5,11 +5,11 @@ import { LengthCounter } from '@/components/ui/FormTextField';
 import { Notice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Stack';
 import { TextField } from '@/components/ui/TextField';
-import { ARTICLE_LIMITS, type ArticleEditor } from '@/hooks/useArticleEditor';
-import { BodyField } from './BodyField';
+import { ARTICLE_LIMITS } from '@/hooks/useArticleEditor';
+import { BodyField, type BodyFieldProps } from './BodyField';
 import { CoverField } from './CoverField';
 
-export function EditorForm({ editor }: { editor: ArticleEditor }): ReactNode {
+export function EditorForm({ editor, onPositionChange }: BodyFieldProps): ReactNode {
   const { title } = editor.content;
   return (
     <Column gap="lg">
@@ -17,10 +17,14 @@ export function EditorForm({ editor }: { editor: ArticleEditor }): ReactNode {
         <Notice
           tone="warning"
           icon={TriangleAlert}
-          title="Another admin changed this article"
-          message="Nothing was overwritten. Your changes are still below."
+          title="This article has a newer version"
+          message="It was saved by another admin or in another window. Nothing was overwritten, and your changes are still below."
         >
-          <Button label="Load their version" variant="secondary" onPress={editor.discardChanges} />
+          <Button
+            label="Load the newer version"
+            variant="secondary"
+            onPress={editor.discardChanges}
+          />
           <Button
             label="Replace it with mine"
             variant="secondary"
@@ -28,18 +32,20 @@ export function EditorForm({ editor }: { editor: ArticleEditor }): ReactNode {
           />
         </Notice>
       )}
-      <TextField
-        label="Title"
-        labelAccessory={<LengthCounter text={title} maxLength={ARTICLE_LIMITS.title.maxLength} />}
-        placeholder="What is it about?"
-        autoFocus={title === ''}
-        readOnly={editor.pendingAction !== null}
-        value={title}
-        onChangeText={(text) => editor.changeContent({ title: text })}
-        error={editor.errors.title}
-      />
-      <CoverField editor={editor} />
-      <BodyField editor={editor} />
+      <Column gap="lg" onFocus={() => onPositionChange?.(0)}>
+        <TextField
+          label="Title"
+          labelAccessory={<LengthCounter text={title} maxLength={ARTICLE_LIMITS.title.maxLength} />}
+          placeholder="What is it about?"
+          autoFocus={title === ''}
+          readOnly={editor.pendingAction !== null}
+          value={title}
+          onChangeText={(text) => editor.changeContent({ title: text })}
+          error={editor.errors.title}
+        />
+        <CoverField editor={editor} />
+      </Column>
+      <BodyField editor={editor} onPositionChange={onPositionChange} />
     </Column>
   );
 }

@@ -8,7 +8,7 @@ export type Membership = Schemas['Membership'];
 export const MEMBERSHIP_CHANGES: Resource[] = ['account', 'memberships', 'companies'];
 export const MEMBERSHIP_EXISTS_MESSAGE =
   'You already belong to a company, or have asked to join one.';
-const LAST_ADMIN_MESSAGE = 'A company needs an admin. Make someone else an admin first.';
+export const LAST_ADMIN_MESSAGE = 'A company needs an admin. Make someone else an admin first.';
 
 /** The members or the join requests of the admin's company that match `query`. */
 export function useMemberships(status: 'active' | 'pending', query = ''): ApiList<Membership> {

@@ -11,6 +11,7 @@ import {
   submitSignIn,
   waitUntilStored,
 } from '../support/app';
+import { interceptRequests } from '../support/connection';
 
 const NEW_PASSWORD = 'a new long passphrase';
 const MEMBER_PAGE_SIZE = 100;
@@ -74,6 +75,53 @@ test('the reset form starts with the address typed on Sign in', async () => {
   expect(await screen.findByText(/If ana\+fair@example.com has an account/)).toBeOnTheScreen();
 });
 
+test("Sign in links to the operator's support", async () => {
+  await renderApp({ path: '/sign-in' });
+
+  expect(await screen.findByRole('link', { name: 'Support' })).toBeOnTheScreen();
+});
+
+test('a user whose account fails to load can sign out', async () => {
+  interceptRequests((request, sendRequest) =>
+    request.url.endsWith('/me')
+      ? Response.json({ status: 500, code: 'internal_error' }, { status: 500 })
+      : sendRequest(),
+  );
+  await renderApp({ user: await createUser() });
+
+  await press('Sign out');
+  await press('Sign out');
+
+  expect(await screen.findByRole('heading', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
+describe('changing an unverified email', () => {
+  async function submitEmailChange(email) {
+    const user = await createUser();
+    await renderApp({ user, path: '/settings' });
+    await press('Change email', 'link');
+    await fillIn('Work email', email);
+    await fillIn('Your password', user.password);
+    await press('Change email');
+  }
+
+  test('Settings shows the new address', async () => {
+    const email = `${randomUUID()}@example.com`;
+
+    await submitEmailChange(email);
+
+    expect(await screen.findByText(email)).toBeOnTheScreen();
+  });
+
+  test('the address of another account is reported beside its field', async () => {
+    await submitEmailChange((await createUser()).email);
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(
+      'This email already has an account.',
+    );
+  });
+});
+
 describe('links from email', () => {
   test('the link that Settings sends verifies the address', async () => {
     const user = await createUser();
@@ -101,6 +149,14 @@ describe('links from email', () => {
     await press('Set password');
 
     expect(await screen.findByRole('link', { name: 'Request a new link' })).toBeOnTheScreen();
+  });
+
+  test('an invalid reset link leads a signed-in user to "Forgot password?"', async () => {
+    await renderApp({ user: await createUser(), path: '/reset-password' });
+
+    await press('Request a new link', 'link');
+
+    expect(await screen.findByRole('button', { name: 'Forgot password?' })).toBeOnTheScreen();
   });
 
   test('a reset on a signed-in phone leads through Sign in with the new password', async () => {

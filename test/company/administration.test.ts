@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
-import { createCompany, createMember, createUser, listEmails, requestAs } from '../../dev/testData';
+import { waitForEmailLink } from '../../dev/emailLinks';
+import { createCompany, createMember, createUser, requestAs } from '../../dev/testData';
 import { fillIn, press, renderApp, submitSignIn } from '../support/app';
 
 const EMPTY_FEED_TEXT = 'Link with companies to see their updates';
@@ -21,7 +22,7 @@ async function setSwitch(label, value) {
 async function sendInvitation(email) {
   const { admin } = await createCompany();
   await requestAs(admin, 'POST', '/invitations', { email });
-  return waitFor(async () => (await listEmails(email))[0].text.match(/\/invitation\?token=\S+/)[0]);
+  return waitForEmailLink(email, '/invitation');
 }
 
 describe('join requests', () => {
@@ -61,7 +62,27 @@ describe('members', () => {
     await waitFor(async () => expect(await getMembership(member)).toMatchObject(expectedValues));
   });
 
-  test('the last admin who wants to leave is led to Members', async () => {
+  test('a search narrows Members', async () => {
+    const { admin } = await createTeam();
+    await renderApp({ user: admin, path: '/company-admin/members' });
+    await screen.findByText(/\(you\)/);
+
+    await fillIn('Search members', 'berg');
+
+    await waitFor(() => expect(screen.queryByText(/\(you\)/)).not.toBeOnTheScreen());
+    expect(screen.getByText('Jo Berg')).toBeOnTheScreen();
+  });
+
+  test('the last admin is told why the Admin switch is locked', async () => {
+    const { admin } = await createTeam();
+    await renderApp({ user: admin, path: '/company-admin/members' });
+
+    await press(/\(you\)/);
+
+    expect(await screen.findByText(/Make someone else an admin first/)).toBeOnTheScreen();
+  });
+
+  test('the last admin who tries to leave is led to Members', async () => {
     const { admin } = await createTeam();
     await renderApp({ user: admin, path: '/company-admin' });
 
@@ -71,7 +92,7 @@ describe('members', () => {
     expect(await screen.findByRole('heading', { name: 'Members' })).toBeOnTheScreen();
   });
 
-  test('the only member who wants to leave is led to Invitations', async () => {
+  test('the only member who tries to leave is led to Invitations', async () => {
     const { admin } = await createCompany();
     await renderApp({ user: admin, path: '/settings' });
 
@@ -99,6 +120,26 @@ describe('members', () => {
     await requestAs(admin, 'DELETE', `/memberships/${member.membershipId}`);
 
     expect(await screen.findByText(`An admin removed you from ${company.name}.`)).toBeOnTheScreen();
+  });
+});
+
+describe('Team', () => {
+  test('marks an admin', async () => {
+    const { member } = await createTeam();
+
+    await renderApp({ user: member, path: '/company-admin' });
+
+    expect(await screen.findByText('Admin')).toBeOnTheScreen();
+  });
+
+  test('a search without a match leads back to everyone', async () => {
+    const { member } = await createTeam();
+    await renderApp({ user: member, path: '/company-admin' });
+    await fillIn('Search members', 'nobody');
+
+    await press('Show everyone');
+
+    expect(await screen.findByText('Jo Berg (you)')).toBeOnTheScreen();
   });
 });
 
@@ -166,6 +207,14 @@ describe('invitations', () => {
     await press('Accept invitation');
 
     expect(await screen.findByText(EMPTY_FEED_TEXT)).toBeOnTheScreen();
+  });
+
+  test('Sign up names the invitation as the next step', async () => {
+    await renderApp({ path: await sendInvitation(`${randomUUID()}@example.com`) });
+
+    await press('Create an account');
+
+    expect(await screen.findByText('Next, you’ll accept your invitation.')).toBeOnTheScreen();
   });
 
   test('Sign in starts with the invited address', async () => {

@@ -167,6 +167,24 @@ test('a company of the same name can still be created', async () => {
   expect(company.id).not.toBe(existingCompany.id);
 });
 
+test('a search that finds only similar names offers to create the company', async () => {
+  await createCompany({ name: createUniqueName('Quellwerk') });
+  await renderApp({ user: await createUser(), path: '/setup/join' });
+  await fillIn('Company name', 'Quelwerk');
+  await screen.findByText(/These names are similar/);
+
+  await press('Create a company', 'link');
+
+  await screen.findByRole('heading', { name: 'Create a company' });
+  expect(screen.getByLabelText('Company name')).toHaveDisplayValue('Quelwerk');
+});
+
+test('Pending approval names the support address for a company without an admin', async () => {
+  await openPendingApproval();
+
+  expect(await screen.findByText(/only admin left the company\? Write to \S+@/)).toBeOnTheScreen();
+});
+
 test('withdrawing returns to Company Setup, which says so', async () => {
   const { company } = await openPendingApproval();
 

@@ -55,6 +55,15 @@ export const scenes: Scene[] = [
   },
   { name: 'accounts-sign-out', path: '/settings', interact: clickControl('button', 'Sign out') },
   { name: 'accounts-profile', path: '/settings/profile' },
+  { name: 'accounts-email', user: () => createUser(), path: '/settings/email' },
+  {
+    name: 'accounts-load-failure',
+    path: '/',
+    prepare: (page) =>
+      page.route('**/me', (route) =>
+        route.fulfill({ status: 500, json: { status: 500, code: 'internal_error' } }),
+      ),
+  },
   { name: 'accounts-password', path: '/settings/password' },
   { name: 'accounts-delete-sole-member', user: createSoleMember, path: '/settings/delete-account' },
   {

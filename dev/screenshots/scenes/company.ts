@@ -98,7 +98,30 @@ export const scenes: Scene[] = [
       await page.getByRole('button', { name: /·/ }).first().waitFor();
     },
   },
+  {
+    name: 'company-join-similar',
+    user: NEW_USER_EMAIL,
+    path: '/setup/join',
+    async interact(page) {
+      await page.getByLabel('Company name').fill('Nordvell');
+      await page.getByText('These names are similar').waitFor();
+    },
+  },
+  {
+    name: 'company-join-request',
+    user: NEW_USER_EMAIL,
+    path: '/setup/join',
+    async interact(page) {
+      await page.getByLabel('Company name').fill('Nordwell');
+      await clickButton(page, /Nordwell Pumps/);
+    },
+  },
   { name: 'company-admin', path: '/company-admin' },
+  {
+    name: 'company-admin-reject',
+    path: '/company-admin',
+    interact: (page) => clickButton(page, /^Reject/),
+  },
   { name: 'company-admin-new', user: createAdmin, path: '/company-admin' },
   { name: 'company-admin-profile', path: '/company-admin/profile' },
   {
@@ -114,6 +137,23 @@ export const scenes: Scene[] = [
     name: 'company-admin-member',
     path: '/company-admin/members',
     interact: (page) => clickButton(page, /sales@/),
+  },
+  {
+    name: 'company-admin-member-last-admin',
+    user: createAdmin,
+    path: '/company-admin/members',
+    async interact(page) {
+      await clickButton(page, /\(you\)/);
+      await page.getByText('A company needs an admin').waitFor();
+    },
+  },
+  {
+    name: 'company-admin-members-no-match',
+    path: '/company-admin/members',
+    async interact(page) {
+      await page.getByLabel('Search members').fill('xyz');
+      await page.getByText('No members found').waitFor();
+    },
   },
   {
     name: 'company-admin-invitations',

@@ -61,14 +61,13 @@ export function SupportLinkRows(): ReactNode {
   );
 }
 
-export function SupportLinkFooter(): ReactNode {
+export function SupportLinkFooter({ note }: { note?: string }): ReactNode {
   const links = useConfiguredLinks();
-  const hasTerms = Boolean(useSupportLinks().data?.termsUrl);
   return (
     <Column>
-      {hasTerms && (
+      {note !== undefined && (
         <Text variant="caption" color="mutedText" isCentered>
-          By creating an account you accept the terms of service.
+          {note}
         </Text>
       )}
       <Row justify="center" wraps>

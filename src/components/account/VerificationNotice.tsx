@@ -23,6 +23,7 @@ export function VerificationNotice(): ReactNode {
         isLoading={resend.isPending}
         onPress={() => resend.run()}
       />
+      <Button label="Change email" variant="ghost" href="/settings/email" />
     </Notice>
   );
 }

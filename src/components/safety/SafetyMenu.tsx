@@ -41,7 +41,6 @@ function isOwnSubject({ subject, company, user }: SafetyOptions, member: Current
   return user?.id === member.user.id;
 }
 
-/** The open menu of `SafetyMenu`, for a caller that opens it another way, such as by a long press. */
 function SafetySheet({ onClose, ...options }: SafetyOptions & { onClose(): void }): ReactNode {
   const { subject, company, user } = options;
   const member = useMember();

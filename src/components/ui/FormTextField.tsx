@@ -10,7 +10,7 @@ import { countCodePoints, formatNumber } from '@/lib/text';
 import { Text } from './Text';
 import { TextField, type TextFieldProps } from './TextField';
 
-interface FormTextFieldProps<Values extends FieldValues> extends Omit<
+export interface FormTextFieldProps<Values extends FieldValues> extends Omit<
   TextFieldProps,
   'value' | 'onChangeText' | 'error'
 > {
@@ -20,13 +20,6 @@ interface FormTextFieldProps<Values extends FieldValues> extends Omit<
   limits: TextLimits;
   hasCounter?: boolean;
 }
-
-export const EMAIL_INPUT_PROPS = {
-  inputMode: 'email',
-  autoComplete: 'email',
-  autoCapitalize: 'none',
-  autoCorrect: false,
-} as const;
 
 export function LengthCounter({ text, maxLength }: { text: string; maxLength: number }): ReactNode {
   const length = countCodePoints(text);

@@ -2,10 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { FIELD_LIMITS } from '@/api/generated/constants';
+import { EmailField } from '@/components/account/EmailField';
 import { AuthScreen } from '@/components/auth/AuthScreen';
 import { Button } from '@/components/ui/Button';
-import { EMAIL_INPUT_PROPS, FormTextField } from '@/components/ui/FormTextField';
 import { Notice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Stack';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
@@ -42,12 +41,10 @@ export function ForgotPasswordScreen(): ReactNode {
 
   return (
     <AuthScreen title="Reset your password" subtitle="We’ll email you a link to set a new one.">
-      <FormTextField
-        {...EMAIL_INPUT_PROPS}
+      <EmailField
         control={form.control}
         name="email"
         label="Email"
-        limits={FIELD_LIMITS.PasswordResetRequest.email}
         returnKeyType="send"
         onSubmitEditing={submit}
       />

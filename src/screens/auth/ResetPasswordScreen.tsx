@@ -8,6 +8,28 @@ import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Stack';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useConfirmPasswordReset } from '@/hooks/usePasswords';
+import { useSessionStore } from '@/store/session';
+
+function InvalidLinkScreen(): ReactNode {
+  // The reset form is for signed-out users. The others request their link in Change password.
+  const isSignedIn = useSessionStore((state) => state.userId !== null);
+  return (
+    <AuthScreen title="This link no longer works" subtitle="A reset link works once, for one hour.">
+      <Column gap="sm">
+        <Button
+          label="Request a new link"
+          size="large"
+          href={isSignedIn ? '/settings/password' : '/forgot-password'}
+        />
+        <Button
+          label={isSignedIn ? 'Open Firmkin' : 'Back to sign in'}
+          variant="ghost"
+          href={isSignedIn ? '/' : '/sign-in'}
+        />
+      </Column>
+    </AuthScreen>
+  );
+}
 
 export function ResetPasswordScreen(): ReactNode {
   const { token = '' } = useLocalSearchParams<{ token?: string }>();
@@ -37,19 +59,7 @@ export function ResetPasswordScreen(): ReactNode {
     );
   }
 
-  if (status === 'invalid') {
-    return (
-      <AuthScreen
-        title="This link no longer works"
-        subtitle="A reset link works once, for one hour."
-      >
-        <Column gap="sm">
-          <Button label="Request a new link" size="large" href="/forgot-password" />
-          <Button label="Back to sign in" variant="ghost" href="/sign-in" />
-        </Column>
-      </AuthScreen>
-    );
-  }
+  if (status === 'invalid') return <InvalidLinkScreen />;
 
   return (
     <AuthScreen title="Set a new password" subtitle="This signs you out on every device.">

@@ -1,18 +1,17 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { FIELD_LIMITS } from '@/api/generated/constants';
+import { CurrentPasswordField } from '@/components/account/CurrentPasswordField';
+import { EmailField } from '@/components/account/EmailField';
+import { SupportLinkFooter } from '@/components/account/SupportLinks';
 import { AuthScreen } from '@/components/auth/AuthScreen';
 import { Button } from '@/components/ui/Button';
-import { EMAIL_INPUT_PROPS, FormTextField } from '@/components/ui/FormTextField';
 import { Notice } from '@/components/ui/Notice';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useSignIn } from '@/hooks/useSession';
 import { useSessionStore } from '@/store/session';
-
-const LIMITS = FIELD_LIMITS.SignInRequest;
 
 export function SignInScreen(): ReactNode {
   const hasExpired = useSessionStore((state) => state.endReason === 'expired');
@@ -35,23 +34,16 @@ export function SignInScreen(): ReactNode {
         <Notice message="Your sign-in has expired. Sign in to continue where you were." />
       )}
       <Column gap="lg">
-        <FormTextField
-          {...EMAIL_INPUT_PROPS}
+        <EmailField
           control={form.control}
           name="email"
           label="Email"
-          limits={LIMITS.email}
-          returnKeyType="next"
-          submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('password')}
         />
-        <FormTextField
+        <CurrentPasswordField
           control={form.control}
           name="password"
           label="Password"
-          limits={LIMITS.password}
-          secureTextEntry
-          autoComplete="current-password"
           returnKeyType="go"
           onSubmitEditing={submit}
         />
@@ -70,6 +62,7 @@ export function SignInScreen(): ReactNode {
           <Button label="Create an account" variant="ghost" href="/sign-up" />
         </Row>
       </Column>
+      <SupportLinkFooter />
     </AuthScreen>
   );
 }

@@ -1,50 +1,57 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { FIELD_LIMITS } from '@/api/generated/constants';
 import type { Schemas } from '@/api/types';
 import { DisplayNameField } from '@/components/account/DisplayNameField';
+import { EmailField } from '@/components/account/EmailField';
 import { NewPasswordField } from '@/components/account/NewPasswordField';
 import { SupportLinkFooter } from '@/components/account/SupportLinks';
 import { AuthScreen } from '@/components/auth/AuthScreen';
 import { Button } from '@/components/ui/Button';
-import { EMAIL_INPUT_PROPS, FormTextField } from '@/components/ui/FormTextField';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useSignUp } from '@/hooks/useSession';
+import { useSupportLinks } from '@/hooks/useSupportLinks';
+import { useSessionStore } from '@/store/session';
 import { showSnackbar } from '@/store/snackbar';
 
-const LIMITS = FIELD_LIMITS.SignUpRequest;
+const TERMS_NOTE = 'By creating an account you accept the terms of service.';
 
 export function SignUpScreen(): ReactNode {
   const { email = '' } = useLocalSearchParams<{ email?: string }>();
   const form = useForm({ defaultValues: { displayName: '', email, password: '' } });
   const typedEmail = useWatch({ control: form.control, name: 'email' });
+  const isInvited = useSessionStore((state) => state.returnHref?.startsWith('/invitation'));
+  const hasTerms = Boolean(useSupportLinks().data?.termsUrl);
   const signUp = useSignUp();
   const { submit, isSubmitting } = useFormSubmit(form, createAccount, { email_taken: 'email' });
 
   async function createAccount(values: Schemas['SignUpRequest']): Promise<void> {
     await signUp.runAsync(values);
-    showSnackbar(`We’ve sent a verification link to ${values.email.trim()}.`);
+    // Accepting an invitation verifies the address, so the link is of no use to an invitee.
+    if (!isInvited) showSnackbar(`We’ve sent a verification link to ${values.email.trim()}.`);
   }
 
   return (
-    <AuthScreen title="Create your account" subtitle="Next, you’ll create your company or join it.">
+    <AuthScreen
+      title="Create your account"
+      subtitle={
+        isInvited
+          ? 'Next, you’ll accept your invitation.'
+          : 'Next, you’ll create your company or join it.'
+      }
+    >
       <Column gap="lg">
         <DisplayNameField
           control={form.control}
           name="displayName"
           onSubmitEditing={() => form.setFocus('email')}
         />
-        <FormTextField
-          {...EMAIL_INPUT_PROPS}
+        <EmailField
           control={form.control}
           name="email"
           label="Work email"
-          limits={LIMITS.email}
-          returnKeyType="next"
-          submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('password')}
         />
         <NewPasswordField
@@ -67,7 +74,7 @@ export function SignUpScreen(): ReactNode {
           />
         </Row>
       </Column>
-      <SupportLinkFooter />
+      <SupportLinkFooter note={hasTerms ? TERMS_NOTE : undefined} />
     </AuthScreen>
   );
 }

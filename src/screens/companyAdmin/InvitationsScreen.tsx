@@ -3,13 +3,12 @@ import MailPlus from 'lucide-react-native/icons/mail-plus';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { FIELD_LIMITS } from '@/api/generated/constants';
+import { EmailField } from '@/components/account/EmailField';
 import { FeatureGate } from '@/components/navigation/FeatureGate';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { EMAIL_INPUT_PROPS, FormTextField } from '@/components/ui/FormTextField';
 import { Icon } from '@/components/ui/Icon';
 import { PagedList } from '@/components/ui/PagedList';
 import { SectionTitle } from '@/components/ui/RowGroup';
@@ -42,15 +41,13 @@ function InvitationForm(): ReactNode {
 
   return (
     <Card gap="lg">
-      <FormTextField
-        {...EMAIL_INPUT_PROPS}
+      <EmailField
         autoComplete="off"
         control={form.control}
         name="email"
         label="Colleague’s email"
         placeholder="name@company.com"
         hint="They join as a member without another approval. The link works once, for 7 days."
-        limits={FIELD_LIMITS.CreateInvitationRequest.email}
         returnKeyType="send"
         onSubmitEditing={submit}
       />

@@ -8,7 +8,13 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Row } from '@/components/ui/Stack';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useMember } from '@/hooks/useAccount';
-import { useEndMembership, useUpdateMembership, type Membership } from '@/hooks/useMemberships';
+import { useDeletionPreview } from '@/hooks/useAccountSettings';
+import {
+  LAST_ADMIN_MESSAGE,
+  useEndMembership,
+  useUpdateMembership,
+  type Membership,
+} from '@/hooks/useMemberships';
 import { showSnackbar } from '@/store/snackbar';
 import { PersonIdentity } from './PersonIdentity';
 
@@ -23,6 +29,8 @@ export function MemberSheet({
 }): ReactNode {
   const { id, user } = membership;
   const isOwn = useMember().membership.id === id;
+  const companyEffect = useDeletionPreview().data?.companyEffect ?? 'none';
+  const isLastAdmin = isOwn && companyEffect !== 'none';
   const [confirmation, setConfirmation] = useState<'removal' | 'ownDemotion' | null>(null);
   const [lastChange, setLastChange] = useState<MembershipChange>({});
   const update = useUpdateMembership(id);
@@ -33,6 +41,8 @@ export function MemberSheet({
     : membership;
 
   function applyChange(change: MembershipChange, onSuccess?: () => void): void {
+    // The switches stay enabled meanwhile, since a disabled one loses the keyboard focus.
+    if (update.isPending) return;
     setLastChange(change);
     update.run(change, onSuccess);
   }
@@ -79,19 +89,18 @@ export function MemberSheet({
       <Row>
         <PersonIdentity user={user} />
       </Row>
-      <RowGroup>
+      <RowGroup footer={isLastAdmin ? LAST_ADMIN_MESSAGE : undefined}>
         <SwitchRow
           label="Admin"
           description="Edits the profile, manages members, answers link requests and publishes"
           value={role === 'admin'}
-          disabled={update.isPending}
+          disabled={isLastAdmin}
           onChange={setAdminRole}
         />
         <SwitchRow
           label="Decision maker"
           description="Listed first on your profile, for other companies to contact"
           value={isDecisionMaker}
-          disabled={update.isPending}
           onChange={(value) => applyChange({ isDecisionMaker: value })}
         />
       </RowGroup>

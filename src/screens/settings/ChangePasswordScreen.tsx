@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { FIELD_LIMITS } from '@/api/generated/constants';
+import { CurrentPasswordField } from '@/components/account/CurrentPasswordField';
 import { NewPasswordField } from '@/components/account/NewPasswordField';
 import { Button } from '@/components/ui/Button';
-import { FormTextField } from '@/components/ui/FormTextField';
 import { goBack, Screen, ScreenScroll } from '@/components/ui/Screen';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -32,13 +31,10 @@ export function ChangePasswordScreen(): ReactNode {
           You stay signed in here, and are signed out on every other device.
         </Text>
         <Column gap="lg">
-          <FormTextField
+          <CurrentPasswordField
             control={form.control}
             name="currentPassword"
             label="Current password"
-            limits={FIELD_LIMITS.ChangePasswordRequest.currentPassword}
-            secureTextEntry
-            autoComplete="current-password"
             returnKeyType="next"
             submitBehavior="submit"
             onSubmitEditing={() => form.setFocus('newPassword')}

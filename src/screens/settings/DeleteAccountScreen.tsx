@@ -4,10 +4,9 @@ import Trash from 'lucide-react-native/icons/trash';
 import UserCog from 'lucide-react-native/icons/user-cog';
 import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { FIELD_LIMITS } from '@/api/generated/constants';
 import type { Schemas } from '@/api/types';
+import { CurrentPasswordField } from '@/components/account/CurrentPasswordField';
 import { Button } from '@/components/ui/Button';
-import { FormTextField } from '@/components/ui/FormTextField';
 import { Notice } from '@/components/ui/Notice';
 import { QueryView } from '@/components/ui/QueryView';
 import { ListRow, RowGroup } from '@/components/ui/RowGroup';
@@ -67,13 +66,10 @@ function DeletionForm({ companyEffect }: Schemas['DeletionPreview']): ReactNode 
           />
         </Column>
       )}
-      <FormTextField
+      <CurrentPasswordField
         control={form.control}
         name="password"
         label="Your password"
-        limits={FIELD_LIMITS.DeleteAccountRequest.password}
-        secureTextEntry
-        autoComplete="current-password"
         returnKeyType="done"
       />
       <Column gap="sm">

@@ -8,12 +8,12 @@ import Star from 'lucide-react-native/icons/star';
 import Trash from 'lucide-react-native/icons/trash';
 import UserX from 'lucide-react-native/icons/user-x';
 import { use, useState, type ReactNode } from 'react';
+import { SignOutSheet } from '@/components/account/SignOutSheet';
 import { SupportLinkRows } from '@/components/account/SupportLinks';
 import { VerificationNotice } from '@/components/account/VerificationNotice';
 import { LeaveCompanyRow } from '@/components/companies/LeaveCompanyRow';
 import { CompanyLogo, UserAvatar } from '@/components/ui/Avatar';
 import { TouchableCard } from '@/components/ui/Card';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow, RowGroup, SectionTitle } from '@/components/ui/RowGroup';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
@@ -21,7 +21,6 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { MemberContext, useAccount, type CurrentMember } from '@/hooks/useAccount';
-import { useSignOut } from '@/hooks/useSession';
 import { usePreferencesStore } from '@/store/preferences';
 
 const THEME_OPTIONS = [
@@ -89,19 +88,10 @@ function ThemeSection(): ReactNode {
 
 function SignOutRow(): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
-  const signOut = useSignOut();
   return (
     <>
       <ListRow icon={LogOut} label="Sign out" onPress={() => setIsConfirming(true)} />
-      <ConfirmSheet
-        title="Sign out?"
-        message="Unsent messages and unsaved drafts on this device will be deleted."
-        confirmLabel="Sign out"
-        isOpen={isConfirming}
-        isLoading={signOut.isPending}
-        onConfirm={() => signOut.run()}
-        onClose={() => setIsConfirming(false)}
-      />
+      {isConfirming && <SignOutSheet onClose={() => setIsConfirming(false)} />}
     </>
   );
 }
@@ -122,6 +112,7 @@ export function SettingsScreen(): ReactNode {
             icon={user.isEmailVerified ? MailCheck : Mail}
             label={user.isEmailVerified ? 'Verified email' : 'Email'}
             description={user.email}
+            href={user.isEmailVerified ? undefined : '/settings/email'}
           />
           <ListRow icon={KeyRound} label="Change password" href="/settings/password" />
           <ListRow icon={Bell} label="Notification preferences" href="/settings/notifications" />

@@ -5,9 +5,11 @@ import { useState, type ReactNode } from 'react';
 import { FIELD_LIMITS } from '@/api/generated/constants';
 import type { CompanySummary } from '@/api/types';
 import { CompanyIdentity } from '@/components/companies/CompanyIdentity';
+import { Button } from '@/components/ui/Button';
 import { TouchableCard } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
+import { Notice } from '@/components/ui/Notice';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
@@ -28,6 +30,10 @@ export function JoinCompanyScreen(): ReactNode {
   const [selectedCompany, setSelectedCompany] = useState<CompanySummary | null>(null);
   const query = useDebouncedValue(text.trim());
   const results = useCompanySearch({ query, scope: 'name' });
+  const createAction = {
+    label: 'Create a company',
+    href: `/setup/create?name=${encodeURIComponent(query)}`,
+  };
 
   return (
     <Screen
@@ -54,6 +60,13 @@ export function JoinCompanyScreen(): ReactNode {
       ) : (
         <PagedList
           list={results}
+          header={
+            results.items[0]?.isApproximate && (
+              <Notice message="No company has that name. These names are similar.">
+                <Button {...createAction} variant="secondary" />
+              </Notice>
+            )
+          }
           keyExtractor={(company) => company.id}
           renderItem={(company) => (
             <TouchableCard onPress={() => setSelectedCompany(company)}>
@@ -68,10 +81,7 @@ export function JoinCompanyScreen(): ReactNode {
               icon={SearchX}
               title="No company by that name"
               message="Check the spelling, or be the first to bring it to Firmkin."
-              action={{
-                label: 'Create a company',
-                href: `/setup/create?name=${encodeURIComponent(query)}`,
-              }}
+              action={createAction}
             />
           }
         />

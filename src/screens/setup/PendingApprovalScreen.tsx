@@ -10,7 +10,9 @@ import { Chip } from '@/components/ui/Chip';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { useEndMembership } from '@/hooks/useMemberships';
+import { useSupportLinks } from '@/hooks/useSupportLinks';
 import { formatMoment } from '@/lib/dates';
 import { AccountFooter } from './AccountFooter';
 
@@ -20,6 +22,7 @@ export function PendingApprovalScreen({
   membership: Schemas['OwnMembership'];
 }): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
+  const supportEmail = useSupportLinks().data?.supportEmail;
   const endMembership = useEndMembership();
 
   return (
@@ -39,6 +42,11 @@ export function PendingApprovalScreen({
             label={`Requested ${formatMoment(membership.createdAt)}`}
           />
         </Row>
+        {Boolean(supportEmail) && (
+          <Text variant="small" color="mutedText" selectable>
+            Has its only admin left the company? Write to {supportEmail}.
+          </Text>
+        )}
       </Card>
       <VerificationNotice />
       <Button

@@ -1,7 +1,6 @@
 import { Redirect, Stack } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { RedirectAndRemember } from '@/components/navigation/redirects';
-import { ErrorState } from '@/components/ui/EmptyState';
 import { Column, Row } from '@/components/ui/Stack';
 import {
   AccountContext,
@@ -14,6 +13,7 @@ import { useLayout } from '@/hooks/useLayout';
 import { useSocketConnection } from '@/hooks/useSocketConnection';
 import { useSessionStore } from '@/store/session';
 import { trackMembership, useLoadedAccountStore } from '@/store/sessionLifecycle';
+import { AccountErrorScreen } from './AccountErrorScreen';
 import { LoadingScreen } from './LoadingScreen';
 import { MemberServices } from './MemberServices';
 import { Sidebar } from './Sidebar';
@@ -35,16 +35,12 @@ export function AuthenticatedLayout(): ReactNode {
 }
 
 function AccountLoader(): ReactNode {
-  const { data: account, error, refetch } = useAccountQuery();
+  const query = useAccountQuery();
   useSocketConnection();
 
-  if (account) return <AccountShell account={account} />;
-  if (!error) return <LoadingScreen />;
-  return (
-    <Column isFlexible justify="center">
-      <ErrorState error={error} onRetry={refetch} />
-    </Column>
-  );
+  if (query.data) return <AccountShell account={query.data} />;
+  // A retry clears `error`, and must not close the sheet of the error screen.
+  return query.errorUpdateCount > 0 ? <AccountErrorScreen query={query} /> : <LoadingScreen />;
 }
 
 function AccountShell({ account }: { account: Account }): ReactNode {

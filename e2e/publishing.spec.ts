@@ -122,6 +122,19 @@ test('a column heading sorts the statistics, also by keyboard', async ({ openAs 
   ]);
 });
 
+test('the arrow keys select a day of the chart', async ({ openAs }) => {
+  const [{ admin }, reader] = [await createCompany(), await createCompany()];
+  const { id } = await publishArticle(admin);
+  await requestAs(reader.admin, 'POST', `/articles/${id}/views`);
+  await runSql('UPDATE article_views SET day = day - 1 WHERE article_id = $1', [id]);
+  const page = await openAs(admin, '/statistics');
+  await focusByKeyboard(page.getByRole('img', { name: /1 view on/ }));
+
+  await page.keyboard.press('ArrowLeft');
+
+  await expect(page.getByText(/^1 view on/)).toBeVisible();
+});
+
 test("a card's comment count opens a long article at its comments", async ({ openAs }) => {
   const { admin } = await createCompany();
   const { id } = await publishArticle(admin, { bodyMd: 'A paragraph.\n\n'.repeat(80) });
@@ -179,6 +192,14 @@ test.describe('Markdown', () => {
     await expect(article.getByRole('link', { name: /^Open/ })).toHaveText([
       'Open HTTPS://a.example',
       'Open mailto:a@a.example',
+    ]);
+  });
+
+  test('a plain address becomes a link', async ({ openAs }) => {
+    const article = await openArticle(openAs, 'See notes.md at https://a.example/fair.');
+
+    await expect(article.getByRole('link', { name: /notes|fair/ })).toHaveText([
+      'https://a.example/fair',
     ]);
   });
 

@@ -6,6 +6,8 @@ import { useApiList, useApiQuery, type ApiList } from './useApiQuery';
 /** The server reports no change for a view or a like, so every visit refetches. */
 const STALE_TIME_MS = 0;
 
+export type DailyViews = Schemas['DailyViews'];
+
 export interface StatsOrder {
   sort: Schemas['ArticleStatsSort'];
   order: 'asc' | 'desc';
@@ -24,7 +26,7 @@ export function useArticleStats(
 
 export function useDailyViews(
   days: Schemas['PeriodDays'],
-): UseQueryResult<{ items: Schemas['DailyViews'][] }> {
+): UseQueryResult<{ items: DailyViews[] }> {
   return useApiQuery('/article-stats/daily-views', {
     params: { query: { days } },
     dependsOn: ['articles'],

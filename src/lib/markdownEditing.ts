@@ -9,6 +9,8 @@ export interface TextState {
 }
 
 const LINK_PLACEHOLDER = 'https://';
+/** A line that is not blank, or the only line. */
+const LINE_PATTERN = /[^\n]+|^$/g;
 /** The marker of a heading, quote or list item. */
 const LINE_PREFIX_PATTERN = /^(#{1,6}|>|[-*]|\d+\.) /;
 
@@ -38,20 +40,24 @@ export function toggleInlineMarker(state: TextState, marker: string): TextState 
   };
 }
 
-/** Gives each selected line its prefix, or removes the prefixes if every line already has its own. */
+/**
+ * Gives each selected line its prefix, or removes the prefixes if every line already has its own.
+ * Blank lines between paragraphs stay blank.
+ */
 export function toggleLinePrefix(
   { text, selection }: TextState,
   getPrefix: (lineIndex: number) => string,
 ): TextState {
   const start = text.slice(0, selection.start).lastIndexOf('\n') + 1;
   const end = `${text}\n`.indexOf('\n', Math.max(selection.start, selection.end - 1));
-  const lines = text.slice(start, end).split('\n');
+  const block = text.slice(start, end);
+  const lines = block.match(LINE_PATTERN) ?? [];
   const hasPrefix = lines.every((line, index) => line.startsWith(getPrefix(index)));
-  const replacement = lines
-    .map(
-      (line, index) => (hasPrefix ? '' : getPrefix(index)) + line.replace(LINE_PREFIX_PATTERN, ''),
-    )
-    .join('\n');
+  let lineIndex = 0;
+  const replacement = block.replace(
+    LINE_PATTERN,
+    (line) => (hasPrefix ? '' : getPrefix(lineIndex++)) + line.replace(LINE_PREFIX_PATTERN, ''),
+  );
   const caret = start + replacement.length;
   return {
     text: replaceRange(text, { start, end }, replacement),

@@ -1,4 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+import { publishArticle } from '../../dev/articleTestData';
 import { createCompany, createLink, createMember, requestAs } from '../../dev/testData';
 import { fillIn, press, restartApp, setAirplaneMode, waitUntilStored } from '../support/app';
 import { createCompanies, openProfile } from './support';
@@ -97,4 +99,44 @@ test('opens from the cache after a restart in airplane mode', async () => {
   await restartApp(phone, `/companies/${other.id}`);
 
   expect(await screen.findByText('We build bottling lines.')).toBeOnTheScreen();
+});
+
+test('pulling to refresh shows a newly published article', async () => {
+  const [own, other] = await createCompanies();
+  await publishArticle(other.admin, { title: 'The older article' });
+  await openProfile(own.admin, other);
+  await screen.findByText('The older article');
+  await publishArticle(other.admin, { title: 'The newer article' });
+
+  await fireEventAsync(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+  expect(await screen.findByText('The newer article')).toBeOnTheScreen();
+});
+
+describe('People', () => {
+  /** Opens the profile of a company of `memberCount` people, of whom Zora Lind is listed last. */
+  async function openProfileWithMembers(memberCount) {
+    const own = await createCompany();
+    const other = await createCompany({}, { displayName: 'Zora Lind', isDecisionMaker: false });
+    for (let index = 1; index < memberCount; index++)
+      await createMember(other.id, { displayName: `Member ${index}` });
+    await openProfile(own.admin, other);
+  }
+
+  test('expands a small team in place', async () => {
+    await openProfileWithMembers(6);
+
+    await press('Show all 6 people');
+
+    expect(screen.getByText('Zora Lind')).toBeOnTheScreen();
+  });
+
+  test('finds a person beyond the first hundred', async () => {
+    await openProfileWithMembers(101);
+    await press('Show all 101 people', 'link');
+
+    await fillIn('Search people', 'zora');
+
+    expect(await screen.findByText('Zora Lind')).toBeOnTheScreen();
+  });
 });

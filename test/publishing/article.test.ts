@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { publishArticle } from '../../dev/articleTestData';
 import { createCompany, requestAs, runSql } from '../../dev/testData';
 import {
@@ -71,6 +72,17 @@ describe('comments', () => {
     await screen.findByText('1 comment');
     expect(await screen.findByText('Do you ship to Norway?')).toBeOnTheScreen();
     expect(screen.getByLabelText('Your comment')).toHaveDisplayValue('');
+  });
+
+  test('pulling to refresh updates their count', async () => {
+    const { author, reader, path } = await createArticleWithReader();
+    await renderApp({ user: reader, path });
+    await screen.findByText(/No comments yet/);
+    await addComment(author, path);
+
+    await fireEventAsync(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+    expect(await screen.findByText('1 comment')).toBeOnTheScreen();
   });
 
   test('an over-long comment names the limit and cannot be posted', async () => {

@@ -27,6 +27,7 @@ test.each([
   ['‹1. Stop\n2. Drain›', 'Stop\nDrain‹›'],
   ['- St‹›op', '1. Stop‹›'],
   ['‹Stop\n›Drain', '1. Stop‹›\nDrain'],
+  ['‹Stop\n\nDrain›', '1. Stop\n\n2. Drain‹›'],
   ['‹›\nEnd', '1. ‹›\nEnd'],
 ])('toggleLinePrefix turns %j into %j', (input, expected) => {
   expect(applyFormat(input, toggleLinePrefix, (index) => `${index + 1}. `)).toBe(expected);

@@ -25,6 +25,14 @@ async function createLongTextProfile(user: SceneUser): Promise<string> {
   return `/companies/${company.id}`;
 }
 
+async function createLargeTeamPath(): Promise<string> {
+  const company = await createCompany({ name: 'Halden Steelworks' }, { isDecisionMaker: true });
+  for (const firstName of ['Anna', 'Bruno', 'Carla', 'David'])
+    for (const lastName of ['Berg', 'Costa', 'Novak', 'Weiss'])
+      await createMember(company.id, { displayName: `${firstName} ${lastName}`, title: 'Buyer' });
+  return `/companies/${company.id}`;
+}
+
 const linkedProfile = getProfilePath('Brauwerk Elbtal');
 
 export const scenes: Scene[] = [
@@ -36,6 +44,14 @@ export const scenes: Scene[] = [
     interact: (page) =>
       page.getByRole('heading', { name: 'We offer' }).evaluate((node) => node.scrollIntoView()),
   },
+  {
+    name: 'profile-articles',
+    path: getProfilePath('Nordwell Pumps'),
+    interact: (page) =>
+      page.getByRole('button', { name: 'Show more articles' }).scrollIntoViewIfNeeded(),
+  },
+  { name: 'profile-large-team', path: createLargeTeamPath },
+  { name: 'profile-all-people', path: async () => `${await createLargeTeamPath()}/people` },
   { name: 'profile-incoming', path: getProfilePath('Müllerhoff Anlagenbau') },
   { name: 'profile-outgoing', path: getProfilePath('Thermavik') },
   { name: 'profile-cooldown', path: getProfilePath('Granvik Minerals') },

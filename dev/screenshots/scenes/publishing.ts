@@ -1,4 +1,4 @@
-import { publishArticle } from '../../articleTestData';
+import { createDraft, publishArticle } from '../../articleTestData';
 import { createCompany, requestAs, runSql } from '../../testData';
 import type { Scene, SceneUser } from '../scene';
 
@@ -51,6 +51,17 @@ export const scenes: Scene[] = [
     path: async (user) =>
       `/articles/${(await publishArticle(user, { bodyMd: FORMATTED_BODY })).id}`,
   },
+  {
+    name: 'publishing-article-draft',
+    user: createAdmin,
+    path: async (user) => `/articles/${(await createDraft(user)).id}`,
+  },
+  {
+    name: 'publishing-article-comment-menu',
+    path: async (user) => `${await getOwnArticlePath(user)}?section=comments`,
+    interact: (page) =>
+      page.getByRole('button', { name: 'Options for this comment' }).first().click(),
+  },
   { name: 'publishing-list', path: '/articles' },
   { name: 'publishing-list-empty', onlyOn: 'web', user: createAdmin, path: '/articles' },
   {
@@ -94,6 +105,12 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'publishing-stats', onlyOn: 'web', path: '/statistics' },
+  {
+    name: 'publishing-stats-tooltip',
+    onlyOn: 'web',
+    path: '/statistics?days=90',
+    interact: (page) => page.getByRole('img', { name: /views on/ }).press('ArrowLeft'),
+  },
   { name: 'publishing-stats-empty', onlyOn: 'web', user: createAdmin, path: '/statistics' },
   { name: 'publishing-viewers', onlyOn: 'web', path: '/profile-viewers' },
   { name: 'publishing-viewers-empty', onlyOn: 'web', user: createAdmin, path: '/profile-viewers' },

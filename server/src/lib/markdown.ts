@@ -2,7 +2,7 @@ import MarkdownIt from 'markdown-it';
 
 const MAX_EXCERPT_LENGTH = 280;
 
-/** Has the options of the app's renderer, so that both parse a body alike. HTML stays text. */
+/** The app's renderer uses the same library, so both find the same blocks. HTML stays text. */
 const parser = new MarkdownIt();
 
 type Token = ReturnType<typeof parser.parse>[number];

@@ -8,6 +8,8 @@ export function MoreArticlesButton({ query }: { query: UseInfiniteQueryResult })
     <Button
       label={query.isFetchNextPageError ? 'Couldn’t load more. Try again' : 'Show more articles'}
       variant="ghost"
+      // The negative offset keeps the focus ring inside a card, which clips its content.
+      style={{ outlineOffset: -2 }}
       isLoading={query.isFetchingNextPage}
       onPress={() => void query.fetchNextPage()}
     />

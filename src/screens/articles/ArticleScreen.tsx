@@ -13,7 +13,7 @@ import { useArticle, type Article } from '@/hooks/useArticles';
 import { useLayout } from '@/hooks/useLayout';
 import { ArticleSkeleton } from './ArticleSkeleton';
 import { ArticleView } from './ArticleView';
-import { PublishedArticle } from './PublishedArticle';
+import { PublishedArticle, type PublishedArticleProps } from './PublishedArticle';
 
 function HeaderActions({ article }: { article: Article }): ReactNode {
   const { isAdmin, company } = useMember();
@@ -30,12 +30,8 @@ function HeaderActions({ article }: { article: Article }): ReactNode {
   return <SafetyMenu subject={{ type: 'article', id: article.id }} company={article.company} />;
 }
 
-interface ArticleContentProps {
-  article: Article;
-  startsAtComments: boolean;
-}
-
-function ArticleContent({ article, startsAtComments }: ArticleContentProps): ReactNode {
+function ArticleContent(props: Omit<PublishedArticleProps, 'children'>): ReactNode {
+  const { article } = props;
   const articleView = (
     <ArticleView
       title={article.title}
@@ -49,11 +45,7 @@ function ArticleContent({ article, startsAtComments }: ArticleContentProps): Rea
     />
   );
   if (article.status === 'published') {
-    return (
-      <PublishedArticle article={article} startsAtComments={startsAtComments}>
-        {articleView}
-      </PublishedArticle>
-    );
+    return <PublishedArticle {...props}>{articleView}</PublishedArticle>;
   }
   return (
     <ScreenScroll>
@@ -90,6 +82,7 @@ export function ArticleScreen({
               key={article.id}
               article={article}
               startsAtComments={startsAtComments}
+              refetchArticle={query.refetch}
             />
           </Suspense>
         )}

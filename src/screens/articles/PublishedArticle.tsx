@@ -9,6 +9,7 @@ import { useScreenMetrics } from '@/components/ui/ScreenContext';
 import { RowSkeletons } from '@/components/ui/Skeleton';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useRefreshControl } from '@/components/ui/useRefreshControl';
 import { SPACING } from '@/constants/theme';
 import { useRecordArticleView, type Article } from '@/hooks/useArticles';
 import { useComments, useDeleteComment, type Comment } from '@/hooks/useComments';
@@ -16,9 +17,10 @@ import { formatCount } from '@/lib/text';
 import { CommentComposer } from './CommentComposer';
 import { CommentRow } from './CommentRow';
 
-interface PublishedArticleProps {
+export interface PublishedArticleProps {
   article: Article;
   startsAtComments: boolean;
+  refetchArticle(): Promise<unknown>;
   /** The article itself, above the likes and comments. */
   children: ReactNode;
 }
@@ -26,6 +28,7 @@ interface PublishedArticleProps {
 export function PublishedArticle({
   article,
   startsAtComments,
+  refetchArticle,
   children,
 }: PublishedArticleProps): ReactNode {
   const comments = useComments(article.id);
@@ -35,6 +38,11 @@ export function PublishedArticle({
   const [articleHeight, setArticleHeight] = useState(0);
   const isScrollPending = useRef(startsAtComments);
   const hasLoadedComments = !comments.query.isPending;
+  // The counts above the comments belong to the article.
+  const refreshControl = useRefreshControl(async () => {
+    const [result] = await Promise.all([comments.query.refetch(), refetchArticle()]);
+    return result;
+  });
   useRecordArticleView(article.id);
 
   useEffect(() => {
@@ -82,6 +90,7 @@ export function PublishedArticle({
             <Text color="mutedText">No comments yet. Start the conversation.</Text>
           )
         }
+        refreshControl={refreshControl}
         automaticallyAdjustKeyboardInsets={false}
         keyboardDismissMode="interactive"
       />

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { CompanyArticles } from '@/components/articles/CompanyArticles';
+import { invalidateResources } from '@/api/queryClient';
 import { SafetyMenu } from '@/components/safety/SafetyMenu';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
@@ -7,6 +7,7 @@ import { useRefreshControl } from '@/components/ui/useRefreshControl';
 import { useCompanyProfile, type CompanyProfile } from '@/hooks/useCompanyProfile';
 import { useRecordProfileView } from '@/hooks/useProfileViews';
 import { AboutSection } from './AboutSection';
+import { ArticlesSection } from './ArticlesSection';
 import { MatchSection } from './MatchSection';
 import { PeopleSection } from './PeopleSection';
 import { ProfileHeader } from './ProfileHeader';
@@ -21,14 +22,17 @@ function ProfileContent({ profile }: { profile: CompanyProfile }): ReactNode {
       <MatchSection profile={profile} />
       <AboutSection profile={profile} />
       <PeopleSection profile={profile} />
-      {!isBlockedEitherWay && <CompanyArticles companyId={profile.id} />}
+      {!isBlockedEitherWay && <ArticlesSection companyId={profile.id} />}
     </>
   );
 }
 
 export function CompanyProfileScreen({ companyId }: { companyId: string }): ReactNode {
   const query = useCompanyProfile(companyId);
-  const refreshControl = useRefreshControl(query.refetch);
+  const refreshControl = useRefreshControl(async () => {
+    const [result] = await Promise.all([query.refetch(), invalidateResources(['articles'])]);
+    return result;
+  });
   const profile = query.data;
 
   return (

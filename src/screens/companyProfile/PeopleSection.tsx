@@ -1,106 +1,37 @@
-import MessageSquare from 'lucide-react-native/icons/message-square';
-import Star from 'lucide-react-native/icons/star';
-import UserCheck from 'lucide-react-native/icons/user-check';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import type { Schemas } from '@/api/types';
-import { SafetyMenu } from '@/components/safety/SafetyMenu';
-import { UserAvatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chip';
-import { IconButton } from '@/components/ui/IconButton';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { Column, Row } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
-import { SPACING } from '@/constants/theme';
-import { useMember } from '@/hooks/useAccount';
-import { useUserBlockAction } from '@/hooks/useBlocks';
 import type { CompanyProfile } from '@/hooks/useCompanyProfile';
-import { getThreadHref } from '@/lib/conversationId';
+import { formatNumber } from '@/lib/text';
+import { MemberRow } from './MemberRow';
 
 const COLLAPSED_MEMBER_COUNT = 5;
+/** A larger team opens on a screen of its own, which has a search field. */
+const MAX_INLINE_MEMBER_COUNT = 15;
 
-function MemberRow({
-  member,
-  companyId,
-}: {
-  member: Schemas['ProfileMember'];
-  companyId: string;
-}): ReactNode {
-  const ownCompanyId = useMember().company.id;
-  const unblockUser = useUserBlockAction('unblock');
-  const unblockItem = {
-    label: `Unblock ${member.displayName}`,
-    icon: UserCheck,
-    onPress: () => unblockUser.run(member),
-  };
-  return (
-    <Row gap="md" style={styles.row}>
-      <UserAvatar user={member} />
-      <Column align="flex-start" isFlexible>
-        <Text variant="strong" numberOfLines={2} style={styles.text}>
-          {member.displayName}
-        </Text>
-        {member.title !== '' && (
-          <Text variant="small" color="mutedText" numberOfLines={2} style={styles.text}>
-            {member.title}
-          </Text>
-        )}
-        {(member.isDecisionMaker || member.isBlocked) && (
-          <Row gap="xs" wraps style={styles.badges}>
-            {member.isDecisionMaker && <Chip icon={Star} label="Decision maker" tone="accent" />}
-            {member.isBlocked && <Chip label="Blocked" tone="error" />}
-          </Row>
-        )}
-      </Column>
-      <Row style={styles.actions}>
-        {companyId !== ownCompanyId && !member.isBlocked && (
-          <IconButton
-            icon={MessageSquare}
-            label={`Message ${member.displayName}`}
-            href={getThreadHref(ownCompanyId, companyId, member.id)}
-          />
-        )}
-        <SafetyMenu
-          label={`Options for ${member.displayName}`}
-          subject={{ type: 'user', id: member.id }}
-          user={member.isBlocked ? null : member}
-          items={member.isBlocked ? [unblockItem] : []}
-        />
-      </Row>
-    </Row>
-  );
-}
-
-export function PeopleSection({
-  profile: { id, members },
-}: {
-  profile: CompanyProfile;
-}): ReactNode {
+export function PeopleSection({ profile }: { profile: CompanyProfile }): ReactNode {
+  const { id, members, memberCount } = profile;
   const [isExpanded, setIsExpanded] = useState(false);
   if (members.length === 0) return null;
   const shownMembers = isExpanded ? members : members.slice(0, COLLAPSED_MEMBER_COUNT);
-  const hiddenCount = members.length - shownMembers.length;
+  const showAllProps =
+    memberCount > MAX_INLINE_MEMBER_COUNT
+      ? { href: `/companies/${id}/people` }
+      : { onPress: () => setIsExpanded(true) };
 
   return (
     <RowGroup title="People">
       {shownMembers.map((member) => (
         <MemberRow key={member.id} member={member} companyId={id} />
       ))}
-      {hiddenCount > 0 && (
+      {memberCount > shownMembers.length && (
         <Button
-          label={`Show ${hiddenCount} more`}
+          label={`Show all ${formatNumber(memberCount)} people`}
           variant="ghost"
-          onPress={() => setIsExpanded(true)}
+          style={{ outlineOffset: -2 }}
+          {...showAllProps}
         />
       )}
     </RowGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { paddingVertical: SPACING.md, paddingLeft: SPACING.lg, paddingRight: SPACING.xs },
-  text: { maxWidth: '100%' },
-  badges: { maxWidth: '100%', marginTop: SPACING.xs },
-  actions: { marginLeft: -SPACING.sm },
-});

@@ -1,15 +1,13 @@
 import { useState, type ComponentProps, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
-import { Text } from '@/components/ui/Text';
+import { Tooltip } from '@/components/ui/Tooltip';
 import { SIZES, SPACING } from '@/constants/theme';
-import { createStyles } from '@/hooks/useTheme';
 
 const TOOLTIP_WIDTH = 120;
 
 /** An icon button that shows its label in a tooltip while it is hovered or focused. */
 export function ToolbarButton(props: ComponentProps<typeof IconButton>): ReactNode {
-  const styles = useStyles();
   const [isTooltipVisible, setIsTooltipVisible] = useState(false);
   const showTooltip = (): void => setIsTooltipVisible(true);
   const hideTooltip = (): void => setIsTooltipVisible(false);
@@ -25,16 +23,14 @@ export function ToolbarButton(props: ComponentProps<typeof IconButton>): ReactNo
       />
       {isTooltipVisible && (
         <View aria-hidden style={styles.anchor}>
-          <Text variant="caption" style={styles.tooltip}>
-            {props.label}
-          </Text>
+          <Tooltip text={props.label} />
         </View>
       )}
     </View>
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   anchor: {
     position: 'absolute',
     bottom: SIZES.touchTarget + SPACING.xs,
@@ -43,11 +39,4 @@ const useStyles = createStyles((colors) => ({
     alignItems: 'flex-start',
     pointerEvents: 'none',
   },
-  tooltip: {
-    paddingHorizontal: SPACING.sm,
-    paddingVertical: SPACING.xs,
-    borderRadius: 6,
-    color: colors.background,
-    backgroundColor: colors.primaryText,
-  },
-}));
+});

@@ -8,8 +8,9 @@ import { useColors } from '@/hooks/useTheme';
 import { MARKDOWN_RULES } from './markdownRules';
 import { getMarkdownStyles } from './markdownStyles';
 
-/** With the default options HTML stays text. */
-const markdownParser = new MarkdownIt();
+/** HTML stays text. A plain address becomes a link, but a file name such as `notes.md` does not. */
+const markdownParser = new MarkdownIt({ linkify: true });
+markdownParser.linkify.set({ fuzzyLink: false });
 
 /**
  * Short table rows are padded, so a small unsaved body can have enough cells to freeze the editor's

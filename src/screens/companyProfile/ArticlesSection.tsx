@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
+import { ArticleHeadline } from '@/components/articles/ArticleHeadline';
+import { MoreArticlesButton } from '@/components/articles/MoreArticlesButton';
 import { Button } from '@/components/ui/Button';
 import { ListRow, RowGroup } from '@/components/ui/RowGroup';
 import { RowSkeletons } from '@/components/ui/Skeleton';
 import { Row } from '@/components/ui/Stack';
 import { SPACING } from '@/constants/theme';
 import { useCompanyArticles } from '@/hooks/useArticles';
-import { ArticleHeadline } from './ArticleHeadline';
-import { MoreArticlesButton } from './MoreArticlesButton';
 
 /** The titled section of a company's published articles. It is absent when there are none. */
-export function CompanyArticles({ companyId }: { companyId: string }): ReactNode {
+export function ArticlesSection({ companyId }: { companyId: string }): ReactNode {
   const { items, query } = useCompanyArticles(companyId);
   if (query.isPending) return <RowSkeletons rowCount={1} />;
   if (query.data && items.length === 0) return null;

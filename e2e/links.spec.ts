@@ -34,6 +34,18 @@ test('a link request can be sent with the keyboard alone', async ({ openAs }) =>
   await expect(page.getByRole('main')).toContainText(/Request sent.*We met at stand B12/);
 });
 
+test('a link request can be declined with the keyboard alone', async ({ openAs }) => {
+  const [own, other] = [await createCompany(), await createCompany()];
+  await createLink(other.id, own.id, { status: 'pending' });
+  const page = await openAs(own.admin, '/network');
+
+  await pressByKeyboard(page.getByRole('tab', { name: 'Requests' }));
+  await pressByKeyboard(getButton(page, 'Decline'));
+  await pressByKeyboard(getButton(page, 'Decline request'));
+
+  await expect(page.getByText('No requests to answer')).toBeVisible();
+});
+
 test('an incoming request updates the Network badge without a reload', async ({ openAs }) => {
   const [own, other] = [await createCompany(), await createCompany()];
   const page = await openAs(own.admin, '/network?tab=requests');

@@ -7,14 +7,18 @@ import { useApiList, useApiQuery, type ApiList } from './useApiQuery';
 
 export type LeadList = ApiList<Schemas['Lead'], ApiResult<'get', '/leads'>>;
 
-export function useLeads(
-  owner: Schemas['LeadOwnerFilter'],
-  stage: Schemas['LeadStage'] | undefined,
-): LeadList {
+export interface LeadFilter {
+  owner: Schemas['LeadOwnerFilter'];
+  /** The search text. Empty for all leads. */
+  query: string;
+}
+
+export function useLeads({ owner, query }: LeadFilter, stage?: Schemas['LeadStage']): LeadList {
   return useApiList('/leads', {
-    params: { query: { owner, stage } },
+    params: { query: { owner, query, stage } },
     dependsOn: ['leads', 'memberships'],
-    isPersisted: true,
+    isPersisted: query === '',
+    keepsPreviousData: query !== '',
   });
 }
 
@@ -55,6 +59,8 @@ export function useUpdateLead(): ApiMutation<LeadUpdate> {
     mutationFn: ({ leadId, ...body }: LeadUpdate) =>
       callApi('patch', '/leads/{leadId}', { params: { path: { leadId } }, body }),
     changes: ['leads'],
+    // Updates run one at a time, so that a slow request cannot overwrite a later one.
+    scope: { id: 'leadUpdate' },
     errorMessages: {
       owner_not_member: 'This person is no longer a member of your company.',
       lead_exists: 'You already have a lead for this company.',
@@ -62,10 +68,12 @@ export function useUpdateLead(): ApiMutation<LeadUpdate> {
   });
 }
 
-export function useDeleteLead(leadId: string): ApiMutation {
+/** `onDeleted` runs before the refetch, in which the lead's own queries fail with `not_found`. */
+export function useDeleteLead(leadId: string, onDeleted: () => void): ApiMutation {
   return useApiMutation({
     mutationFn: () => callApi('delete', '/leads/{leadId}', { params: { path: { leadId } } }),
     changes: ['leads'],
+    onSuccess: onDeleted,
   });
 }
 

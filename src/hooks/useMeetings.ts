@@ -1,19 +1,26 @@
 import { callApi } from '@/api/client';
 import type { Schemas } from '@/api/types';
+import { hasMeetingEnded } from '@/lib/meetingTime';
 import { getPlatform } from '@/platform/services';
 import { useApiMutation, type ApiMutation } from './useApiMutation';
 import { useApiList, type ApiList } from './useApiQuery';
 
+/** Omits the meetings that have ended since the list was stored on the device. */
 export function useMeetings(): ApiList<Schemas['UpcomingMeeting']> {
-  return useApiList('/meetings', { dependsOn: ['meetings', 'blocks'], isPersisted: true });
+  const { items, query } = useApiList('/meetings', {
+    dependsOn: ['meetings', 'blocks'],
+    isPersisted: true,
+  });
+  return {
+    items: items.filter(({ message: { meetingAt } }) => meetingAt && !hasMeetingEnded(meetingAt)),
+    query,
+  };
 }
 
-export function useMeetingAnswer(
-  meetingId: string,
-  action: 'accept' | 'decline' | 'cancel',
-): ApiMutation {
+/** The mutation takes the meeting's id. */
+export function useMeetingAnswer(action: 'accept' | 'decline' | 'cancel'): ApiMutation<string> {
   return useApiMutation({
-    mutationFn: () =>
+    mutationFn: (meetingId: string) =>
       callApi('post', `/meetings/{meetingId}/${action}`, { params: { path: { meetingId } } }),
     changes: ['meetings', 'conversations'],
     errorMessages: {

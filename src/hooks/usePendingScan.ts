@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
+import { callApi } from '@/api/client';
+import { isRefusal } from '@/api/errors';
 import { NAVIGATION } from '@/constants/navigation';
 import { formatCount } from '@/lib/text';
 import { useNetworkStore } from '@/store/network';
@@ -7,9 +9,13 @@ import { removeScan, useSavedScanStore } from '@/store/savedScans';
 import { showSnackbar } from '@/store/snackbar';
 import { useSupportLinks } from './useSupportLinks';
 
+/** Opens the profile. The scan stays saved until the server has answered a request for it. */
 export function openScan(companyId: string): void {
-  removeScan(companyId);
   router.push(`/companies/${companyId}`);
+  callApi('get', '/companies/{companyId}', { params: { path: { companyId } } }).then(
+    () => removeScan(companyId),
+    (error: unknown) => isRefusal(error) && removeScan(companyId),
+  );
 }
 
 function announceSavedScans(): void {

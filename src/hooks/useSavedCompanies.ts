@@ -3,10 +3,27 @@ import type { Schemas } from '@/api/types';
 import { useApiMutation, type ApiMutation } from './useApiMutation';
 import { useApiQuery } from './useApiQuery';
 
-/** Returns the id of the lead about `companyId`. Every caller shares one request. */
+const RECENT_COMPANY_COUNT = 100;
+
+/**
+ * Returns the id of the lead about `companyId`. Every caller shares one request for the most
+ * recently saved companies, and requests its own company only if there are older ones.
+ */
 export function useSavedLeadId(companyId: string): string | undefined {
-  const { data } = useApiQuery('/saved-companies', { dependsOn: ['leads'], isPersisted: true });
-  return data?.items.find((savedCompany) => savedCompany.companyId === companyId)?.leadId;
+  const recentPage = useApiQuery('/saved-companies', {
+    params: { query: { limit: RECENT_COMPANY_COUNT } },
+    dependsOn: ['leads'],
+    isPersisted: true,
+  }).data;
+  const recentLeadId = recentPage?.items.find((item) => item.companyId === companyId)?.leadId;
+
+  const needsLookup = recentLeadId === undefined && Boolean(recentPage?.nextCursor);
+  const lookupPage = useApiQuery('/saved-companies', {
+    params: { query: { companyId } },
+    dependsOn: ['leads'],
+    enabled: needsLookup,
+  }).data;
+  return needsLookup ? lookupPage?.items[0]?.leadId : recentLeadId;
 }
 
 export function useCreateLead(): ApiMutation<Schemas['CreateLeadRequest'], Schemas['Lead']> {

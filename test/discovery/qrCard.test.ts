@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { getCardUrl } from '@/lib/cardUrl';
+import { useSavedScanStore } from '@/store/savedScans';
 import { createCompany, createUniqueName, requestAs } from '../../dev/testData';
 import {
   createPhone,
@@ -9,7 +10,7 @@ import {
   setAirplaneMode,
   waitUntilStored,
 } from '../support/app';
-import { setConnected } from '../support/connection';
+import { interceptRequests, setConnected } from '../support/connection';
 
 async function createCard() {
   const company = await createCompany({ name: createUniqueName('Valvetta') });
@@ -81,6 +82,32 @@ test('a card is saved when the phone reports a connection that carries no reques
   await scanCode(phone, card.url);
 
   expect(await screen.findByText(/^Card saved/)).toBeOnTheScreen();
+});
+
+test('a card stays saved when the connection drops before its profile has loaded', async () => {
+  const card = await createCard();
+  const { phone } = await openScanner();
+  interceptRequests((request, sendRequest) =>
+    request.url.includes(card.id)
+      ? Promise.reject(new TypeError('Network request failed'))
+      : sendRequest(),
+  );
+  await scanCode(phone, card.url);
+  await screen.findByText('Couldn’t load this');
+
+  await press('Back');
+
+  expect(await screen.findByText('Saved cards')).toBeOnTheScreen();
+});
+
+test('a card whose profile has loaded is no longer saved', async () => {
+  const card = await createCard();
+  const { phone, getPathname } = await openScanner();
+
+  await scanCode(phone, card.url);
+
+  await waitFor(() => expect(getPathname()).toBe(`/companies/${card.id}`));
+  await waitFor(() => expect(useSavedScanStore.getState().scans).toEqual([]));
 });
 
 test('a blocked camera permission offers the system settings', async () => {

@@ -1,5 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createCompany, createMember, createUniqueName, requestAs } from '../../dev/testData';
+import {
+  createCompany,
+  createMember,
+  createUniqueName,
+  requestAs,
+  runSql,
+} from '../../dev/testData';
 import {
   fillIn,
   press,
@@ -8,6 +14,7 @@ import {
   setAirplaneMode,
   waitUntilStored,
 } from '../support/app';
+import { interceptRequests } from '../support/connection';
 
 function createLead(user, values = {}) {
   return requestAs(user, 'POST', '/leads', { companyName: 'Café Nord', ...values });
@@ -41,6 +48,116 @@ test('the stage filter lists only that stage', async () => {
 
   await screen.findByText('Elbe Foods');
   expect(screen.queryByText('Café Nord')).not.toBeOnTheScreen();
+});
+
+async function openLeadList() {
+  const { admin } = await createCompany();
+  await createLead(admin);
+  await createLead(admin, { companyName: 'Elbe Foods' });
+  await renderApp({ user: admin, path: '/leads' });
+  await screen.findByText('Elbe Foods');
+}
+
+/** Delays the app's writes until the returned function is called. */
+function pauseWrites() {
+  let resumeWrites;
+  const resumption = new Promise((resolve) => (resumeWrites = resolve));
+  interceptRequests(async (request, sendRequest) => {
+    if (request.method !== 'GET') await resumption;
+    return sendRequest();
+  });
+  return resumeWrites;
+}
+
+/** Inserts leads about archived copies of the owner company, which no other test can find. */
+function insertNewerLeads(ownerCompanyId, leadCount) {
+  return runSql(
+    `WITH saved_companies AS (
+      INSERT INTO companies
+      SELECT (jsonb_populate_record(companies, jsonb_build_object('id', gen_random_uuid(), 'status', 'archived'))).*
+      FROM companies, generate_series(1, $2) WHERE id = $1
+      RETURNING id, name
+    )
+    INSERT INTO leads (owner_company_id, company_id, company_name, stage, created_at, updated_at)
+    SELECT $1, id, name, 'new', now() + interval '1 hour', now() FROM saved_companies`,
+    [ownerCompanyId, leadCount],
+  );
+}
+
+test('the search lists only the matching leads', async () => {
+  await openLeadList();
+
+  await fillIn('Search leads', 'cafe');
+
+  await screen.findByRole('radio', { name: 'All · 1' });
+  expect(screen.getByText('Café Nord')).toBeOnTheScreen();
+  expect(screen.queryByText('Elbe Foods')).not.toBeOnTheScreen();
+});
+
+test('a search that the owner filter left empty can be widened to everyone', async () => {
+  await openLeadList();
+  await press('Owner: Everyone');
+  await press('Unassigned', 'radio');
+  await fillIn('Search leads', 'cafe');
+
+  await press('Search everyone’s leads');
+
+  expect(await screen.findByText('Café Nord')).toBeOnTheScreen();
+});
+
+test('Add lead does not call a company unlisted when the search has failed', async () => {
+  const { phone } = await renderApp({ user: (await createCompany()).admin, path: '/leads' });
+  await press('Add lead');
+  setAirplaneMode(phone, true);
+
+  await fillIn('Company name', 'Valvetta');
+
+  expect(await screen.findByText('Couldn’t check whether it’s on Firmkin')).toBeOnTheScreen();
+});
+
+test('a company that was saved before the 100 most recent ones opens its lead', async () => {
+  const [own, other] = [await createCompany(), await createCompany()];
+  await createLead(own.admin, { companyName: undefined, companyId: other.id });
+  await insertNewerLeads(own.id, 100);
+
+  await renderApp({ user: own.admin, path: `/companies/${other.id}` });
+
+  expect(await screen.findByRole('link', { name: /^Open lead/ })).toBeOnTheScreen();
+});
+
+test('a stage is selected while its request is pending', async () => {
+  await openNewLead();
+  const resumeWrites = pauseWrites();
+
+  await press('Contacted', 'radio');
+
+  expect(await screen.findByRole('radio', { name: 'Contacted', checked: true })).toBeOnTheScreen();
+  resumeWrites();
+});
+
+test('a later stage wins over an earlier one whose request is slow', async () => {
+  await openNewLead();
+  const resumeWrites = pauseWrites();
+  await press('Contacted', 'radio');
+  interceptRequests(null);
+  await press('Won', 'radio');
+
+  resumeWrites();
+
+  await screen.findByText('Moved to Contacted');
+  await screen.findByText('Moved to Won');
+  expect(screen.getByRole('radio', { name: 'Won' })).toBeChecked();
+});
+
+test('the follow-up sheet closes while its request is pending', async () => {
+  await openNewLead();
+  await press(/Follow-up/);
+  const resumeWrites = pauseWrites();
+
+  await press('Tomorrow');
+
+  expect(screen.queryByRole('button', { name: 'In a week' })).not.toBeOnTheScreen();
+  resumeWrites();
 });
 
 test('a change of stage appears in the timeline', async () => {

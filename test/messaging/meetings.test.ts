@@ -5,7 +5,15 @@ import { set } from 'date-fns/set';
 import { startOfToday } from 'date-fns/startOfToday';
 import { requestAs } from '../../dev/testData';
 import { createCompanyPair, sendMessageAs } from '../../dev/testMessages';
-import { fillIn, press, renderApp, setAirplaneMode } from '../support/app';
+import {
+  fillIn,
+  press,
+  renderApp,
+  restartApp,
+  setAirplaneMode,
+  waitUntilStored,
+} from '../support/app';
+import { interceptRequests } from '../support/connection';
 import { openThread } from './support';
 
 const proposeAs = (sender, receiver) =>
@@ -130,4 +138,60 @@ test('an accepted meeting is shared as a calendar file', async () => {
 
   await waitFor(() => expect(phone.sharedFiles).toHaveLength(1));
   expect(Buffer.from(phone.sharedFiles[0].content).toString()).toContain('STATUS:CONFIRMED');
+});
+
+test('Messages counts only the proposals that the company has to answer', async () => {
+  const { ana, ben } = await createCompanyPair();
+  await proposeAs(ben, ana);
+  await proposeAs(ana, ben);
+
+  await renderApp({ user: ana, path: '/messages' });
+
+  expect(await screen.findByLabelText('Meetings, 1 new')).toBeOnTheScreen();
+});
+
+test('Meetings shows offline although only Messages has been opened', async () => {
+  const { ana, ben } = await createCompanyPair();
+  await proposeAs(ben, ana);
+  const { phone } = await renderApp({ user: ana, path: '/messages' });
+  await waitUntilStored('hasOverlap');
+  setAirplaneMode(phone, true);
+
+  await restartApp(phone, '/meetings');
+
+  expect(await screen.findByText('Hall 3')).toBeOnTheScreen();
+});
+
+test('Meetings omits a meeting that has ended since it was loaded', async () => {
+  const { ana, ben } = await createCompanyPair();
+  await proposeAs(ben, ana);
+  const page = await requestAs(ana, 'GET', '/meetings');
+  page.items[0].message.meetingAt = addHours(new Date(), -1).toISOString();
+  interceptRequests((request, sendRequest) =>
+    new URL(request.url).pathname === '/meetings' ? Response.json(page) : sendRequest(),
+  );
+
+  await renderApp({ user: ana, path: '/meetings' });
+
+  expect(await screen.findByText('No upcoming meetings')).toBeOnTheScreen();
+});
+
+test('a proposal is declined after a confirmation', async () => {
+  const { ana, ben } = await openThread();
+  await proposeAs(ben, ana);
+
+  await press('Decline');
+  await press('Decline meeting');
+
+  expect(await screen.findByText('Declined')).toBeOnTheScreen();
+});
+
+test('the proposer cancels a meeting after a confirmation', async () => {
+  const { ana, ben } = await openThread();
+  await proposeAs(ana, ben);
+
+  await press('Cancel');
+  await press('Cancel meeting');
+
+  expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
 });

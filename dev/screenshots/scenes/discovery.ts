@@ -74,6 +74,11 @@ export const scenes: Scene[] = [
   { ...scan, name: 'discovery-scan-offline', interact: scanCardOffline },
   {
     ...scan,
+    name: 'discovery-scan-permission',
+    prepare: configureFake('camera', { permission: 'undetermined' }),
+  },
+  {
+    ...scan,
     name: 'discovery-scan-denied',
     prepare: configureFake('camera', { permission: 'blocked' }),
   },

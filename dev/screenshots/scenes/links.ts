@@ -46,6 +46,11 @@ export const scenes: Scene[] = [
   { name: 'links-requests-incoming', path: '/network?tab=requests' },
   { name: 'links-requests-outgoing', path: '/network?tab=requests&direction=outgoing' },
   { name: 'links-requests-empty', user: createNewAdmin, path: '/network?tab=requests' },
+  {
+    name: 'links-requests-decline-sheet',
+    path: '/network?tab=requests',
+    interact: pressButtons('Decline'),
+  },
   { name: 'links-connections', path: '/network?tab=connections' },
   { name: 'links-connections-empty', user: createNewAdmin, path: '/network?tab=connections' },
   { name: 'links-introductions-incoming', path: '/introductions' },

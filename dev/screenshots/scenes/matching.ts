@@ -32,7 +32,7 @@ async function createLongNameLeadPath(user: SceneUser): Promise<string> {
 }
 
 function pressButton(name: string): (page: Page) => Promise<void> {
-  return (page) => page.getByRole('button', { name }).click();
+  return (page) => page.getByRole('button', { name }).first().click();
 }
 
 export const scenes: Scene[] = [
@@ -57,6 +57,24 @@ export const scenes: Scene[] = [
       await page.getByRole('heading', { name: 'On Firmkin' }).waitFor();
     },
   },
+  { name: 'matching-leads-interested-empty', user: createNewAdmin, path: '/leads?tab=interested' },
+  {
+    name: 'matching-leads-not-found',
+    path: '/leads',
+    async interact(page) {
+      await page.getByRole('textbox', { name: 'Search leads' }).fill('Zeppelin');
+      await page.getByText('No leads found').waitFor();
+    },
+  },
+  {
+    name: 'matching-leads-owner',
+    path: '/leads',
+    onlyOn: 'phone',
+    interact: pressButton('Owner: Everyone'),
+  },
+  { name: 'matching-leads-move', path: '/leads', onlyOn: 'web', interact: pressButton('Move') },
+  { name: 'matching-lead-owner', path: getMeetingLeadPath, interact: pressButton('Owner') },
+  { name: 'matching-lead-delete', path: getMeetingLeadPath, interact: pressButton('Delete lead') },
   { name: 'matching-lead', path: getMeetingLeadPath },
   { name: 'matching-lead-unassigned', path: getUnassignedLeadPath },
   { name: 'matching-lead-long-name', user: createNewAdmin, path: createLongNameLeadPath },

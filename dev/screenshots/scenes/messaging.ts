@@ -98,6 +98,11 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'messaging-meetings', path: '/meetings' },
+  {
+    name: 'messaging-meetings-cancel-sheet',
+    path: '/meetings',
+    interact: (page) => page.getByRole('button', { name: 'Cancel', exact: true }).first().click(),
+  },
   { name: 'messaging-meetings-overlap', user: createUserWithLongThread, path: '/meetings' },
   { name: 'messaging-meetings-empty', user: createUserWithoutMessages, path: '/meetings' },
 ];

@@ -10,6 +10,7 @@ import {
   leadSchema,
   leadTimelineEntrySchema,
   leadTimelineQuerySchema,
+  savedCompanyQuerySchema,
   savedCompanySchema,
   updateLeadRequestSchema,
 } from '../schemas/leads.ts';
@@ -27,7 +28,7 @@ export const leadRoutes: Route[] = [
       method: 'get',
       path: '/leads',
       operationId: 'listLeads',
-      summary: 'List leads, last changed first, with the count of each stage',
+      summary: 'List or search leads, last changed first, with the count of each stage',
       access: 'member',
       query: leadListQuerySchema,
       response: leadPageSchema,
@@ -142,11 +143,12 @@ export const leadRoutes: Route[] = [
       method: 'get',
       path: '/saved-companies',
       operationId: 'listSavedCompanies',
-      summary: 'List the ids of the companies that are leads, in one page',
+      summary: 'List the ids of the companies that are leads, last saved first',
       access: 'member',
+      query: savedCompanyQuerySchema,
       response: createPageSchema(savedCompanySchema),
     },
-    ({ context, caller }) => listSavedCompanies(context, caller),
+    ({ context, caller, query }) => listSavedCompanies(context, caller, query),
   ),
   defineRoute(
     {

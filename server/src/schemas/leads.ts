@@ -76,6 +76,9 @@ export type Lead = z.infer<typeof leadSchema>;
 export const leadListQuerySchema = timePageQuerySchema.extend({
   stage: leadStageSchema.optional(),
   owner: z.enum(['anyone', 'me', 'nobody']).meta({ id: 'LeadOwnerFilter' }).default('anyone'),
+  query: createSingleLineSchema(0, 80)
+    .optional()
+    .meta({ description: 'Each word must occur in the name or the city of the company.' }),
 });
 export type LeadListQuery = z.infer<typeof leadListQuerySchema>;
 
@@ -83,6 +86,11 @@ export const leadPageSchema = createPageSchema(leadSchema).extend({
   stageCounts: z.array(z.object({ stage: leadStageSchema, leadCount: z.int() })),
 });
 export type LeadPage = z.infer<typeof leadPageSchema>;
+
+export const savedCompanyQuerySchema = timePageQuerySchema.extend({
+  companyId: idSchema.optional(),
+});
+export type SavedCompanyQuery = z.infer<typeof savedCompanyQuerySchema>;
 
 export const savedCompanySchema = z.object({ companyId: idOutputSchema, leadId: idOutputSchema });
 export type SavedCompany = z.infer<typeof savedCompanySchema>;

@@ -1,11 +1,18 @@
-import { and, count, desc, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, isNotNull, isNull, like, or, sql, type SQL } from 'drizzle-orm';
 import { isBeforeCursor } from '../db/cursors.ts';
 import { users } from '../db/tables/accounts.ts';
 import { companies } from '../db/tables/companies.ts';
 import { leadNotes, leads } from '../db/tables/leads.ts';
 import { createNotFoundError } from '../lib/errors.ts';
 import { createPage, type Page } from '../lib/pagination.ts';
-import type { Lead, LeadListQuery, LeadPage, SavedCompany } from '../schemas/leads.ts';
+import { escapeLikePattern, normalizeText } from '../lib/text.ts';
+import type {
+  Lead,
+  LeadListQuery,
+  LeadPage,
+  SavedCompany,
+  SavedCompanyQuery,
+} from '../schemas/leads.ts';
 import type { Member } from './access.ts';
 import type { Context } from './context.ts';
 import { companySummaryColumns, userSummaryColumns } from './summaries.ts';
@@ -43,18 +50,30 @@ export async function getLead(context: Context, caller: Member, leadId: string):
   return lead;
 }
 
+/** Needs `companies` joined on the lead's company. */
+function matchesQuery(query: string | undefined): SQL | undefined {
+  const words = query ? normalizeText(query).split(' ') : [];
+  const columns = [companies.normalizedName, companies.normalizedCity, leads.normalizedCompanyName];
+  return and(
+    ...words.map((word) =>
+      or(...columns.map((column) => like(column, `%${escapeLikePattern(word)}%`))),
+    ),
+  );
+}
+
 export async function listLeads(
   context: Context,
   caller: Member,
-  { stage, owner, limit, cursor }: LeadListQuery,
+  { stage, owner, query, limit, cursor }: LeadListQuery,
 ): Promise<LeadPage> {
   const hasOwner = {
     anyone: undefined,
     me: eq(leads.ownerUserId, caller.userId),
     nobody: isNull(leads.ownerUserId),
   }[owner];
+  const isCounted = and(hasOwner, matchesQuery(query));
   const condition = and(
-    hasOwner,
+    isCounted,
     stage && eq(leads.stage, stage),
     isBeforeCursor([leads.updatedAt, leads.id], cursor),
   );
@@ -62,7 +81,8 @@ export async function listLeads(
   const stageCounts = await context.database
     .select({ stage: leads.stage, leadCount: count() })
     .from(leads)
-    .where(and(eq(leads.ownerCompanyId, caller.companyId), hasOwner))
+    .leftJoin(companies, eq(companies.id, leads.companyId))
+    .where(and(eq(leads.ownerCompanyId, caller.companyId), isCounted))
     .groupBy(leads.stage)
     .orderBy(leads.stage);
   return { ...createPage(rows, limit, (lead) => [lead.updatedAt, lead.id]), stageCounts };
@@ -71,10 +91,23 @@ export async function listLeads(
 export async function listSavedCompanies(
   context: Context,
   caller: Member,
+  { companyId, limit, cursor }: SavedCompanyQuery,
 ): Promise<Page<SavedCompany>> {
-  const items = await context.database
-    .select({ companyId: sql<string>`${leads.companyId}`, leadId: leads.id })
+  const rows = await context.database
+    .select({
+      companyId: sql<string>`${leads.companyId}`,
+      leadId: leads.id,
+      createdAt: leads.createdAt,
+    })
     .from(leads)
-    .where(and(eq(leads.ownerCompanyId, caller.companyId), isNotNull(leads.companyId)));
-  return { items, nextCursor: null };
+    .where(
+      and(
+        eq(leads.ownerCompanyId, caller.companyId),
+        companyId ? eq(leads.companyId, companyId) : isNotNull(leads.companyId),
+        isBeforeCursor([leads.createdAt, leads.id], cursor),
+      ),
+    )
+    .orderBy(desc(leads.createdAt), desc(leads.id))
+    .limit(limit + 1);
+  return createPage(rows, limit, (row) => [row.createdAt, row.leadId]);
 }

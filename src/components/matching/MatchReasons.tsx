@@ -11,17 +11,17 @@ type Reasons = Schemas['MatchReasons'];
 export function listMatchReasons(reasons: Reasons): { label: string; tone: Tone }[] {
   const { customerTags, supplierTags, isSameIndustry, sharedConnectionCount, isSameCity } = reasons;
   const candidates = [
-    { applies: customerTags.length > 0, label: 'Needs what you offer', tone: 'success' },
-    { applies: supplierTags.length > 0, label: 'Offers what you need', tone: 'accent' },
+    { isApplicable: customerTags.length > 0, label: 'Needs what you offer', tone: 'success' },
+    { isApplicable: supplierTags.length > 0, label: 'Offers what you need', tone: 'accent' },
     {
-      applies: sharedConnectionCount > 0,
+      isApplicable: sharedConnectionCount > 0,
       label: formatCount(sharedConnectionCount, 'shared connection'),
       tone: 'neutral',
     },
-    { applies: isSameIndustry, label: 'Same industry', tone: 'neutral' },
-    { applies: isSameCity, label: 'Same city', tone: 'neutral' },
+    { isApplicable: isSameIndustry, label: 'Same industry', tone: 'neutral' },
+    { isApplicable: isSameCity, label: 'Same city', tone: 'neutral' },
   ] as const;
-  return candidates.filter(({ applies }) => applies);
+  return candidates.filter(({ isApplicable }) => isApplicable);
 }
 
 /** The chips that say why a company matches. Renders nothing when no reason applies. */

@@ -2,7 +2,7 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { ConfirmButton, type Confirmation } from '@/components/ui/ConfirmButton';
 import { Row } from '@/components/ui/Stack';
 import { SPACING } from '@/constants/theme';
 import { useMember } from '@/hooks/useAccount';
@@ -11,50 +11,22 @@ import { hasMeetingEnded } from '@/lib/meetingTime';
 import { isMeetingActive, type Meeting } from './MeetingDetails';
 import { MeetingProposalSheet } from './MeetingProposalSheet';
 
-const CONFIRMATIONS = {
-  decline: {
-    buttonLabel: 'Decline',
-    title: 'Decline this meeting?',
-    confirmLabel: 'Decline meeting',
-    cancelLabel: 'Not now',
-  },
-  cancel: {
-    buttonLabel: 'Cancel',
-    title: 'Cancel this meeting?',
-    confirmLabel: 'Cancel meeting',
-    cancelLabel: 'Keep meeting',
-  },
+const CONFIRMATION_MESSAGE =
+  'The other company is notified. Either of you can propose a new meeting.';
+
+const DECLINE_CONFIRMATION: Confirmation = {
+  title: 'Decline this meeting?',
+  message: CONFIRMATION_MESSAGE,
+  confirmLabel: 'Decline meeting',
+  cancelLabel: 'Not now',
 };
 
-function ConfirmedAnswerButton({
-  meetingId,
-  action,
-}: {
-  meetingId: string;
-  action: keyof typeof CONFIRMATIONS;
-}): ReactNode {
-  const [isConfirming, setIsConfirming] = useState(false);
-  const answer = useMeetingAnswer(meetingId, action);
-  const { buttonLabel, ...confirmation } = CONFIRMATIONS[action];
-  return (
-    <>
-      <Button
-        label={buttonLabel}
-        variant="ghost"
-        onPress={() => setIsConfirming(true)}
-        style={styles.button}
-      />
-      <ConfirmSheet
-        {...confirmation}
-        message="The other company is notified. Either of you can propose a new meeting."
-        isOpen={isConfirming}
-        isLoading={answer.isPending}
-        onConfirm={() => answer.run(undefined, () => setIsConfirming(false))}
-        onClose={() => setIsConfirming(false)}
-      />
-    </>
-  );
-}
+const CANCEL_CONFIRMATION: Confirmation = {
+  title: 'Cancel this meeting?',
+  message: CONFIRMATION_MESSAGE,
+  confirmLabel: 'Cancel meeting',
+  cancelLabel: 'Keep meeting',
+};
 
 interface MeetingActionsProps {
   meeting: Meeting;
@@ -65,8 +37,10 @@ interface MeetingActionsProps {
 /** The answers that the member's company can give. In a recycled list row, key it by meeting id. */
 export function MeetingActions({ meeting, onReschedule }: MeetingActionsProps): ReactNode {
   const isInvited = useMember().company.id !== meeting.senderCompanyId;
-  const acceptance = useMeetingAnswer(meeting.id, 'accept');
-  const calendar = useAddToCalendar(meeting.id);
+  const acceptMeeting = useMeetingAnswer('accept');
+  const declineMeeting = useMeetingAnswer('decline');
+  const cancelMeeting = useMeetingAnswer('cancel');
+  const addToCalendar = useAddToCalendar(meeting.id);
   const [isRescheduling, setIsRescheduling] = useState(false);
 
   const hasEnded = hasMeetingEnded(meeting.meetingAt);
@@ -78,8 +52,8 @@ export function MeetingActions({ meeting, onReschedule }: MeetingActionsProps): 
         {!hasEnded && (
           <Button
             label="Accept"
-            isLoading={acceptance.isPending}
-            onPress={() => acceptance.run()}
+            isLoading={acceptMeeting.isPending}
+            onPress={() => acceptMeeting.run(meeting.id)}
             style={styles.button}
           />
         )}
@@ -89,7 +63,16 @@ export function MeetingActions({ meeting, onReschedule }: MeetingActionsProps): 
           onPress={() => setIsRescheduling(true)}
           style={styles.button}
         />
-        {!hasEnded && <ConfirmedAnswerButton meetingId={meeting.id} action="decline" />}
+        {!hasEnded && (
+          <ConfirmButton
+            label="Decline"
+            variant="ghost"
+            confirmation={DECLINE_CONFIRMATION}
+            mutation={declineMeeting}
+            subjectId={meeting.id}
+            style={styles.button}
+          />
+        )}
         {isRescheduling && (
           <MeetingProposalSheet
             conversationId={meeting.conversationId}
@@ -109,11 +92,18 @@ export function MeetingActions({ meeting, onReschedule }: MeetingActionsProps): 
         label="Add to calendar"
         icon={CalendarPlus}
         variant="secondary"
-        isLoading={calendar.isPending}
-        onPress={() => calendar.run()}
+        isLoading={addToCalendar.isPending}
+        onPress={() => addToCalendar.run()}
         style={styles.button}
       />
-      <ConfirmedAnswerButton meetingId={meeting.id} action="cancel" />
+      <ConfirmButton
+        label="Cancel"
+        variant="ghost"
+        confirmation={CANCEL_CONFIRMATION}
+        mutation={cancelMeeting}
+        subjectId={meeting.id}
+        style={styles.button}
+      />
     </Row>
   );
 }

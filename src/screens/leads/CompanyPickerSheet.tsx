@@ -6,6 +6,7 @@ import { CompanyLogo } from '@/components/ui/Avatar';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ListRow, RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
+import { Spinner } from '@/components/ui/Spinner';
 import { INDUSTRY_LABELS } from '@/constants/labels';
 import { UNLISTED_COMPANY_LABEL } from '@/constants/leads';
 import { useMember } from '@/hooks/useAccount';
@@ -14,6 +15,12 @@ import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { joinDetails } from '@/lib/text';
 
 const MAX_RESULT_COUNT = 4;
+
+/** A name is known to be missing from Firmkin only after a successful search. */
+function describeTypedName(isSearching: boolean, hasSearchFailed: boolean): string {
+  if (isSearching) return 'Looking for it on Firmkin…';
+  return hasSearchFailed ? 'Couldn’t check whether it’s on Firmkin' : UNLISTED_COMPANY_LABEL;
+}
 
 interface CompanyPickerSheetProps {
   title: string;
@@ -34,7 +41,9 @@ export function CompanyPickerSheet({
   const ownCompanyId = useMember().company.id;
   const { control, handleSubmit } = useForm({ defaultValues: { companyName: initialName } });
   const companyName = useWatch({ control, name: 'companyName' }).trim();
-  const search = useCompanySearch({ query: useDebouncedValue(companyName), scope: 'name' });
+  const query = useDebouncedValue(companyName);
+  const search = useCompanySearch({ query, scope: 'name' });
+  const isSearching = query !== companyName || search.query.isFetching;
   const companies = search.items.filter(({ id }) => id !== ownCompanyId).slice(0, MAX_RESULT_COUNT);
 
   return (
@@ -69,7 +78,8 @@ export function CompanyPickerSheet({
           <ListRow
             icon={Plus}
             label={`Save as “${companyName}”`}
-            description={UNLISTED_COMPANY_LABEL}
+            description={describeTypedName(isSearching, search.query.isError)}
+            trailing={(isSearching || isSaving) && <Spinner />}
             disabled={isSaving}
             onPress={() => void handleSubmit((values) => onPick(values))()}
           />

@@ -11,15 +11,16 @@ import { showSnackbar } from '@/store/snackbar';
 /** Renders nothing for a user who cannot delete `lead`. */
 export function DeleteLeadButton({ lead }: { lead: Schemas['Lead'] }): ReactNode {
   const { user, isAdmin } = useMember();
-  const deleteLead = useDeleteLead(lead.id);
   const [isConfirming, setIsConfirming] = useState(false);
-  if (!isAdmin && (lead.owner?.id !== user.id || lead.noteCount > 0)) return null;
 
   function handleDeleted(): void {
     setIsConfirming(false);
     goBack('/leads');
     showSnackbar('Lead deleted.');
   }
+
+  const deleteLead = useDeleteLead(lead.id, handleDeleted);
+  if (!isAdmin && (lead.owner?.id !== user.id || lead.noteCount > 0)) return null;
 
   return (
     <>
@@ -30,7 +31,7 @@ export function DeleteLeadButton({ lead }: { lead: Schemas['Lead'] }): ReactNode
         confirmLabel="Delete lead"
         isOpen={isConfirming}
         isLoading={deleteLead.isPending}
-        onConfirm={() => deleteLead.run(undefined, handleDeleted)}
+        onConfirm={() => deleteLead.run()}
         onClose={() => setIsConfirming(false)}
       />
     </>

@@ -8,8 +8,6 @@ import { ChipButton } from '@/components/ui/Chip';
 import { DateField } from '@/components/ui/DateField';
 import { Sheet } from '@/components/ui/Sheet';
 import { Row } from '@/components/ui/Stack';
-import { useUpdateLead } from '@/hooks/useLeads';
-import { createFollowUp } from '@/lib/followUps';
 
 const PRESETS = [
   { label: 'Tomorrow', dayCount: 1 },
@@ -17,29 +15,21 @@ const PRESETS = [
   { label: 'In 4 weeks', dayCount: 28 },
 ];
 
-export function FollowUpSheet({
-  lead,
-  onClose,
-}: {
+interface FollowUpSheetProps {
   lead: Schemas['Lead'];
+  /** Receives null when the user clears the follow-up. */
+  onPick(date: Date | null): void;
   onClose(): void;
-}): ReactNode {
-  const updateLead = useUpdateLead();
-  const today = startOfToday();
+}
 
-  function setFollowUp(date: Date | null): void {
-    updateLead.run({ leadId: lead.id, followUp: date && createFollowUp(date) }, onClose);
-  }
+export function FollowUpSheet({ lead, onPick, onClose }: FollowUpSheetProps): ReactNode {
+  const today = startOfToday();
 
   return (
     <Sheet title="Follow-up" isOpen onClose={onClose}>
       <Row wraps style={{ columnGap: 6 }}>
         {PRESETS.map(({ label, dayCount }) => (
-          <ChipButton
-            key={label}
-            label={label}
-            onPress={() => setFollowUp(addDays(today, dayCount))}
-          />
+          <ChipButton key={label} label={label} onPress={() => onPick(addDays(today, dayCount))} />
         ))}
       </Row>
       <DateField
@@ -48,15 +38,10 @@ export function FollowUpSheet({
         hint={`${lead.owner?.displayName ?? 'Each admin'} gets a reminder at 09:00 that day.`}
         value={lead.followUpOn ? parseISO(lead.followUpOn) : undefined}
         minDate={today}
-        onChange={setFollowUp}
+        onChange={onPick}
       />
       {lead.followUpOn !== null && (
-        <Button
-          label="Clear follow-up"
-          variant="secondary"
-          disabled={updateLead.isPending}
-          onPress={() => setFollowUp(null)}
-        />
+        <Button label="Clear follow-up" variant="secondary" onPress={() => onPick(null)} />
       )}
     </Sheet>
   );

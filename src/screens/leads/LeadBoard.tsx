@@ -1,6 +1,5 @@
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
-import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Fragment, useState, type ReactNode } from 'react';
 import { ENUM_VALUES } from '@/api/generated/constants';
 import type { Schemas } from '@/api/types';
 import { Card } from '@/components/ui/Card';
@@ -14,15 +13,16 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { LEAD_STAGES, UNLISTED_COMPANY_LABEL } from '@/constants/leads';
-import { RADII, SIZES, SPACING } from '@/constants/theme';
-import { countLeads, useLeads, useUpdateLead } from '@/hooks/useLeads';
+import { RADII, SPACING } from '@/constants/theme';
+import { countLeads, useLeads, useUpdateLead, type LeadFilter } from '@/hooks/useLeads';
 import { createStyles } from '@/hooks/useTheme';
 import { LeadDetails } from './LeadDetails';
+import { LeadFilterBar } from './LeadFilterBar';
 import { LeadLogo } from './LeadIdentity';
-import type { LeadViewProps } from './LeadList';
 import { NoLeadsState } from './NoLeadsState';
 import { StageLabel } from './StageLabel';
 import { TakeOverButton } from './TakeOverButton';
+import type { LeadFilterState } from './useLeadFilter';
 
 type Lead = Schemas['Lead'];
 
@@ -31,7 +31,34 @@ const STAGE_OPTIONS = ENUM_VALUES.LeadStage.map((value) => ({
   label: LEAD_STAGES[value].label,
 }));
 
-function BoardCard({ lead, onMove }: { lead: Lead; onMove(): void }): ReactNode {
+function MoveButton({ lead }: { lead: Lead }): ReactNode {
+  const styles = useStyles();
+  const updateLead = useUpdateLead();
+  const [isOpen, setIsOpen] = useState(false);
+  const label = `Move ${lead.companyName}`;
+  return (
+    <>
+      <IconButton
+        icon={ArrowRightLeft}
+        label={label}
+        color="mutedText"
+        isLoading={updateLead.isPending}
+        onPress={() => setIsOpen(true)}
+        style={styles.moveButton}
+      />
+      <SelectSheet
+        title={label}
+        options={STAGE_OPTIONS}
+        value={lead.stage}
+        onChange={(stage) => updateLead.run({ leadId: lead.id, stage })}
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}
+
+function BoardCard({ lead }: { lead: Lead }): ReactNode {
   const styles = useStyles();
   return (
     <Card isPadded={false}>
@@ -47,27 +74,23 @@ function BoardCard({ lead, onMove }: { lead: Lead; onMove(): void }): ReactNode 
         </Column>
         <LeadDetails lead={lead} />
       </Touchable>
-      <TakeOverButton key={lead.id} lead={lead} style={styles.takeOver} />
-      <IconButton
-        icon={ArrowRightLeft}
-        label={`Move ${lead.companyName}`}
-        color="mutedText"
-        onPress={onMove}
-        style={styles.moveButton}
-      />
+      {/* The key resets the buttons' state when the list reuses this card for another lead. */}
+      <Fragment key={lead.id}>
+        <TakeOverButton lead={lead} style={styles.takeOver} />
+        <MoveButton lead={lead} />
+      </Fragment>
     </Card>
   );
 }
 
 interface BoardColumnProps {
-  owner: Schemas['LeadOwnerFilter'];
+  filter: LeadFilter;
   stage: Schemas['LeadStage'];
-  onMove(lead: Lead): void;
 }
 
-function BoardColumn({ owner, stage, onMove }: BoardColumnProps): ReactNode {
+function BoardColumn({ filter, stage }: BoardColumnProps): ReactNode {
   const styles = useStyles();
-  const list = useLeads(owner, stage);
+  const list = useLeads(filter, stage);
   return (
     <Column role="region" aria-label={LEAD_STAGES[stage].label} isFlexible style={styles.column}>
       <Row justify="space-between" style={styles.columnHeader}>
@@ -79,7 +102,7 @@ function BoardColumn({ owner, stage, onMove }: BoardColumnProps): ReactNode {
       <PagedList
         list={list}
         keyExtractor={(lead) => lead.id}
-        renderItem={(lead) => <BoardCard lead={lead} onMove={() => onMove(lead)} />}
+        renderItem={(lead) => <BoardCard lead={lead} />}
         skeleton={<RowSkeletons rowCount={2} />}
         emptyState={
           <Text variant="small" color="mutedText" isCentered style={styles.emptyColumn}>
@@ -93,44 +116,30 @@ function BoardColumn({ owner, stage, onMove }: BoardColumnProps): ReactNode {
 }
 
 /** The leads in one column per stage, for a wide window. */
-export function LeadBoard({ owner, ownerFilter }: LeadViewProps): ReactNode {
-  const styles = useStyles();
+export function LeadBoard({ filter }: { filter: LeadFilterState }): ReactNode {
   const contentStyle = useContentStyle();
-  const updateLead = useUpdateLead();
-  const [movingLead, setMovingLead] = useState<Lead>();
   // Every page has the count of every stage, so the first column tells whether all are empty.
-  const firstColumn = useLeads(owner, ENUM_VALUES.LeadStage[0]);
+  const firstColumn = useLeads(filter, ENUM_VALUES.LeadStage[0]);
 
   const columns = (
     <Row gap="md" align="stretch" isFlexible>
       {ENUM_VALUES.LeadStage.map((stage) => (
-        <BoardColumn key={stage} owner={owner} stage={stage} onMove={setMovingLead} />
+        <BoardColumn key={stage} filter={filter} stage={stage} />
       ))}
     </Row>
   );
 
   return (
     <Column gap="lg" isFlexible style={contentStyle}>
-      <View style={styles.ownerFilter}>{ownerFilter}</View>
+      <LeadFilterBar filter={filter} isSearching={firstColumn.query.isPlaceholderData} />
       <QueryView query={firstColumn.query} skeleton={columns}>
-        {() => (countLeads(firstColumn) === 0 ? <NoLeadsState owner={owner} /> : columns)}
+        {() => (countLeads(firstColumn) === 0 ? <NoLeadsState filter={filter} /> : columns)}
       </QueryView>
-      {movingLead && (
-        <SelectSheet
-          title={`Move ${movingLead.companyName}`}
-          options={STAGE_OPTIONS}
-          value={movingLead.stage}
-          onChange={(stage) => updateLead.run({ leadId: movingLead.id, stage })}
-          isOpen
-          onClose={() => setMovingLead(undefined)}
-        />
-      )}
     </Column>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  ownerFilter: { maxWidth: SIZES.formColumn },
   column: { borderRadius: RADII.sheet, borderWidth: 1, borderColor: colors.border },
   columnHeader: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   columnContent: { paddingHorizontal: SPACING.sm, paddingBottom: SPACING.sm },

@@ -15,15 +15,12 @@ import { SPACING } from '@/constants/theme';
 import { countLeads, useLeads } from '@/hooks/useLeads';
 import { joinDetails } from '@/lib/text';
 import { LeadDetails } from './LeadDetails';
+import { LeadFilterBar } from './LeadFilterBar';
 import { LeadIdentity } from './LeadIdentity';
 import { NoLeadsState } from './NoLeadsState';
 import { StageLabel } from './StageLabel';
 import { TakeOverButton } from './TakeOverButton';
-
-export interface LeadViewProps {
-  owner: Schemas['LeadOwnerFilter'];
-  ownerFilter: ReactNode;
-}
+import type { LeadFilterState } from './useLeadFilter';
 
 function LeadCard({ lead }: { lead: Schemas['Lead'] }): ReactNode {
   return (
@@ -43,12 +40,12 @@ function LeadCard({ lead }: { lead: Schemas['Lead'] }): ReactNode {
 }
 
 /** The leads as one list with a stage filter, for a phone or a narrow window. */
-export function LeadList({ owner, ownerFilter }: LeadViewProps): ReactNode {
+export function LeadList({ filter }: { filter: LeadFilterState }): ReactNode {
   const { gutter } = useScreenMetrics();
   const [selectedStage, setSelectedStage] = useState<Schemas['LeadStage']>();
   // The counts come from the unfiltered list, so that they stay while a stage loads.
-  const allLeads = useLeads(owner, undefined);
-  const list = useLeads(owner, selectedStage);
+  const allLeads = useLeads(filter);
+  const list = useLeads(filter, selectedStage);
 
   const stageFilter = (
     <ScrollView
@@ -56,6 +53,7 @@ export function LeadList({ owner, ownerFilter }: LeadViewProps): ReactNode {
       role="radiogroup"
       aria-label="Stage"
       showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
       style={{ marginHorizontal: -gutter, marginVertical: -SPACING.xs }}
       contentContainerStyle={{ gap: 6, paddingHorizontal: gutter }}
     >
@@ -79,15 +77,16 @@ export function LeadList({ owner, ownerFilter }: LeadViewProps): ReactNode {
       list={list}
       keyExtractor={(lead) => lead.id}
       renderItem={(lead) => <LeadCard lead={lead} />}
+      keyboardDismissMode="on-drag"
       header={
         <>
-          {ownerFilter}
+          <LeadFilterBar filter={filter} isSearching={list.query.isPlaceholderData} />
           {countLeads(allLeads) !== 0 && stageFilter}
         </>
       }
       emptyState={
         countLeads(allLeads) === 0 ? (
-          <NoLeadsState owner={owner} />
+          <NoLeadsState filter={filter} />
         ) : (
           <EmptyState
             icon={Target}

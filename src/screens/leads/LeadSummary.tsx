@@ -1,12 +1,10 @@
 import Building from 'lucide-react-native/icons/building';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import { useState, type ReactNode } from 'react';
 import type { Schemas } from '@/api/types';
 import { CompanyLink } from '@/components/companies/CompanyIdentity';
 import { Card } from '@/components/ui/Card';
-import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow, RowGroup } from '@/components/ui/RowGroup';
@@ -14,9 +12,8 @@ import { Row } from '@/components/ui/Stack';
 import { useMember } from '@/hooks/useAccount';
 import { useUpdateLead } from '@/hooks/useLeads';
 import { getThreadHref } from '@/lib/conversationId';
-import { describeFollowUp } from '@/lib/followUps';
 import { CompanyPickerSheet } from './CompanyPickerSheet';
-import { FollowUpSheet } from './FollowUpSheet';
+import { FollowUpRow } from './FollowUpRow';
 import { LeadIdentity } from './LeadIdentity';
 import { OwnerRow } from './OwnerRow';
 import { StagePicker } from './StagePicker';
@@ -26,9 +23,8 @@ import { TakeOverButton } from './TakeOverButton';
 export function LeadSummary({ lead }: { lead: Schemas['Lead'] }): ReactNode {
   const ownCompanyId = useMember().company.id;
   const updateLead = useUpdateLead();
-  const [openSheet, setOpenSheet] = useState<'followUp' | 'company'>();
-  const closeSheet = (): void => setOpenSheet(undefined);
-  const chevron = <Icon icon={ChevronRight} size={18} />;
+  const [isPickingCompany, setIsPickingCompany] = useState(false);
+  const closeSheet = (): void => setIsPickingCompany(false);
 
   return (
     <>
@@ -53,30 +49,18 @@ export function LeadSummary({ lead }: { lead: Schemas['Lead'] }): ReactNode {
       </Card>
       <RowGroup>
         <OwnerRow lead={lead} />
-        <ListRow
-          icon={CalendarClock}
-          label="Follow-up"
-          value={lead.followUpOn ? undefined : 'Not set'}
-          trailing={
-            <>
-              {lead.followUpOn !== null && <Chip {...describeFollowUp(lead.followUpOn)} />}
-              {chevron}
-            </>
-          }
-          onPress={() => setOpenSheet('followUp')}
-        />
+        <FollowUpRow lead={lead} />
         {!lead.company && (
           <ListRow
             icon={Building}
             label="Change company"
             description="Rename it, or attach its Firmkin profile"
-            trailing={chevron}
-            onPress={() => setOpenSheet('company')}
+            trailing={<Icon icon={ChevronRight} size={18} />}
+            onPress={() => setIsPickingCompany(true)}
           />
         )}
       </RowGroup>
-      {openSheet === 'followUp' && <FollowUpSheet lead={lead} onClose={closeSheet} />}
-      {openSheet === 'company' && (
+      {isPickingCompany && (
         <CompanyPickerSheet
           title="Change company"
           initialName={lead.companyName}

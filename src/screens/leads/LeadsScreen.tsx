@@ -1,29 +1,23 @@
 import type { ReactNode } from 'react';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { UNASSIGNED_LABEL } from '@/constants/leads';
 import { useLayout } from '@/hooks/useLayout';
 import { useTabParam } from '@/hooks/useTabParam';
 import { InterestedCompanies } from './InterestedCompanies';
 import { LeadActions } from './LeadActions';
 import { LeadBoard } from './LeadBoard';
 import { LeadList } from './LeadList';
+import { useLeadFilter } from './useLeadFilter';
 
 const TABS = [
   { value: 'pipeline', label: 'Pipeline' },
   { value: 'interested', label: 'Interested in you' },
 ] as const;
 
-const OWNER_FILTERS = [
-  { value: 'anyone', label: 'Everyone' },
-  { value: 'me', label: 'Mine' },
-  { value: 'nobody', label: UNASSIGNED_LABEL },
-] as const;
-
 export function LeadsScreen(): ReactNode {
   const { hasSidebar } = useLayout();
   const [tab, setTab] = useTabParam('tab', TABS);
-  const [owner, setOwner] = useTabParam('owner', OWNER_FILTERS);
+  const filter = useLeadFilter();
   const Pipeline = hasSidebar ? LeadBoard : LeadList;
 
   return (
@@ -43,21 +37,7 @@ export function LeadsScreen(): ReactNode {
         />
       }
     >
-      {tab === 'interested' ? (
-        <InterestedCompanies />
-      ) : (
-        <Pipeline
-          owner={owner}
-          ownerFilter={
-            <SegmentedControl
-              label="Owner"
-              options={OWNER_FILTERS}
-              value={owner}
-              onChange={setOwner}
-            />
-          }
-        />
-      )}
+      {tab === 'interested' ? <InterestedCompanies /> : <Pipeline filter={filter} />}
     </Screen>
   );
 }

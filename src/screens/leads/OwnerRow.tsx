@@ -8,12 +8,13 @@ import { SelectSheet } from '@/components/ui/SelectSheet';
 import { Spinner } from '@/components/ui/Spinner';
 import { UNASSIGNED_LABEL } from '@/constants/leads';
 import { useMember } from '@/hooks/useAccount';
-import { useCompanyProfile } from '@/hooks/useCompanyProfile';
+import { useAllPages } from '@/hooks/useAllPages';
+import { useCompanyMembers } from '@/hooks/useCompanyMembers';
 import { useUpdateLead } from '@/hooks/useLeads';
 
 export function OwnerRow({ lead }: { lead: Schemas['Lead'] }): ReactNode {
   const { user, company } = useMember();
-  const members = useCompanyProfile(company.id).data?.members ?? [];
+  const members = useAllPages(useCompanyMembers(company.id)).items;
   const colleagues = members.filter(({ id }) => id !== user.id);
   const updateLead = useUpdateLead();
   const [isOpen, setIsOpen] = useState(false);

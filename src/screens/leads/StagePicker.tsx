@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ENUM_VALUES } from '@/api/generated/constants';
 import type { Schemas } from '@/api/types';
@@ -15,12 +15,17 @@ export function StagePicker({ lead }: { lead: Schemas['Lead'] }): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const updateLead = useUpdateLead();
-  const { color } = LEAD_STAGES[lead.stage];
+  const [requestedStage, setRequestedStage] = useState(lead.stage);
+  const selectedStage = updateLead.isPending ? requestedStage : lead.stage;
+  const { color } = LEAD_STAGES[selectedStage];
   // A lost lead has not passed through the stages before it.
-  const passedStageCount = lead.stage === 'lost' ? 0 : ENUM_VALUES.LeadStage.indexOf(lead.stage);
+  const passedStageCount =
+    selectedStage === 'lost' ? 0 : ENUM_VALUES.LeadStage.indexOf(selectedStage);
 
   function changeStage(stage: Schemas['LeadStage']): void {
-    if (stage !== lead.stage) updateLead.run({ leadId: lead.id, stage });
+    if (stage === selectedStage) return;
+    setRequestedStage(stage);
+    updateLead.run({ leadId: lead.id, stage });
   }
 
   return (
@@ -31,7 +36,7 @@ export function StagePicker({ lead }: { lead: Schemas['Lead'] }): ReactNode {
       style={[styles.options, updateLead.isPending && styles.busy]}
     >
       {ENUM_VALUES.LeadStage.map((stage, index) => {
-        const isSelected = stage === lead.stage;
+        const isSelected = stage === selectedStage;
         const isFilled = isSelected || index < passedStageCount;
         return (
           <Touchable

@@ -2,17 +2,15 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import type { ReactNode } from 'react';
 import { TabScreen } from '@/components/navigation/TabScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { IconButton } from '@/components/ui/IconButton';
-import { NAVIGATION } from '@/constants/navigation';
 import { useConversations } from '@/hooks/useConversations';
 import { useLayout } from '@/hooks/useLayout';
 import { ConversationList } from './ConversationList';
+import { MeetingsButton } from './MeetingsButton';
 import { MessagesSplitView } from './MessagesSplitView';
 
 export function MessagesScreen(): ReactNode {
   const { hasSidebar } = useLayout();
   const { items, query } = useConversations();
-  const { icon, label, href } = NAVIGATION.meetings;
   // A failure keeps the split view: changing it would remount the list, which requests again.
   const isSplit = hasSidebar && (items.length > 0 || query.data === undefined);
 
@@ -20,7 +18,7 @@ export function MessagesScreen(): ReactNode {
     <TabScreen
       title="Messages"
       width={isSplit ? 'full' : 'content'}
-      actions={!hasSidebar && <IconButton icon={icon} label={label} href={href} />}
+      actions={!hasSidebar && <MeetingsButton />}
     >
       {isSplit ? (
         <MessagesSplitView>

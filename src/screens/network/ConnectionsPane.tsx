@@ -2,7 +2,6 @@ import Link2 from 'lucide-react-native/icons/link-2';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
-import { FIELD_LIMITS } from '@/api/generated/constants';
 import type { CompanySummary } from '@/api/types';
 import { CompanyLink } from '@/components/companies/CompanyIdentity';
 import { Card } from '@/components/ui/Card';
@@ -12,6 +11,7 @@ import { PagedList } from '@/components/ui/PagedList';
 import { SectionTitle } from '@/components/ui/RowGroup';
 import { SearchField } from '@/components/ui/SearchField';
 import { Row } from '@/components/ui/Stack';
+import { MAX_QUERY_LENGTH } from '@/constants/search';
 import { SPACING } from '@/constants/theme';
 import { useMember } from '@/hooks/useAccount';
 import { useConnections } from '@/hooks/useConnections';
@@ -20,9 +20,6 @@ import { useNetworkCounts } from '@/hooks/useNetworkCounts';
 import { getThreadHref } from '@/lib/conversationId';
 import { formatCount } from '@/lib/text';
 import { SUGGESTIONS_ACTION } from './suggestionsAction';
-
-/** The length of the longest company name. The server refuses a longer query. */
-const MAX_QUERY_LENGTH = FIELD_LIMITS.CreateCompanyRequest.name.maxLength;
 
 function ConnectionRow({ company }: { company: CompanySummary }): ReactNode {
   const ownCompanyId = useMember().company.id;
@@ -56,6 +53,7 @@ export function ConnectionsPane(): ReactNode {
         placeholder="Search by name or city"
         maxLength={MAX_QUERY_LENGTH}
         value={searchText}
+        isLoading={connections.query.isPlaceholderData}
         onChangeText={setSearchText}
       />
       {query === '' && connectionCount !== undefined && (

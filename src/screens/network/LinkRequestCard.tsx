@@ -21,7 +21,7 @@ export function LinkRequestCard({ link }: { link: Link }): ReactNode {
           <LinkActionButton {...buttonProps} action="decline" style={style} />
         </AnswerButtons>
       ) : (
-        <Row justify="flex-end">
+        <Row key={link.id} justify="flex-end">
           <LinkActionButton {...buttonProps} action="cancel" />
         </Row>
       )}

@@ -1,9 +1,13 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import { callApi, type ApiResult } from '@/api/client';
 import type { Schemas } from '@/api/types';
+import { containsEveryWord } from '@/lib/searchText';
 import { getPlatform } from '@/platform/services';
+import { useMember } from './useAccount';
 import { useApiMutation, type ApiMutation } from './useApiMutation';
 import { useApiList, useApiQuery, type ApiList } from './useApiQuery';
+import { useOfflineFilter } from './useOfflineFilter';
 
 export type LeadList = ApiList<Schemas['Lead'], ApiResult<'get', '/leads'>>;
 
@@ -20,6 +24,27 @@ export function useLeads({ owner, query }: LeadFilter, stage?: Schemas['LeadStag
     isPersisted: query === '',
     keepsPreviousData: query !== '',
   });
+}
+
+/** Like `useLeads`, but offline it filters the leads that are stored on the device. */
+export function useLeadsWithOfflineFilter(
+  filter: LeadFilter,
+  stage?: Schemas['LeadStage'],
+): LeadList {
+  const { owner, query } = filter;
+  const userId = useMember().user.id;
+  const isMatch = useCallback(
+    (lead: Schemas['Lead']) =>
+      (owner === 'anyone' || lead.owner?.id === (owner === 'me' ? userId : undefined)) &&
+      (stage === undefined || lead.stage === stage) &&
+      containsEveryWord([lead.companyName, lead.company?.city], query),
+    [owner, query, stage, userId],
+  );
+  return useOfflineFilter(
+    useLeads(filter, stage),
+    useLeads({ owner: 'anyone', query: '' }),
+    isMatch,
+  );
 }
 
 /** Returns the number of leads in `stage`, or in all stages. Undefined until `list` has loaded. */

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { callApi } from '@/api/client';
 import type { Schemas } from '@/api/types';
 import { hasMeetingEnded } from '@/lib/meetingTime';
@@ -11,10 +12,11 @@ export function useMeetings(): ApiList<Schemas['UpcomingMeeting']> {
     dependsOn: ['meetings', 'blocks'],
     isPersisted: true,
   });
-  return {
-    items: items.filter(({ message: { meetingAt } }) => meetingAt && !hasMeetingEnded(meetingAt)),
-    query,
-  };
+  const upcomingItems = useMemo(
+    () => items.filter(({ message: { meetingAt } }) => meetingAt && !hasMeetingEnded(meetingAt)),
+    [items],
+  );
+  return { items: upcomingItems, query };
 }
 
 /** The mutation takes the meeting's id. */

@@ -3,6 +3,14 @@ export function normalizeText(text: string): string {
   return text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase().replace(/\s+/g, ' ').trim();
 }
 
+/** True when each word of `query` occurs in one of `texts`, as in the server's searches. */
+export function containsEveryWord(texts: (string | undefined)[], query: string): boolean {
+  const normalizedText = normalizeText(texts.join(' '));
+  return normalizeText(query)
+    .split(' ')
+    .every((word) => normalizedText.includes(word));
+}
+
 export interface SearchOption {
   label: string;
   /** Other names by which the option is found. */

@@ -1,4 +1,4 @@
-import { screen, waitForElementToBeRemoved } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createCompany, createLink, createMember, requestAs, runSql } from '../../dev/testData';
 import {
   fillIn,
@@ -10,6 +10,9 @@ import {
 } from '../support/app';
 import { interceptRequests } from '../support/connection';
 import { createCompanies, openProfile } from './support';
+
+const waitUntilRemoved = (text) =>
+  waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
 
 const listConnectionNames = async (user) =>
   (await requestAs(user, 'GET', '/connections')).items.map(({ company }) => company.name);
@@ -83,7 +86,21 @@ describe('requests and connections', () => {
 
     await fillIn('Search connections', 'jager');
 
-    await waitForElementToBeRemoved(() => screen.queryByText(other.name));
+    await waitUntilRemoved(other.name);
+    expect(screen.getByText('Jäger Getriebe')).toBeOnTheScreen();
+  });
+
+  test('searches the stored connections offline', async () => {
+    const [own, other] = await createCompanies();
+    await createLink(own.id, other.id);
+    await createLink(own.id, (await createCompany({ name: 'Jäger Getriebe' })).id);
+    const { phone } = await renderApp({ user: own.admin, path: '/network?tab=connections' });
+    await screen.findByText(other.name);
+    setAirplaneMode(phone, true);
+
+    await fillIn('Search connections', 'jager');
+
+    await waitUntilRemoved(other.name);
     expect(screen.getByText('Jäger Getriebe')).toBeOnTheScreen();
   });
 });

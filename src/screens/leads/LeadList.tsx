@@ -12,7 +12,7 @@ import { Row } from '@/components/ui/Stack';
 import { Touchable } from '@/components/ui/Touchable';
 import { LEAD_STAGES } from '@/constants/leads';
 import { SPACING } from '@/constants/theme';
-import { countLeads, useLeads } from '@/hooks/useLeads';
+import { countLeads, useLeads, useLeadsWithOfflineFilter } from '@/hooks/useLeads';
 import { joinDetails } from '@/lib/text';
 import { LeadDetails } from './LeadDetails';
 import { LeadFilterBar } from './LeadFilterBar';
@@ -45,7 +45,7 @@ export function LeadList({ filter }: { filter: LeadFilterState }): ReactNode {
   const [selectedStage, setSelectedStage] = useState<Schemas['LeadStage']>();
   // The counts come from the unfiltered list, so that they stay while a stage loads.
   const allLeads = useLeads(filter);
-  const list = useLeads(filter, selectedStage);
+  const list = useLeadsWithOfflineFilter(filter, selectedStage);
 
   const stageFilter = (
     <ScrollView
@@ -85,7 +85,7 @@ export function LeadList({ filter }: { filter: LeadFilterState }): ReactNode {
         </>
       }
       emptyState={
-        countLeads(allLeads) === 0 ? (
+        selectedStage === undefined || countLeads(allLeads) === 0 ? (
           <NoLeadsState filter={filter} />
         ) : (
           <EmptyState

@@ -9,6 +9,7 @@ import { expoPlatformServices } from '@/platform/expoServices';
 import './app/_layout';
 import './app/(auth)/_layout';
 import './app/(authenticated)/_layout';
+import './app/(authenticated)/setup/_layout';
 import './app/(authenticated)/(member)/_layout';
 import './app/(authenticated)/(member)/(tabs)/_layout';
 import './app/(authenticated)/(member)/(tabs)/index';

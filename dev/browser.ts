@@ -8,6 +8,7 @@ import type { TestUser } from './testData';
 import { getUiTestPorts, startUiTestServer } from './uiTestServer';
 
 const ROOT_DIRECTORY = path.join(__dirname, '..');
+const BUILD_SCRIPT_PATH = path.join(ROOT_DIRECTORY, 'scripts/buildWeb.mts');
 const API_HOST = 'api.firmkin.localhost';
 
 export const API_URL = `http://${API_HOST}`;
@@ -31,14 +32,7 @@ function getBuildDirectory(name: BuildName): string {
 function exportBuild(name: BuildName): void {
   if (process.env.REUSE_BUILD && existsSync(getBuildDirectory(name))) return;
   console.log(`Exporting the ${name} build…`);
-  const args = [
-    require.resolve('expo/bin/cli'),
-    'export',
-    '--platform',
-    'web',
-    '--output-dir',
-    getBuildDirectory(name),
-  ];
+  const args = ['--import', 'tsx', BUILD_SCRIPT_PATH, getBuildDirectory(name)];
   execFileSync(process.execPath, args, {
     cwd: BUILDS[name].projectDirectory,
     env: { ...process.env, EXPO_PUBLIC_API_URL: API_URL },

@@ -1,10 +1,12 @@
 import { useSessionStore } from '@/store/session';
 import { restoreSession } from '@/store/sessionLifecycle';
 import { prefetchAccount } from './useAccount';
+import { prefetchFonts } from './useAppFonts';
 import { prefetchFeed } from './useArticles';
 
 /** Restores the session and requests what Home shows, without waiting for the first render. */
 export async function startApp(): Promise<void> {
+  prefetchFonts();
   await restoreSession();
   if (!useSessionStore.getState().userId) return;
   prefetchAccount();

@@ -2,30 +2,16 @@
 // `UiTestServerOptions` as JSON, receives its ports, and stops it by disconnecting.
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
-import compression from 'compression';
-import express, { type Express } from 'express';
+import type { Express } from 'express';
 import { startMailCatcher, type CaughtEmail } from '../mailCatcher.ts';
 import { createControlApp } from './control.ts';
 import { startInMemoryBackend } from './inMemory.ts';
 import { startPostgresBackend } from './postgres.ts';
+import { createStaticApp } from './staticFiles.ts';
 
 interface UiTestServerOptions {
   /** With a browser, the server runs on PostgreSQL and hosts the build directory of each host name. */
   browser?: { webUrl: string; directoriesByHost: Record<string, string> };
-}
-
-function createStaticApp(directoriesByHost: Record<string, string>): Express {
-  // Without Brotli, sizes are those of gzip, which the app's benchmark reports.
-  const app = express().use((request, _response, next) => {
-    request.headers['accept-encoding'] = 'gzip';
-    next();
-  }, compression());
-  app.get('/{*path}', (request, response) => {
-    const root = directoriesByHost[request.hostname];
-    const isFile = /\.\w+$/.test(request.path);
-    response.sendFile(isFile ? decodeURIComponent(request.path) : 'index.html', { root });
-  });
-  return app;
 }
 
 async function listenOnLoopback(app: Express): Promise<number> {

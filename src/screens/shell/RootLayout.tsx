@@ -1,8 +1,4 @@
-import { BricolageGrotesque_700Bold } from '@expo-google-fonts/bricolage-grotesque/700Bold';
-import { DMSans_400Regular } from '@expo-google-fonts/dm-sans/400Regular';
-import { DMSans_600SemiBold } from '@expo-google-fonts/dm-sans/600SemiBold';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
@@ -11,7 +7,7 @@ import { RouteTracker } from '@/components/navigation/redirects';
 import { KeyboardProvider } from '@/components/ui/keyboard';
 import { SnackbarHost } from '@/components/ui/SnackbarHost';
 import { ThemeProvider } from '@/components/ui/ThemeProvider';
-import { FONTS } from '@/constants/theme';
+import { useAreFontsSettled } from '@/hooks/useAppFonts';
 import { useAppLifecycle } from '@/hooks/useAppLifecycle';
 import { useLayout } from '@/hooks/useLayout';
 import { useLoadedAccountStore } from '@/store/sessionLifecycle';
@@ -19,21 +15,15 @@ import { useLoadedAccountStore } from '@/store/sessionLifecycle';
 /** Clears the tab bar and the message composer. */
 const SNACKBAR_OFFSET = 72;
 
-const FONT_FILES = {
-  [FONTS.heading]: BricolageGrotesque_700Bold,
-  [FONTS.body]: DMSans_400Regular,
-  [FONTS.strong]: DMSans_600SemiBold,
-};
-
 void SplashScreen.preventAutoHideAsync();
 
 export function RootLayout(): ReactNode {
-  const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
+  const areFontsSettled = useAreFontsSettled();
   const isSessionRestored = useLoadedAccountStore((state) => state.isRestored);
   useAppLifecycle();
   const { isWeb } = useLayout();
   // A browser swaps the fonts in when they arrive, so the web app does not wait for them.
-  const isReady = isSessionRestored && (isWeb || areFontsLoaded || fontError !== null);
+  const isReady = isSessionRestored && (isWeb || areFontsSettled);
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();

@@ -1,5 +1,5 @@
 import { usePathname } from 'expo-router';
-import { memo, type ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { CompanyLogo } from '@/components/ui/Avatar';
 import { Wordmark } from '@/components/ui/Brand';
@@ -70,11 +70,38 @@ const SidebarLink = memo(function SidebarLink({
   );
 });
 
+function SidebarLinks(): ReactNode {
+  const styles = useStyles();
+  const sections = useNavigationSections();
+  const badgeCounts = useBadgeCounts();
+  return (
+    <>
+      {MAIN_ENTRIES.map((entry) => (
+        <SidebarLink
+          key={entry.label}
+          entry={entry}
+          badgeCount={entry.badge && badgeCounts[entry.badge]}
+        />
+      ))}
+      {sections.map(({ title, entries }) => (
+        <View key={title}>
+          <Text variant="overline" color="mutedText" style={styles.sectionTitle}>
+            {title}
+          </Text>
+          {entries.map((entry) => (
+            <SidebarLink key={entry.label} entry={entry} />
+          ))}
+        </View>
+      ))}
+    </>
+  );
+}
+
 export function Sidebar(): ReactNode {
   const styles = useStyles();
   const { user, company } = useMember();
-  const sections = useNavigationSections();
-  const badgeCounts = useBadgeCounts();
+  // False in the first render, so that the requested screen paints before the links mount.
+  const areLinksVisible = useDeferredValue(true, false);
   const { settings } = NAVIGATION;
 
   return (
@@ -83,23 +110,7 @@ export function Sidebar(): ReactNode {
         <Wordmark />
       </View>
       <ScrollView contentContainerStyle={styles.links}>
-        {MAIN_ENTRIES.map((entry) => (
-          <SidebarLink
-            key={entry.label}
-            entry={entry}
-            badgeCount={entry.badge && badgeCounts[entry.badge]}
-          />
-        ))}
-        {sections.map(({ title, entries }) => (
-          <View key={title}>
-            <Text variant="overline" color="mutedText" style={styles.sectionTitle}>
-              {title}
-            </Text>
-            {entries.map((entry) => (
-              <SidebarLink key={entry.label} entry={entry} />
-            ))}
-          </View>
-        ))}
+        {areLinksVisible && <SidebarLinks />}
       </ScrollView>
       <Row style={styles.footer}>
         <Touchable

@@ -23,14 +23,21 @@ export interface Runtime {
 export async function startRuntime(options: RuntimeOptions): Promise<Runtime> {
   const { config } = options;
   const logger = createLogger(config.logLevel);
-  const pool = createPool(config.databaseUrl, logger, { max: REQUEST_POOL_SIZE });
+  const pool = createPool(config.databaseUrl, logger, {
+    application_name: 'firmkin_requests',
+    max: REQUEST_POOL_SIZE,
+  });
   // Jobs never take a request's connection. The queue needs two: one listens and one polls.
   const jobPool = createPool(config.databaseUrl, logger, {
+    application_name: 'firmkin_jobs',
     max: JOB_CONCURRENCY + 2,
     statementTimeoutMs: JOB_STATEMENT_TIMEOUT_MS,
   });
   // One connection listens and one publishes, which keeps events in order.
-  const adapterPool = createPool(config.databaseUrl, logger, { max: 2 });
+  const adapterPool = createPool(config.databaseUrl, logger, {
+    application_name: 'firmkin_events',
+    max: 2,
+  });
   const server: Server = createServer({
     ...options,
     logger,

@@ -28,8 +28,7 @@ export async function startInMemoryBackend(smtpUrl: string): Promise<Backend> {
     max: 1,
     idleTimeoutMillis: 0,
     connectionTimeoutMillis: 0,
-    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- The pool awaits it, though its type says void.
-    onConnect: (client) => client.query('DEALLOCATE ALL'),
+    verify: (client, done) => client.query('DEALLOCATE ALL', done),
   });
 
   const mailer = createSmtpMailer(smtpUrl, config.mailFrom);

@@ -55,8 +55,8 @@ export function createPool(
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
-    // JIT compilation takes longer than any of the application's queries.
-    options: '-c jit=off',
+    // Compiling a query or starting parallel workers takes longer than either would save.
+    options: '-c jit=off -c max_parallel_workers_per_gather=0',
     ...options,
   });
   // An `error` event without a listener ends the process. The pool forwards only the events of

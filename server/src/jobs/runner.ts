@@ -1,5 +1,6 @@
 import { EventEmitter, once } from 'node:events';
 import { setTimeout as delay } from 'node:timers/promises';
+import { noop } from 'es-toolkit';
 import {
   Logger,
   parseCronItems,
@@ -11,6 +12,7 @@ import {
 import type pg from 'pg';
 import type { Context } from '../services/context.ts';
 import type { Job } from './defineJob.ts';
+import { startHeartbeat } from './heartbeat.ts';
 import { jobs } from './index.ts';
 
 export const JOB_CONCURRENCY = 4;
@@ -71,14 +73,19 @@ async function superviseJobs(context: Context, pool: pg.Pool, signal: AbortSigna
   let previousWorkerPoolIds: string[] = [];
   while (!signal.aborted) {
     const events: WorkerEvents = new EventEmitter();
-    events.once('pool:create', ({ workerPool }) => (previousWorkerPoolIds = [workerPool.id]));
+    let stopHeartbeat = noop;
+    events.once('pool:create', ({ workerPool }) => {
+      previousWorkerPoolIds = [workerPool.id];
+      stopHeartbeat = startHeartbeat(context, workerPool.id);
+    });
     try {
-      // A job whose result could not be written would otherwise stay locked for four hours.
+      // A job whose result could not be written is still locked by the previous worker pool.
       await pool.query('SELECT graphile_worker.force_unlock_workers($1)', [previousWorkerPoolIds]);
       await runJobs(context, pool, events, signal);
     } catch (error) {
       context.logger.warn({ err: error }, 'job runner failed to start');
     }
+    stopHeartbeat();
     if (!signal.aborted) await delay(RESTART_DELAY_MS);
   }
 }

@@ -27,3 +27,23 @@ export function snapToGrid(position: Position): Position {
   const cellIndex = Math.round(((position.lng + 180) / 360) * cellCount) % cellCount;
   return { lat, lng: (cellIndex / cellCount) * 360 - 180 };
 }
+
+interface BoundingBox {
+  min: Position;
+  max: Position;
+}
+
+/**
+ * Returns a box that contains every position within `radiusKm` of `center`. It spans all longitudes
+ * when the circle contains a pole or crosses the antimeridian.
+ */
+export function getBoundingBox(center: Position, radiusKm: number): BoundingBox {
+  const latitudeSpan = radiusKm / KM_PER_LATITUDE_DEGREE;
+  const poleSideLatitude = Math.min(90, Math.abs(center.lat) + latitudeSpan);
+  const longitudeSpan = latitudeSpan / Math.cos(convertToRadians(poleSideLatitude));
+  const isWrapping = Math.abs(center.lng) + longitudeSpan >= 180;
+  return {
+    min: { lat: center.lat - latitudeSpan, lng: isWrapping ? -180 : center.lng - longitudeSpan },
+    max: { lat: center.lat + latitudeSpan, lng: isWrapping ? 180 : center.lng + longitudeSpan },
+  };
+}

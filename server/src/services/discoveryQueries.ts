@@ -5,75 +5,112 @@ import { users } from '../db/tables/accounts.ts';
 import { companies } from '../db/tables/companies.ts';
 import { memberships } from '../db/tables/memberships.ts';
 import { presencePings } from '../db/tables/presence.ts';
-import { EARTH_RADIUS_KM } from '../lib/geography.ts';
+import {
+  convertToRadians,
+  EARTH_RADIUS_KM,
+  getBoundingBox,
+  type Position,
+} from '../lib/geography.ts';
 import { isCompanyUnblocked } from './reachability.ts';
 import { companySummaryColumns, userSummaryColumns } from './summaries.ts';
 
-const originLat = sql`${sql.placeholder('lat')}::float8`;
+/** Distances that exceed the radius by less than this are rounded down to it. */
+const ROUNDING_MARGIN_KM = 0.05;
+
 const ownUserId = sql.placeholder('ownUserId');
 const ownCompanyId = sql.placeholder('ownCompanyId');
 
-/** The spherical law of cosines. Its rounding error is about 0.1 m. Each subquery runs once. */
-const centralAngle = sql`acos(least(1,
-  (SELECT sin(radians(${originLat}))) * sin(radians(lat))
-  + (SELECT cos(radians(${originLat}))) * cos(radians(lat)) * cos(radians(lng - ${sql.placeholder('lng')}))
-))`;
+/** The cosine of the angle between a ping and the origin, by the spherical law of cosines. */
+const cosine = sql`(
+  ${sql.placeholder('originSine')} * sin(radians(lat))
+  + ${sql.placeholder('originCosine')} * cos(radians(lat)) * cos(radians(lng - ${sql.placeholder('originLng')}))
+)`;
 
-/**
- * The fresh pings in the latitude band that the caller may see; a block hides both sides.
- * `OFFSET 0` prevents inlining, which would compute the distance once for each use of it.
- */
-const visiblePings = sql`(
-  SELECT user_id, company_id, round(${centralAngle} * ${EARTH_RADIUS_KM} * 10) / 10 AS distance_km
-  FROM presence_pings
-  WHERE lat BETWEEN ${sql.placeholder('minLat')} AND ${sql.placeholder('maxLat')}
-    AND updated_at >= ${sql.placeholder('pingCutoff')}
-    AND company_id <> ${ownCompanyId}
-    AND ${isCompanyUnblocked(ownCompanyId, presencePings.companyId)}
-    AND user_id NOT IN (
-      SELECT blocked_user_id FROM user_blocks WHERE user_blocks.user_id = ${ownUserId}
-      UNION ALL
-      SELECT user_blocks.user_id FROM user_blocks WHERE blocked_user_id = ${ownUserId}
-    )
-  OFFSET 0
-) AS visible_pings`;
-
-const isInRange = sql`distance_km <= ${sql.placeholder('radiusKm')}`;
-const distanceKm = sql<number>`page.distance_km`;
-
-/** Ends a query with the page after the cursor, so that only those rows are joined. */
-function selectPage(idColumn: SQL): SQL {
-  return sql`
-    ${isAfterCursor([sql`distance_km`, idColumn], CURSOR_PLACEHOLDERS)}
-    ORDER BY distance_km, ${idColumn} LIMIT ${sql.placeholder('rowLimit')}`;
+function selectDistanceKm(angleCosine: SQL): SQL {
+  return sql`round(acos(least(1, ${angleCosine})) * ${EARTH_RADIUS_KM} * 10) / 10`;
 }
 
-const companyPage = sql`(
-  WITH nearby AS (
-    SELECT company_id, min(distance_km) AS distance_km, count(*)::int AS member_count
-    FROM ${visiblePings} WHERE ${isInRange} GROUP BY company_id
-  )
-  SELECT *, (SELECT count(*)::int FROM nearby) AS company_count,
-    (SELECT sum(member_count)::int FROM nearby) AS person_count
-  FROM nearby WHERE ${selectPage(sql`company_id`)}
-) AS page`;
+/** True for the fresh pings that the caller may see; a block hides both sides. */
+const isVisible = sql`updated_at >= ${sql.placeholder('pingCutoff')}
+  AND company_id <> ${ownCompanyId}
+  AND ${isCompanyUnblocked(ownCompanyId, presencePings.companyId)}
+  AND user_id NOT IN (
+    SELECT blocked_user_id FROM user_blocks WHERE user_blocks.user_id = ${ownUserId}
+    UNION ALL
+    SELECT user_blocks.user_id FROM user_blocks WHERE blocked_user_id = ${ownUserId}
+  )`;
 
-const personPage = sql`(
-  SELECT * FROM ${visiblePings} WHERE ${isInRange} AND ${selectPage(sql`user_id`)}
-) AS page`;
+/** The visible pings in the circle of `bindCircle`. Its bounding box limits the index scan. */
+const pingsInCircle = sql`presence_pings
+  WHERE lat BETWEEN ${sql.placeholder('minLat')} AND ${sql.placeholder('maxLat')}
+    AND lng BETWEEN ${sql.placeholder('minLng')} AND ${sql.placeholder('maxLng')}
+    AND ${cosine} > ${sql.placeholder('minCosine')} AND ${isVisible}`;
+
+/** Returns the value of `cosine` above which a distance rounds to at most `radiusKm`. */
+export function getMinCosine(radiusKm: number): number {
+  return Math.cos((radiusKm + ROUNDING_MARGIN_KM) / EARTH_RADIUS_KM);
+}
+
+/** Returns the values of the placeholders that describe the circle in which a query looks. */
+export function bindCircle(origin: Position, radiusKm: number): Record<string, number> {
+  const { min, max } = getBoundingBox(origin, radiusKm + ROUNDING_MARGIN_KM);
+  return {
+    originSine: Math.sin(convertToRadians(origin.lat)),
+    originCosine: Math.cos(convertToRadians(origin.lat)),
+    originLng: origin.lng,
+    minLat: min.lat,
+    maxLat: max.lat,
+    minLng: min.lng,
+    maxLng: max.lng,
+    minCosine: getMinCosine(radiusKm),
+  };
+}
+
+/** Limits `selectRows` to the page after the cursor, so that only those rows are joined. */
+function selectPage(selectRows: SQL, idColumn: SQL): SQL {
+  return sql`(
+    SELECT * FROM (${selectRows}) AS nearby
+    WHERE ${isAfterCursor([sql`distance_km`, idColumn], CURSOR_PLACEHOLDERS)}
+    ORDER BY distance_km, ${idColumn} LIMIT ${sql.placeholder('rowLimit')}
+  ) AS page`;
+}
+
+const companyPage = selectPage(
+  sql`SELECT company_id, ${selectDistanceKm(sql`max(${cosine})`)} AS distance_km
+    FROM ${pingsInCircle} GROUP BY company_id`,
+  sql`company_id`,
+);
+
+const personPage = selectPage(
+  sql`SELECT user_id, company_id, ${selectDistanceKm(cosine)} AS distance_km FROM ${pingsInCircle}`,
+  sql`user_id`,
+);
+
+const distanceKm = sql<number>`page.distance_km`;
+
+/** Covers the requested radius, which can exceed that of the circle. */
+const memberCount = sql<number>`(
+  SELECT count(*)::int FROM presence_pings
+  WHERE company_id = page.company_id
+    AND ${cosine} > ${sql.placeholder('minMemberCosine')} AND ${isVisible}
+)`;
 
 /** Suspension and archiving delete pings. This covers a ping that was in flight at that time. */
 const isPageCompany = and(eq(companies.id, sql`page.company_id`), eq(companies.status, 'active'));
 
-export const getNearbyCompaniesQuery = definePreparedQuery((database) =>
+export const getNearbyCountsQuery = definePreparedQuery((database) =>
   database
     .select({
-      company: companySummaryColumns,
-      distanceKm,
-      memberCount: sql<number>`page.member_count`,
-      companyCount: sql<number>`page.company_count`,
-      personCount: sql<number>`page.person_count`,
+      companyCount: sql<number>`count(DISTINCT company_id)::int`,
+      personCount: sql<number>`count(*)::int`,
     })
+    .from(pingsInCircle)
+    .prepare('count_nearby_pings'),
+);
+
+export const getNearbyCompaniesQuery = definePreparedQuery((database) =>
+  database
+    .select({ company: companySummaryColumns, distanceKm, memberCount })
     .from(companies)
     .innerJoin(companyPage, isPageCompany)
     .orderBy(distanceKm, companies.id)

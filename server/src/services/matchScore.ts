@@ -56,16 +56,17 @@ export function isMatchingTag(
 /** The connections of `ownCompanyId` that can be shared ones: neither archived nor suspended. */
 export function selectActiveConnectionIds(ownCompanyId: string | SQLWrapper): SQL {
   return sql`
-    SELECT connected_company.id FROM connections AS own_connections
-    JOIN companies AS connected_company ON connected_company.id = own_connections.connected_company_id
-    WHERE own_connections.company_id = ${ownCompanyId} AND connected_company.status = 'active'`;
+    SELECT connected_company_id FROM connections AS own_connections
+    WHERE own_connections.company_id = ${ownCompanyId} AND NOT EXISTS (
+      SELECT FROM companies AS inactive_companies
+      WHERE inactive_companies.id = own_connections.connected_company_id
+        AND inactive_companies.status <> 'active'
+    )`;
 }
 
-/** One row for each company that has a shared connection with `ownCompanyId`, and for that one. */
-export function selectSharedConnectionCounts(ownCompanyId: string): SQL {
+/** Each company once for every connection that it shares with `ownCompanyId`, that one included. */
+export function selectSecondDegreeIds(ownCompanyId: string): SQL {
   return sql`
-    SELECT connected_company_id AS company_id, count(*)::int AS shared_connection_count
-    FROM connections
-    WHERE connections.company_id = ANY(ARRAY(${selectActiveConnectionIds(ownCompanyId)}))
-    GROUP BY connected_company_id`;
+    SELECT connected_company_id AS company_id FROM connections
+    WHERE connections.company_id = ANY(ARRAY(${selectActiveConnectionIds(ownCompanyId)}))`;
 }

@@ -9,18 +9,19 @@ import type { Member } from './access.ts';
 import { listTopCompanies } from './companyRanking.ts';
 import type { Context } from './context.ts';
 import { getLinkState, loadLinkStates } from './linkStatus.ts';
-import { selectActiveConnectionIds, selectSharedConnectionCounts } from './matchScore.ts';
+import { selectActiveConnectionIds, selectSecondDegreeIds } from './matchScore.ts';
 import { companySummaryColumns } from './summaries.ts';
 
 const MAX_NAMED_COMPANY_COUNT = 20;
 
 function selectCandidates(ownCompanyId: string, cursor: SharedConnectionQuery['cursor']): SQL {
   const isAfterCursor = cursor
-    ? sql`(-shared_connection_count, company_id) > (${-cursor[0]}::bigint, ${cursor[1]})`
+    ? sql`(-count(*), company_id) > (${-cursor[0]}::bigint, ${cursor[1]})`
     : sql`true`;
   return sql`
-    SELECT * FROM (${selectSharedConnectionCounts(ownCompanyId)}) AS counts
-    WHERE company_id NOT IN (${selectActiveConnectionIds(ownCompanyId)}) AND ${isAfterCursor}`;
+    SELECT company_id, count(*)::int FROM (${selectSecondDegreeIds(ownCompanyId)}) AS second_degree
+    GROUP BY company_id
+    HAVING company_id NOT IN (${selectActiveConnectionIds(ownCompanyId)}) AND ${isAfterCursor}`;
 }
 
 function loadSharedCompanies(
@@ -35,7 +36,8 @@ function loadSharedCompanies(
     .where(
       and(
         inArray(connections.companyId, candidateIds),
-        sql`${connections.connectedCompanyId} IN (${selectActiveConnectionIds(ownCompanyId)})`,
+        // `IS TRUE` keeps it a filter. As a join, it reads the company of every own connection.
+        sql`(${connections.connectedCompanyId} IN (${selectActiveConnectionIds(ownCompanyId)})) IS TRUE`,
       ),
     )
     .orderBy(companies.normalizedName, companies.id);

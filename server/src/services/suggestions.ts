@@ -14,7 +14,7 @@ import {
   isSameIndustry,
   SAME_CITY_POINTS,
   SAME_INDUSTRY_POINTS,
-  selectSharedConnectionCounts,
+  selectSecondDegreeIds,
   selectSharedConnectionPoints,
   selectTagPoints,
 } from './matchScore.ts';
@@ -24,30 +24,39 @@ const MAX_SUGGESTION_COUNT = 50;
 const MIN_SUGGESTION_SCORE = 10;
 
 const tagPoints = selectTagPoints({
-  customerTagCount: sql`count(*) FILTER (WHERE kind = 'need')`,
-  needCount: sql`max(list_length) FILTER (WHERE kind = 'need')`,
-  supplierTagCount: sql`count(*) FILTER (WHERE kind = 'offering')`,
-  offeringCount: sql`max(list_length) FILTER (WHERE kind = 'offering')`,
+  customerTagCount: sql`customer_tag_count`,
+  needCount: sql`need_count`,
+  supplierTagCount: sql`supplier_tag_count`,
+  offeringCount: sql`offering_count`,
 });
 
-/** One row per company and term of the score. Each term reads an index, never every company. */
-function selectScoreTerms(ownCompanyId: string): SQL {
-  const joinOwnCompany = sql`JOIN companies AS own_company ON own_company.id = ${ownCompanyId}`;
+function selectMatchingTagCounts(ownCompanyId: string): SQL {
   return sql`
-    SELECT company_id, ${tagPoints} AS points
+    SELECT company_id,
+      count(*) FILTER (WHERE kind = 'need') AS customer_tag_count,
+      max(list_length) FILTER (WHERE kind = 'need') AS need_count,
+      count(*) FILTER (WHERE kind = 'offering') AS supplier_tag_count,
+      max(list_length) FILTER (WHERE kind = 'offering') AS offering_count
     FROM (
       SELECT company_id, kind, list_length FROM company_tags WHERE ${isMatchingTag(ownCompanyId, 'need')}
       UNION ALL
       SELECT company_id, kind, list_length FROM company_tags WHERE ${isMatchingTag(ownCompanyId, 'offering')}
-    ) AS matching_tags ${joinOwnCompany}
-    GROUP BY company_id, own_company.id
+    ) AS matching_tags
+    GROUP BY company_id`;
+}
+
+/** The rows that add up to each company's score. Each term reads an index, never every company. */
+function selectScoreTerms(ownCompanyId: string): SQL {
+  const joinOwnCompany = sql`JOIN companies AS own_company ON own_company.id = ${ownCompanyId}`;
+  return sql`
+    SELECT company_id, ${tagPoints} AS points, 0 AS shared_connection_count
+    FROM (${selectMatchingTagCounts(ownCompanyId)}) AS matching_tag_counts ${joinOwnCompany}
     UNION ALL
-    SELECT companies.id, ${SAME_INDUSTRY_POINTS} FROM companies ${joinOwnCompany} WHERE ${isSameIndustry}
+    SELECT companies.id, ${SAME_INDUSTRY_POINTS}, 0 FROM companies ${joinOwnCompany} WHERE ${isSameIndustry}
     UNION ALL
-    SELECT company_id, ${selectSharedConnectionPoints(sql`shared_connection_count`)}
-    FROM (${selectSharedConnectionCounts(ownCompanyId)}) AS shared_connection_counts
+    SELECT company_id, 0, 1 FROM (${selectSecondDegreeIds(ownCompanyId)}) AS second_degree
     UNION ALL
-    SELECT companies.id, ${SAME_CITY_POINTS} FROM companies ${joinOwnCompany} WHERE ${isSameCity}`;
+    SELECT companies.id, ${SAME_CITY_POINTS}, 0 FROM companies ${joinOwnCompany} WHERE ${isSameCity}`;
 }
 
 function selectExcludedIds(ownCompanyId: string): SQL {
@@ -69,10 +78,11 @@ function isInFilter(ownCompanyId: string, filter: SuggestionFilter): SQL {
 }
 
 function selectScores(ownCompanyId: string, filter: SuggestionFilter): SQL {
+  const score = sql`sum(points)::int + ${selectSharedConnectionPoints(sql`sum(shared_connection_count)`)}`;
   return sql`
-    SELECT company_id, sum(points)::int FROM (${selectScoreTerms(ownCompanyId)}) AS terms
+    SELECT company_id, ${score} FROM (${selectScoreTerms(ownCompanyId)}) AS terms
     GROUP BY company_id
-    HAVING sum(points) >= ${MIN_SUGGESTION_SCORE}
+    HAVING ${score} >= ${MIN_SUGGESTION_SCORE}
       AND company_id NOT IN (${selectExcludedIds(ownCompanyId)})
       AND ${isInFilter(ownCompanyId, filter)}`;
 }
@@ -89,9 +99,11 @@ export async function listSuggestions(
     MAX_SUGGESTION_COUNT,
   );
   const companyIds = rankedCompanies.map(({ company }) => company.id);
-  const matches = await loadMatches(context, caller.companyId, companyIds);
-  const linkStates = await loadLinkStates(context, caller.companyId, companyIds);
-  const { offerings, needs } = await getCompany(context, caller.companyId);
+  const [matches, linkStates, { offerings, needs }] = await Promise.all([
+    loadMatches(context, caller.companyId, companyIds),
+    loadLinkStates(context, caller.companyId, companyIds),
+    getCompany(context, caller.companyId),
+  ]);
 
   return {
     items: rankedCompanies.flatMap(({ company }) => {

@@ -16,9 +16,8 @@ export async function listTagSuggestions(
   const { rows } = await context.database.execute<TagSuggestion>(sql`
     SELECT spelling.label
     FROM (
-      SELECT normalized_tag, count(*) AS use_count FROM company_tags
+      SELECT normalized_tag, use_count FROM tag_counts
       WHERE normalized_tag LIKE ${createSearchPattern(normalizedQuery)}
-      GROUP BY normalized_tag
       ORDER BY use_count DESC, normalized_tag
       LIMIT ${limit}
     ) AS popular_tags

@@ -4,6 +4,7 @@ import { createUser } from '../../dev/factories.ts';
 import { createDatabase, createPool } from '../../src/db/client.ts';
 import { rateLimits } from '../../src/db/tables/infrastructure.ts';
 import { createLogger } from '../../src/lib/logger.ts';
+import { waitForEvent } from '../support/clients.ts';
 import {
   createTestDatabase,
   enqueueJob,
@@ -11,7 +12,6 @@ import {
   lockTable,
   startTestProcess,
   WAIT_OPTIONS,
-  waitForEvent,
 } from '../support/processes.ts';
 import { startDatabaseProxy } from '../support/tcpProxy.ts';
 
@@ -36,7 +36,7 @@ describe('while the database is down', () => {
     const { pool, proxy, server, user } = await startServerBehindProxy();
     const lock = await lockTable(pool, 'presence_pings');
     const pendingResponse = server.createClient(user).post('/auth/logout').then();
-    await lock.waitForBlockedStatement();
+    await lock.waitForBlockedRequest();
 
     proxy.cutConnections();
 
@@ -70,7 +70,7 @@ describe('once the database is back', () => {
     const { pool, proxy, server } = await startServerBehindProxy();
     const lock = await lockTable(pool, 'images');
     const jobId = await enqueueJob(pool, 'purge_unused_images');
-    await lock.waitForBlockedStatement();
+    await lock.waitForBlockedJob();
     proxy.cutConnections();
     await server.waitForLogMessage('job runner failed to start');
     await lock.unlock();

@@ -2,13 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { createCompany, createUser } from '../../dev/factories.ts';
 import { getConversationId } from '../../src/lib/conversationId.ts';
+import { waitForEvent } from '../support/clients.ts';
 import {
   createTestDatabase,
   enqueueJob,
   isJobFinished,
   lockTable,
   startTestProcess,
-  waitForEvent,
 } from '../support/processes.ts';
 
 async function startServer() {
@@ -16,9 +16,8 @@ async function startServer() {
   return { ...database, server: await startTestProcess(database.url) };
 }
 
-/** Sends SIGTERM while a statement waits for `lock`, then unlocks and returns the exit code. */
+/** Sends SIGTERM, unlocks `lock` once the server is stopping, and returns the exit code. */
 async function terminateWhileBlocked(server, lock) {
-  await lock.waitForBlockedStatement();
   const exitCode = server.stop('SIGTERM');
   await server.waitForLogMessage('server stopping');
   await lock.unlock();
@@ -31,6 +30,7 @@ describe('SIGTERM', () => {
     const user = await createUser(context);
     const lock = await lockTable(pool, 'sessions');
     const pendingResponse = server.createClient(user).get('/me').then();
+    await lock.waitForBlockedRequest();
 
     const exitCode = await terminateWhileBlocked(server, lock);
 
@@ -47,6 +47,7 @@ describe('SIGTERM', () => {
       clientId: randomUUID(),
       text: 'See you in hall 14',
     });
+    await lock.waitForBlockedRequest();
 
     const exitCode = await terminateWhileBlocked(server, lock);
 
@@ -57,6 +58,7 @@ describe('SIGTERM', () => {
     const { pool, server } = await startServer();
     const lock = await lockTable(pool, 'images');
     const jobId = await enqueueJob(pool, 'purge_unused_images');
+    await lock.waitForBlockedJob();
 
     const exitCode = await terminateWhileBlocked(server, lock);
 

@@ -3,7 +3,8 @@ import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { createCompany, createMember, createUser } from '../../dev/factories.ts';
 import { getConversationId } from '../../src/lib/conversationId.ts';
-import { createTestDatabase, startTestProcess, waitForEvent } from '../support/processes.ts';
+import { waitForEvent } from '../support/clients.ts';
+import { createTestDatabase, startTestProcess } from '../support/processes.ts';
 
 async function startTwoProcesses() {
   const { url, context } = await createTestDatabase();

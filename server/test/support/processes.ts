@@ -1,11 +1,10 @@
-import supertest from 'supertest';
 import { inject, onTestFinished, vi } from 'vitest';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/databases.ts';
 import { startServerProcess } from '../../dev/serverProcess.ts';
-import { connectSocket } from '../../dev/socketClient.ts';
 import { createDatabase, createPool } from '../../src/db/client.ts';
 import { createLogger } from '../../src/lib/logger.ts';
 import { systemClock } from '../../src/lib/time.ts';
+import { createClientHelpers } from './clients.ts';
 
 export const WAIT_OPTIONS = { timeout: 45_000, interval: 25 };
 
@@ -35,26 +34,7 @@ export async function startTestProcess(databaseUrl, options = {}) {
     vi.waitUntil(() => logLines.some((line) => line.includes(`"${message}"`)), WAIT_OPTIONS);
   await waitForLogMessage('socket adapter listening');
 
-  return {
-    ...server,
-    logLines,
-    waitForLogMessage,
-
-    createClient(user?) {
-      const client = supertest.agent(server.url);
-      return user ? client.auth(user.token, { type: 'bearer' }) : client;
-    },
-
-    async connectSocket(user) {
-      const socket = await connectSocket(server.url, user.token);
-      onTestFinished(() => void socket.close());
-      return socket;
-    },
-  };
-}
-
-export function waitForEvent(socket, eventName) {
-  return new Promise((resolve) => socket.once(eventName, resolve));
+  return { ...server, ...createClientHelpers(server.url), logLines, waitForLogMessage };
 }
 
 /** Locks `tableName`, which suspends every statement that uses it until `unlock` is called. */
@@ -71,15 +51,24 @@ export async function lockTable(pool, tableName) {
   }
   onTestFinished(unlock);
 
-  async function isStatementBlocked() {
+  async function isStatementBlocked(applicationName) {
     const { rowCount } = await pool.query(
-      `SELECT FROM pg_locks JOIN pg_database ON pg_database.oid = database
-       WHERE datname = current_database() AND relation = $1::regclass AND NOT granted`,
-      [tableName],
+      `SELECT FROM pg_locks JOIN pg_stat_activity USING (pid)
+       WHERE datname = current_database() AND application_name = $1
+         AND relation = $2::regclass AND NOT granted`,
+      [applicationName, tableName],
     );
     return rowCount > 0;
   }
-  return { unlock, waitForBlockedStatement: () => vi.waitUntil(isStatementBlocked, WAIT_OPTIONS) };
+  const waitForBlockedStatement = (applicationName) =>
+    vi.waitUntil(() => isStatementBlocked(applicationName), WAIT_OPTIONS);
+
+  // A scheduled job can start at any time, so its statements must not be taken for a request's.
+  return {
+    unlock,
+    waitForBlockedRequest: () => waitForBlockedStatement('firmkin_requests'),
+    waitForBlockedJob: () => waitForBlockedStatement('firmkin_jobs'),
+  };
 }
 
 export async function enqueueJob(pool, jobName) {

@@ -1,6 +1,4 @@
-import { io } from 'socket.io-client';
-import supertest from 'supertest';
-import { afterAll, beforeEach, inject, onTestFinished } from 'vitest';
+import { afterAll, beforeEach, inject } from 'vitest';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/databases.ts';
 import { createDevConfig } from '../../dev/devConfig.ts';
 import { runDueJobs } from '../../dev/dueJobs.ts';
@@ -9,11 +7,17 @@ import { createRecordingPushSender } from '../../dev/recordingPushSender.ts';
 import { createPool } from '../../src/db/client.ts';
 import { createLogger } from '../../src/lib/logger.ts';
 import { createServer } from '../../src/server.ts';
+import { createClientHelpers } from './clients.ts';
 
+/** Never returns the same time twice, so that the order of two writes is that of their timestamps. */
 function createTestClock() {
   let offsetMs = 0;
+  let lastTimeMs = 0;
   return {
-    now: () => new Date(Date.now() + offsetMs),
+    now() {
+      lastTimeMs = Math.max(lastTimeMs + 1, Date.now());
+      return new Date(lastTimeMs + offsetMs);
+    },
     advance: (durationMs) => void (offsetMs += durationMs),
     reset: () => void (offsetMs = 0),
   };
@@ -55,12 +59,6 @@ export async function startTestServer(overrides = {}) {
     await dropDatabase(databaseUrl);
   });
 
-  /** Returns an HTTP client for `user`, or an anonymous one. */
-  function createClient(user?) {
-    const client = supertest.agent(url);
-    return user ? client.auth(user.token, { type: 'bearer' }) : client;
-  }
-
   return {
     url,
     pool,
@@ -69,26 +67,6 @@ export async function startTestServer(overrides = {}) {
     emails: mailer.emails,
     pushes: pushSender.pushes,
     runDueJobs: () => runDueJobs(server.context, pool),
-
-    createClient,
-
-    getAccount: async (user) => (await createClient(user).get('/me').expect(200)).body,
-
-    /** Returns the items of the first page of the list at `path`. */
-    listItems: async (user, path) => (await createClient(user).get(path).expect(200)).body.items,
-
-    /** Resolves with a connected socket, or rejects with the error code of the handshake. */
-    connectSocket(user) {
-      const socket = io(url, {
-        transports: ['websocket'],
-        auth: { token: user.token },
-        reconnection: false,
-      });
-      onTestFinished(() => void socket.close());
-      return new Promise((resolve, reject) => {
-        socket.once('connect', () => resolve(socket));
-        socket.once('connect_error', reject);
-      });
-    },
+    ...createClientHelpers(url),
   };
 }

@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import {
   char,
   index,
+  integer,
   pgEnum,
   pgTable,
   primaryKey,
@@ -76,6 +77,9 @@ export const companies = pgTable(
     index('companies_suspended_index')
       .on(table.id)
       .where(sql`status = 'suspended'`),
+    index('companies_inactive_index')
+      .on(table.id)
+      .where(sql`status <> 'active'`),
     index('companies_industry_index').on(table.industry, table.id),
     index('companies_city_index').on(table.country, table.normalizedCity, table.id),
   ],
@@ -105,5 +109,14 @@ export const companyTags = pgTable(
       table.listLength,
     ),
     index('company_tags_trigram_index').using('gin', table.normalizedTag.op('gin_trgm_ops')),
+  ],
+);
+
+/** The number of `company_tags` rows of each tag in use, written by `replaceCompanyTags`. */
+export const tagCounts = pgTable(
+  'tag_counts',
+  { normalizedTag: text().primaryKey(), useCount: integer().notNull() },
+  (table) => [
+    index('tag_counts_trigram_index').using('gin', table.normalizedTag.op('gin_trgm_ops')),
   ],
 );

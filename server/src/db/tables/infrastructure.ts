@@ -1,5 +1,5 @@
-import { bigint, bigserial, integer, pgTable, timestamp, varchar } from 'drizzle-orm/pg-core';
-import { bytea } from '../columns.ts';
+import { bigint, bigserial, integer, pgTable, text, timestamp, varchar } from 'drizzle-orm/pg-core';
+import { bytea, instant } from '../columns.ts';
 
 /** The table that rate-limiter-flexible expects. It relies on the column order. */
 export const rateLimits = pgTable('rate_limits', {
@@ -13,4 +13,10 @@ export const socketAttachments = pgTable('socket_io_attachments', {
   id: bigserial({ mode: 'number' }).primaryKey(),
   createdAt: timestamp({ withTimezone: true }).defaultNow(),
   payload: bytea(),
+});
+
+/** When each worker pool of the job queue was last known to be alive. */
+export const jobHeartbeats = pgTable('job_heartbeats', {
+  workerPoolId: text().primaryKey(),
+  recordedAt: instant().notNull(),
 });

@@ -17,5 +17,8 @@ export const presencePings = pgTable(
     lng: doublePrecision().notNull(),
     updatedAt: instant().notNull(),
   },
-  (table) => [index('presence_pings_lat_index').on(table.lat)],
+  (table) => [
+    index('presence_pings_position_index').on(table.lat, table.lng),
+    index('presence_pings_company_index').on(table.companyId),
+  ],
 );

@@ -22,22 +22,26 @@ export interface ServerProcess {
   stop(signal: NodeJS.Signals): Promise<number | null>;
 }
 
+/** Returns the variables of a production process whose emails go nowhere. */
+export function createProcessEnvironment(databaseUrl: string): NodeJS.ProcessEnv {
+  return {
+    NODE_ENV: 'production',
+    DATABASE_URL: databaseUrl,
+    WEB_URL: createDevConfig({}).webUrl,
+    API_URL: 'https://api.firmkin.example',
+    SMTP_URL: 'smtp://127.0.0.1:1',
+    MAIL_FROM: 'hello@firmkin.example',
+    HOST: '127.0.0.1',
+    PORT: '0',
+  };
+}
+
 /** Starts a server in a process of its own, on a free loopback port. */
 export async function startServerProcess(options: ServerProcessOptions): Promise<ServerProcess> {
   const child = spawn(process.execPath, options.nodeArguments, {
     cwd: options.workingDirectory ?? SERVER_DIRECTORY,
     stdio: ['ignore', 'pipe', 'inherit'],
-    env: {
-      NODE_ENV: 'production',
-      DATABASE_URL: options.databaseUrl,
-      WEB_URL: createDevConfig({}).webUrl,
-      API_URL: 'https://api.firmkin.example',
-      SMTP_URL: 'smtp://127.0.0.1:1',
-      MAIL_FROM: 'hello@firmkin.example',
-      HOST: '127.0.0.1',
-      PORT: '0',
-      ...options.environment,
-    },
+    env: { ...createProcessEnvironment(options.databaseUrl), ...options.environment },
   });
   const exitCode = new Promise<number | null>((resolve) => child.once('close', resolve));
 

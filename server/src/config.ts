@@ -1,3 +1,4 @@
+import { omitBy } from 'es-toolkit';
 import { z } from 'zod';
 
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
@@ -43,7 +44,8 @@ function parseEnvironment<Schema extends z.ZodType>(
   schema: Schema,
   environment: NodeJS.ProcessEnv,
 ): z.output<Schema> {
-  const result = schema.safeParse(environment);
+  // An empty variable counts as unset. Otherwise `PORT=` would become 0, a random port.
+  const result = schema.safeParse(omitBy(environment, (value) => value === ''));
   if (result.success) return result.data;
   const lines = result.error.issues.map((issue) => `  ${issue.path.join('.')}: ${issue.message}`);
   throw new ConfigError(['Invalid configuration:', ...lines].join('\n'));

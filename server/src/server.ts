@@ -5,7 +5,7 @@ import type pg from 'pg';
 import { Server as SocketServer, type ServerOptions } from 'socket.io';
 import { createDatabase } from './db/client.ts';
 import { createApp } from './http/app.ts';
-import { MAX_JSON_BODY_BYTES } from './http/errorHandler.ts';
+import { MAX_JSON_BODY_BYTES } from './http/jsonBody.ts';
 import { createDrain } from './lib/drain.ts';
 import { createRateLimiter } from './lib/rateLimiter.ts';
 import type { Context } from './services/context.ts';

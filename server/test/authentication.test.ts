@@ -3,15 +3,13 @@ import { createCompany, createUser } from '../dev/factories.ts';
 import { DAY_MS } from '../src/lib/time.ts';
 import { startTestServer } from './support/testServer.ts';
 
-const { context, clock, pool, createClient, connectSocket } = await startTestServer();
+const { context, clock, pool, createClient, connectSocket, signIn } = await startTestServer();
 
 const signUpBody = { email: 'ana@example.com', password: 'a long passphrase', displayName: 'Ana' };
 const signUp = (overrides = {}) =>
   createClient()
     .post('/auth/signup')
     .send({ ...signUpBody, ...overrides });
-const signIn = ({ email, password }) =>
-  createClient().post('/auth/login').send({ email, password });
 
 describe('sign-up', () => {
   test('returns a token that identifies a user without a membership', async () => {

@@ -52,23 +52,23 @@ describe('connections', () => {
     expect(getNames(response)).toEqual(['Müller Maschinenbau']);
   });
 
+  test.each([
+    ['archived', ['Nordwell Pumps']],
+    ['suspended', []],
+  ])('with a company that is %s are %j', async (status, expectedNames) => {
+    const own = await createCompanyLinkedWith({ name: 'Nordwell Pumps', status });
+
+    const response = await createClient(own.admin).get('/connections');
+
+    expect(getNames(response)).toEqual(expectedNames);
+  });
+
   test('treat a wildcard in the query as text', async () => {
     const own = await createCompanyLinkedWith({ name: '100% Steel' }, { name: 'Nordwell Pumps' });
 
     const response = await createClient(own.admin).get('/connections').query({ query: '%' });
 
     expect(getNames(response)).toEqual(['100% Steel']);
-  });
-
-  test('keep an archived company and hide a suspended one', async () => {
-    const own = await createCompanyLinkedWith(
-      { name: 'Archived', status: 'archived' },
-      { name: 'Suspended', status: 'suspended' },
-    );
-
-    const response = await createClient(own.admin).get('/connections');
-
-    expect(getNames(response)).toEqual(['Archived']);
   });
 });
 

@@ -6,18 +6,18 @@ import { startTestServer } from './support/testServer.ts';
 
 const SEED_TIMEOUT_MS = 120_000;
 
-const { context, createClient } = await startTestServer();
+const { context, createClient, signIn } = await startTestServer();
 
 test('every demo login signs in after the seed has run', { timeout: SEED_TIMEOUT_MS }, async () => {
   await seedDemoData(context);
 
   for (const { email, password } of DEMO_LOGINS) {
-    const response = await createClient().post('/auth/login').send({ email, password });
+    const response = await signIn({ email, password });
     expect(response.body).toMatchObject({ user: { email } });
   }
 });
 
-test('the demo pings are placed around a real ping', { timeout: SEED_TIMEOUT_MS }, async () => {
+test('the demo pings are positioned around a real ping', { timeout: SEED_TIMEOUT_MS }, async () => {
   await seedDemoData(context);
   const { admin } = await createCompany(context);
   await createClient(admin).post('/presence').send({ lat: -33.87, lng: 151.21 });

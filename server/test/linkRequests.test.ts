@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { createCompanies, createCompany, createLink, createMember } from '../dev/factories.ts';
 import { DAY_MS } from '../src/lib/time.ts';
+import { waitForEvent } from './support/clients.ts';
 import { listLinkStatuses } from './support/links.ts';
 import { listNotificationTypes } from './support/notifications.ts';
 import { startTestServer } from './support/testServer.ts';
@@ -60,7 +61,7 @@ describe('a link request', () => {
   test('tells the open apps of the target to refetch links', async () => {
     const [own, target] = await createCompanies(context, 2);
     const socket = await connectSocket(await createMember(context, target.id));
-    const change = new Promise((resolve) => socket.once('resource:changed', resolve));
+    const change = waitForEvent(socket, 'resource:changed');
 
     await requestLink(own.admin, target);
 

@@ -31,7 +31,7 @@ test('returns a state for the own company and for a company without links', asyn
 
   const states = await loadLinkStates(context, own.id, [own.id, other.id]);
 
-  expect([...states.values()].map(({ linkStatus }) => linkStatus)).toEqual(['own', 'none']);
+  expect([own, other].map(({ id }) => states.get(id).linkStatus)).toEqual(['own', 'none']);
 });
 
 test('a later link ends the cooldown of an earlier decline', async () => {

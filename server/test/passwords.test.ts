@@ -5,12 +5,11 @@ import { createSession } from '../src/services/sessions.ts';
 import { getEmailToken } from './support/emails.ts';
 import { startTestServer } from './support/testServer.ts';
 
-const { context, clock, pool, emails, createClient, connectSocket, runDueJobs } =
+const { context, clock, pool, emails, createClient, connectSocket, signIn, runDueJobs } =
   await startTestServer();
 
 const NEW_PASSWORD = 'a new long passphrase';
 
-const signIn = (email, password) => createClient().post('/auth/login').send({ email, password });
 const requestReset = (email) => createClient().post('/auth/reset').send({ email });
 const confirmReset = (token, password = NEW_PASSWORD) =>
   createClient().post('/auth/reset/confirm').send({ token, password });
@@ -70,8 +69,8 @@ describe('reset confirmation', () => {
 
     await confirmReset(await requestResetToken(user)).expect(204);
 
-    expect((await signIn(user.email, user.password)).status).toBe(401);
-    expect((await signIn(user.email, NEW_PASSWORD)).status).toBe(200);
+    expect((await signIn(user)).status).toBe(401);
+    expect((await signIn({ ...user, password: NEW_PASSWORD })).status).toBe(200);
   });
 
   test('works once, even for concurrent requests', async () => {
@@ -126,11 +125,11 @@ describe('reset confirmation', () => {
 
   test('resets the limit on failed sign-ins', async () => {
     const user = await createUser(context);
-    for (let attempt = 0; attempt < 10; attempt++) await signIn(user.email, 'wrong');
+    for (let attempt = 0; attempt < 10; attempt++) await signIn({ ...user, password: 'wrong' });
 
     await confirmReset(await requestResetToken(user));
 
-    expect((await signIn(user.email, NEW_PASSWORD)).status).toBe(200);
+    expect((await signIn({ ...user, password: NEW_PASSWORD })).status).toBe(200);
   });
 });
 
@@ -140,7 +139,7 @@ describe('password change', () => {
 
     await changePassword(user).expect(204);
 
-    expect((await signIn(user.email, NEW_PASSWORD)).status).toBe(200);
+    expect((await signIn({ ...user, password: NEW_PASSWORD })).status).toBe(200);
   });
 
   test('refuses an incorrect current password with 403', async () => {

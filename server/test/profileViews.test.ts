@@ -106,7 +106,7 @@ test('viewers page by their latest view', async () => {
   expect(ids).toEqual([returning.id, other.id]);
 });
 
-test('a row has the link state and does not identify the person', async () => {
+test('a row has the link state', async () => {
   const [viewed, viewer] = await createCompanies(context, 2);
   await createLink(context, viewed.id, viewer.id);
   await viewProfile(viewer.admin, viewed);
@@ -114,5 +114,14 @@ test('a row has the link state and does not identify the person', async () => {
   const { items } = await listViewers(viewed);
 
   expect(items[0].linkState.linkStatus).toBe('linked');
+});
+
+test('a row does not identify the person', async () => {
+  const [viewed, viewer] = await createCompanies(context, 2);
+  await viewProfile(viewer.admin, viewed);
+
+  const { items } = await listViewers(viewed);
+
+  expect(items).toHaveLength(1);
   expect(JSON.stringify(items)).not.toContain(viewer.admin.userId);
 });

@@ -16,20 +16,20 @@ const { context, clock, pool, pushes, createClient, runDueJobs } = await startTe
 const registerToken = (user, token) =>
   createClient(user).post('/push-tokens').send({ token, platform: 'ios' });
 
-async function arrangeDevice() {
+async function createPairWithDevice() {
   const pair = await createSenderAndRecipient(context);
   await registerToken(pair.recipient.admin, 'device-1').expect(204);
   return pair;
 }
 
-async function deliverAndPush({ sender, recipient }) {
+async function sendMessageAndRunJobs({ sender, recipient }) {
   const message = await createMessageWithAlerts(context, sender.admin, recipient.id);
   await runDueJobs();
   return message;
 }
 
 test('a notification is pushed with the path of its subject', async () => {
-  await notifyLinkRequest(context, await arrangeDevice(), { note: 'We met in Hall 3.' });
+  await notifyLinkRequest(context, await createPairWithDevice(), { note: 'We met in Hall 3.' });
 
   await runDueJobs();
 
@@ -44,10 +44,10 @@ test('a notification is pushed with the path of its subject', async () => {
 });
 
 test('a message is pushed to the other company only', async () => {
-  const pair = await arrangeDevice();
+  const pair = await createPairWithDevice();
   await registerToken(pair.sender.admin, 'device-2');
 
-  const { conversationId } = await deliverAndPush(pair);
+  const { conversationId } = await sendMessageAndRunJobs(pair);
 
   expect(pushes).toEqual([
     {
@@ -60,7 +60,7 @@ test('a message is pushed to the other company only', async () => {
 });
 
 test('a meeting proposal is pushed once', async () => {
-  await notifyMeetingProposal(context, await arrangeDevice());
+  await notifyMeetingProposal(context, await createPairWithDevice());
 
   await runDueJobs();
 
@@ -68,7 +68,7 @@ test('a meeting proposal is pushed once', async () => {
 });
 
 test('an addressed message is pushed only to its recipient', async () => {
-  const pair = await arrangeDevice();
+  const pair = await createPairWithDevice();
   await registerToken(await createMember(context, pair.recipient.id), 'device-2');
   await notifyMessage(context, pair, 'message_addressed', {
     recipientUserId: pair.recipient.admin.userId,
@@ -82,91 +82,91 @@ test('an addressed message is pushed only to its recipient', async () => {
 });
 
 test('only the category that is turned off is not pushed', async () => {
-  const pair = await arrangeDevice();
+  const pair = await createPairWithDevice();
   await createClient(pair.recipient.admin)
     .put('/notification-preferences/links/push')
     .send({ isEnabled: false });
   await notifyLinkRequest(context, pair);
 
-  await deliverAndPush(pair);
+  await sendMessageAndRunJobs(pair);
 
   expect(pushes).toMatchObject([{ title: 'Halden Valves' }]);
 });
 
 test('a message is not pushed when push is turned off for messages', async () => {
-  const pair = await arrangeDevice();
+  const pair = await createPairWithDevice();
   await createClient(pair.recipient.admin)
     .put('/notification-preferences/messages/push')
     .send({ isEnabled: false });
 
-  await deliverAndPush(pair);
+  await sendMessageAndRunJobs(pair);
 
   expect(pushes).toEqual([]);
 });
 
 test.each(BLOCK_CASES)('a message is not pushed when %s', async (_description, block) => {
-  const pair = await arrangeDevice();
+  const pair = await createPairWithDevice();
   await block(context, pair);
 
-  await deliverAndPush(pair);
+  await sendMessageAndRunJobs(pair);
 
   expect(pushes).toEqual([]);
 });
 
 test('nothing is pushed to a member who is removed before the job runs', async () => {
-  const pair = await arrangeDevice();
+  const pair = await createPairWithDevice();
   await notifyLinkRequest(context, pair);
   await pool.query("UPDATE memberships SET status = 'removed' WHERE company_id = $1", [
     pair.recipient.id,
   ]);
 
-  await deliverAndPush(pair);
+  await sendMessageAndRunJobs(pair);
 
   expect(pushes).toEqual([]);
 });
 
 test('nothing is pushed after sign-out', async () => {
-  const pair = await arrangeDevice();
+  const pair = await createPairWithDevice();
   await createClient(pair.recipient.admin).post('/auth/logout');
 
-  await deliverAndPush(pair);
+  await sendMessageAndRunJobs(pair);
 
   expect(pushes).toEqual([]);
 });
 
 test('nothing is pushed to an expired session', async () => {
-  const pair = await arrangeDevice();
+  const pair = await createPairWithDevice();
   clock.advance(31 * DAY_MS);
 
-  await deliverAndPush(pair);
+  await sendMessageAndRunJobs(pair);
 
   expect(pushes).toEqual([]);
 });
 
 test('a device that another user registers gets nothing more for the first user', async () => {
-  const pair = await arrangeDevice();
+  const pair = await createPairWithDevice();
   await registerToken(await createUser(context), 'device-1');
 
-  await deliverAndPush(pair);
+  await sendMessageAndRunJobs(pair);
 
   expect(pushes).toEqual([]);
 });
 
 test('a new token replaces the previous token of the session', async () => {
-  const pair = await arrangeDevice();
+  const pair = await createPairWithDevice();
   await registerToken(pair.recipient.admin, 'device-1-rotated');
 
-  await deliverAndPush(pair);
+  await sendMessageAndRunJobs(pair);
 
   expect(pushes).toMatchObject([{ token: 'device-1-rotated' }]);
 });
 
 test('a failure for one device does not stop the others', async () => {
-  const pair = await arrangeDevice();
+  const pair = await createPairWithDevice();
   await registerToken(await createMember(context, pair.recipient.id), 'device-2');
   vi.spyOn(context.pushSender, 'send').mockRejectedValueOnce(new Error('token is not registered'));
 
-  await deliverAndPush(pair);
+  await sendMessageAndRunJobs(pair);
 
   expect(pushes).toHaveLength(1);
 });

@@ -25,14 +25,14 @@ async function advanceMinutes(minuteCount) {
   await runDueJobs();
 }
 
-async function arrangeUnreadMessage() {
+async function createUnreadMessage() {
   const pair = await createSenderAndRecipient(context);
   return { pair, admin: pair.recipient.admin, message: await sendMessage(pair) };
 }
 
 describe('timing', () => {
   test('nothing is sent before 15 minutes', async () => {
-    await arrangeUnreadMessage();
+    await createUnreadMessage();
 
     await advanceMinutes(14);
 
@@ -40,7 +40,7 @@ describe('timing', () => {
   });
 
   test('a message that is unread after 15 minutes is reported with a link to its thread', async () => {
-    const { admin, message } = await arrangeUnreadMessage();
+    const { admin, message } = await createUnreadMessage();
 
     await advanceMinutes(15);
 
@@ -54,7 +54,7 @@ describe('timing', () => {
   });
 
   test('a message that was read is not reported', async () => {
-    const { admin, message } = await arrangeUnreadMessage();
+    const { admin, message } = await createUnreadMessage();
     await markMessageRead(context, admin, message);
 
     await advanceMinutes(15);
@@ -63,7 +63,7 @@ describe('timing', () => {
   });
 
   test('a later message gets its own 15 minutes when the first was read', async () => {
-    const { pair, admin, message } = await arrangeUnreadMessage();
+    const { pair, admin, message } = await createUnreadMessage();
     await markMessageRead(context, admin, message);
     await advanceMinutes(10);
     await sendMessage(pair);
@@ -76,7 +76,7 @@ describe('timing', () => {
   });
 
   test('the next email waits for an hour and reports only what is new', async () => {
-    const { pair } = await arrangeUnreadMessage();
+    const { pair } = await createUnreadMessage();
     await advanceMinutes(15);
     await notifyLinkRequest(context, pair);
 
@@ -92,7 +92,7 @@ describe('timing', () => {
   });
 
   test('an email whose process died before sending is sent an hour later', async () => {
-    const { admin } = await arrangeUnreadMessage();
+    const { admin } = await createUnreadMessage();
     clock.advance(15 * MINUTE_MS);
     // The send never settles, so the job stops between its record and the SMTP server.
     await new Promise((resolve) => {
@@ -106,7 +106,7 @@ describe('timing', () => {
   });
 
   test('concurrent jobs send one email', async () => {
-    const { admin } = await arrangeUnreadMessage();
+    const { admin } = await createUnreadMessage();
     clock.advance(15 * MINUTE_MS);
 
     await Promise.all(Array.from({ length: 8 }, () => sendUnreadEmail(context, admin.userId)));
@@ -117,7 +117,7 @@ describe('timing', () => {
 
 describe('content', () => {
   test('one email lists every unread item', async () => {
-    const { pair } = await arrangeUnreadMessage();
+    const { pair } = await createUnreadMessage();
     await sendMessage(pair);
     await notifyMeetingProposal(context, pair);
 
@@ -141,7 +141,7 @@ describe('content', () => {
   });
 
   test('markup in a company name stays text', async () => {
-    const { pair } = await arrangeUnreadMessage();
+    const { pair } = await createUnreadMessage();
     await pool.query("UPDATE companies SET name = '<script>x</script>' WHERE id = $1", [
       pair.sender.id,
     ]);
@@ -154,7 +154,7 @@ describe('content', () => {
 
 describe('recipients', () => {
   test('an unverified address gets no email', async () => {
-    const { pair, admin } = await arrangeUnreadMessage();
+    const { pair, admin } = await createUnreadMessage();
     await createMember(context, pair.recipient.id, { emailVerifiedAt: null });
     await sendMessage(pair);
 
@@ -164,7 +164,7 @@ describe('recipients', () => {
   });
 
   test('a removed member gets no email', async () => {
-    const { admin } = await arrangeUnreadMessage();
+    const { admin } = await createUnreadMessage();
     await pool.query("UPDATE memberships SET status = 'removed' WHERE id = $1", [
       admin.membershipId,
     ]);
@@ -175,7 +175,7 @@ describe('recipients', () => {
   });
 
   test('a category that is turned off is left out', async () => {
-    const { pair, admin } = await arrangeUnreadMessage();
+    const { pair, admin } = await createUnreadMessage();
     await notifyMeetingProposal(context, pair);
     await createClient(admin)
       .put('/notification-preferences/messages/email')
@@ -187,7 +187,7 @@ describe('recipients', () => {
   });
 
   test.each(BLOCK_CASES)('no email is sent when %s', async (_description, block) => {
-    const { pair } = await arrangeUnreadMessage();
+    const { pair } = await createUnreadMessage();
     await block(context, pair);
 
     await advanceMinutes(15);
@@ -198,7 +198,7 @@ describe('recipients', () => {
 
 describe('unsubscribe', () => {
   test('the email has the one-click headers of RFC 8058', async () => {
-    await arrangeUnreadMessage();
+    await createUnreadMessage();
 
     await advanceMinutes(15);
 
@@ -211,7 +211,7 @@ describe('unsubscribe', () => {
   });
 
   test('without API_URL the header names the web page and offers no one-click', async () => {
-    const { admin } = await arrangeUnreadMessage();
+    const { admin } = await createUnreadMessage();
     clock.advance(15 * MINUTE_MS);
 
     await sendUnreadEmail(
@@ -225,7 +225,7 @@ describe('unsubscribe', () => {
   });
 
   test("a mail client's anonymous POST stops further emails", async () => {
-    const { pair } = await arrangeUnreadMessage();
+    const { pair } = await createUnreadMessage();
     await advanceMinutes(15);
     const { pathname, search } = new URL(emails[0].headers['List-Unsubscribe'].slice(1, -1));
 
@@ -242,7 +242,7 @@ describe('unsubscribe', () => {
   });
 
   test('the link in the body carries a valid token', async () => {
-    await arrangeUnreadMessage();
+    await createUnreadMessage();
     await advanceMinutes(15);
 
     const response = await createClient()

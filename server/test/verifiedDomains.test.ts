@@ -2,10 +2,10 @@ import { expect, test } from 'vitest';
 import { createCompany, createMember, createUser } from '../dev/factories.ts';
 import { startTestServer } from './support/testServer.ts';
 
-const { context, clock, createClient } = await startTestServer();
+const { context, clock, createClient, getAccount } = await startTestServer();
 
 const getVerifiedDomain = async (member) =>
-  (await createClient(member).get('/me')).body.membership.company.verifiedDomain;
+  (await getAccount(member)).membership.company.verifiedDomain;
 
 async function promoteVerifiedMember({ id, admin }, email) {
   const member = await createMember(context, id, { email, emailVerifiedAt: clock.now() });

@@ -7,7 +7,7 @@ import {
   type Scene,
 } from './scene.ts';
 
-const SAMPLE_POSITION = { lat: 52.520817, lng: 13.409419 };
+export const SAMPLE_POSITION = { lat: 52.520817, lng: 13.409419 };
 
 const getDiscoveryInput: Sample = () => ({
   query: { radius: '5' },

@@ -77,6 +77,10 @@ export function createDatabase(pool: pg.Pool): Database {
   return drizzle(pool, { casing: 'snake_case' });
 }
 
+export interface PreparedQuery<Row> {
+  execute(placeholderValues: Record<string, unknown>): Promise<Row[]>;
+}
+
 /** Returns a getter that builds the prepared statement once per `database`. */
 export function definePreparedQuery<Query>(
   prepareQuery: (database: Database) => Query,

@@ -6,9 +6,12 @@ import type { Logger } from 'pino';
 import { ApiError } from '../lib/errors.ts';
 import { routes } from '../routes/index.ts';
 import type { Context } from '../services/context.ts';
-import { createErrorHandler, MAX_JSON_BODY_BYTES } from './errorHandler.ts';
+import { createErrorHandler } from './errorHandler.ts';
+import { parseJsonBody } from './jsonBody.ts';
 
 const PREFLIGHT_CACHE_SECONDS = 7200;
+/** A third of the CPU time of the default level, for responses that are a tenth larger. */
+const GZIP_LEVEL = 3;
 
 /** Logs no query string, header or body: they hold tokens, text and positions. */
 function createRequestLogger(logger: Logger): RequestHandler {
@@ -40,8 +43,8 @@ export function createApp(context: Context, corsOrigins: (string | RegExp)[]): E
     }),
   );
   app.use(cors({ origin: corsOrigins, credentials: true, maxAge: PREFLIGHT_CACHE_SECONDS }));
-  app.use(compression());
-  app.use(express.json({ limit: MAX_JSON_BODY_BYTES }));
+  app.use(compression({ level: GZIP_LEVEL }));
+  app.use(parseJsonBody);
 
   for (const route of routes) {
     const expressPath = route.path.replace(/{(\w+)}/g, ':$1');

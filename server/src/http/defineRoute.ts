@@ -4,6 +4,7 @@ import type { ZodOpenApiOperationObject } from 'zod-openapi';
 import { parseInput } from '../lib/validation.ts';
 import { authorizeCaller, type Access, type CallerByAccess } from '../services/access.ts';
 import type { Context } from '../services/context.ts';
+import { getJsonBody } from './jsonBody.ts';
 
 interface RouteDeclaration {
   method: 'get' | 'post' | 'put' | 'patch' | 'delete';
@@ -72,7 +73,7 @@ export function defineRoute<const Declaration extends RouteDeclaration>(
       params: declaration.params && parseInput(declaration.params, request.params, 'params'),
       query: declaration.query && parseInput(declaration.query, request.query, 'query'),
       headers: declaration.headers && parseInput(declaration.headers, request.headers, 'headers'),
-      body: declaration.body && parseInput(declaration.body, request.body ?? {}, 'body'),
+      body: declaration.body && parseInput(declaration.body, getJsonBody(request), 'body'),
       request,
       response,
     };

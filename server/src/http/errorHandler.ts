@@ -3,10 +3,9 @@ import type { ErrorRequestHandler } from 'express';
 import { ApiError, createValidationError } from '../lib/errors.ts';
 import { toApiError } from '../lib/failures.ts';
 import type { Context } from '../services/context.ts';
+import { createUnsupportedBodyError, MAX_JSON_BODY_BYTES } from './jsonBody.ts';
 
-export const MAX_JSON_BODY_BYTES = 512 * 1024;
-
-/** Translates the 4xx errors of Express and its body parser, whose messages can quote the input. */
+/** Translates the 4xx errors of Express and its body parser. They quote input, so none is logged. */
 function translateExpressError(error: unknown): ApiError | undefined {
   if (error instanceof ApiError || !(error instanceof Error) || !('status' in error)) {
     return undefined;
@@ -22,12 +21,12 @@ function translateExpressError(error: unknown): ApiError | undefined {
         : createValidationError({
             field: 'body',
             code: 'invalid_format',
-            message: 'must be a JSON object',
+            message: `must be a JSON object (${error.message})`,
           });
     case 413:
       return new ApiError(413, 'payload_too_large', `body exceeds ${MAX_JSON_BODY_BYTES} bytes`);
     case 415:
-      return new ApiError(415, 'unsupported_media_type', 'body must be UTF-8 JSON');
+      return createUnsupportedBodyError(error.message);
     default:
       return undefined;
   }

@@ -15,11 +15,9 @@ export type ProfileMember = z.infer<typeof profileMemberSchema>;
 export const companyProfileSchema = companySchema
   .extend({
     ...linkStateSchema.shape,
-    members: z
-      .array(profileMemberSchema)
-      .meta({
-        description: 'The first 100 of `listCompanyMembers`: decision makers first, then by name.',
-      }),
+    members: z.array(profileMemberSchema).meta({
+      description: 'The first 100 of `listCompanyMembers`: decision makers first, then by name.',
+    }),
     memberCount: z.int(),
     match: matchSchema.nullable().meta({ description: 'Null for an own or unreachable company.' }),
     isReachable: z.boolean().meta({ description: 'False when archived or blocked either way.' }),

@@ -15,6 +15,9 @@ export function createMultilineSchema(minLength: number, maxLength: number): z.Z
   return storableStringSchema.normalize().trim().min(minLength).max(maxLength);
 }
 
+/** The soft hyphen, zero-width space and word joiner that text copied from a page can hold. */
+const LINE_BREAK_HINT_PATTERN = /[\u00AD\u200B\u2060]/g;
+
 /**
  * Trimmed text in which each run of whitespace becomes one space. It has no control characters,
  * since names reach terminals, email headers and spreadsheets. Lengths count code points.
@@ -23,7 +26,7 @@ export function createSingleLineSchema(minLength: number, maxLength: number): z.
   return z
     .string()
     .normalize()
-    .overwrite((text) => text.replace(/\s+/g, ' ').trim())
+    .overwrite((text) => text.replace(LINE_BREAK_HINT_PATTERN, '').replace(/\s+/g, ' ').trim())
     .refine((text) => !/\p{Control}/u.test(text) && text.isWellFormed(), {
       message: 'must not contain a control character or a lone surrogate',
       params: { code: 'invalid_character' },

@@ -17,16 +17,8 @@ import { replaceCompanyTags } from './companyTags.ts';
 import { runInTransaction, type Context } from './context.ts';
 import { assertImageUsable } from './images.ts';
 import { findCurrentMembership, insertMembership } from './membershipRules.ts';
-import { companySummaryColumns } from './summaries.ts';
+import { companyColumns } from './summaries.ts';
 import { refreshVerifiedDomain } from './verifiedDomains.ts';
-
-const companyColumns = {
-  ...companySummaryColumns,
-  description: companies.description,
-  offerings: companies.offerings,
-  needs: companies.needs,
-  createdAt: companies.createdAt,
-};
 
 /** Loads a company of any status, with no access check. Throws a 404 for a missing one. */
 export async function getCompany(context: Context, companyId: string): Promise<Company> {

@@ -9,7 +9,7 @@ import type { Context } from './context.ts';
 import { decidingLinkColumns, selectDecidingLink, toLinkState } from './linkStatus.ts';
 import { loadMatches } from './matchReasons.ts';
 import { isCompanyReachable, isUserUnblocked } from './reachability.ts';
-import { companySummaryColumns } from './summaries.ts';
+import { companyColumns } from './summaries.ts';
 
 const MAX_LISTED_MEMBER_COUNT = 100;
 
@@ -42,11 +42,7 @@ const getProfileQuery = definePreparedQuery((database) => {
     );
   return database
     .select({
-      ...companySummaryColumns,
-      description: companies.description,
-      offerings: companies.offerings,
-      needs: companies.needs,
-      createdAt: companies.createdAt,
+      ...companyColumns,
       members: listedMembers,
       memberCount: sql`(SELECT count(*) ${fromActiveMembers})`.mapWith(Number),
       isReachable: isCompanyReachable(ownCompanyIdPlaceholder),

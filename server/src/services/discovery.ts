@@ -1,4 +1,4 @@
-import { getOnlyRow } from '../db/client.ts';
+import { getOnlyRow, type PreparedQuery } from '../db/client.ts';
 import { bindCursor } from '../db/cursors.ts';
 import { ApiError } from '../lib/errors.ts';
 import { snapToGrid, type Position } from '../lib/geography.ts';
@@ -69,7 +69,7 @@ async function createSearch(
  * the same in any larger circle, and the pings beyond it are never sorted.
  */
 async function loadNearestRows<Row>(
-  query: { execute(values: Record<string, unknown>): Promise<Row[]> },
+  query: PreparedQuery<Row>,
   search: NearbySearch,
 ): Promise<Row[]> {
   const radiiKm = SEARCH_STEPS_KM.map((stepKm) => (search.cursor?.[0] ?? 0) + stepKm);

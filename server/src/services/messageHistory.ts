@@ -1,5 +1,5 @@
 import { and, asc, desc, eq, exists, gt, lt, sql } from 'drizzle-orm';
-import { definePreparedQuery, type Database } from '../db/client.ts';
+import { definePreparedQuery, type Database, type PreparedQuery } from '../db/client.ts';
 import { users } from '../db/tables/accounts.ts';
 import { companies } from '../db/tables/companies.ts';
 import { messages } from '../db/tables/messages.ts';
@@ -14,14 +14,10 @@ import {
 } from './conversationAccess.ts';
 import { messageColumns, redactMessage, selectHiddenReason } from './messageViews.ts';
 
-interface PreparedHistoryQuery {
-  execute(parameters: Record<string, unknown>): Promise<Message[]>;
-}
-
 function prepareHistoryQuery(
   database: Database,
   direction: 'older' | 'newer',
-): PreparedHistoryQuery {
+): PreparedQuery<Message> {
   const [compare, order] = direction === 'older' ? [lt, desc] : [gt, asc];
   const readableCompany = database
     .select({ id: companies.id })

@@ -19,6 +19,14 @@ export const companySummaryColumns = {
   status: companies.status,
 };
 
+export const companyColumns = {
+  ...companySummaryColumns,
+  description: companies.description,
+  offerings: companies.offerings,
+  needs: companies.needs,
+  createdAt: companies.createdAt,
+};
+
 export const userSummaryColumns = {
   id: users.id,
   displayName: users.displayName,

@@ -36,6 +36,17 @@ async function admitSocket(context: Context, socket: Socket): Promise<void> {
   await socket.join([getUserRoom(caller.userId), getSessionRoom(caller.sessionId)]);
 }
 
+/** A revocation closes only connected sockets, so it misses one that is still in its handshake. */
+async function closeIfRevoked(context: Context, socket: Socket): Promise<void> {
+  try {
+    await authorizeCaller(context, getHandshakeToken(socket), 'user');
+  } catch (error) {
+    // After a database failure the client reconnects by itself, and is checked again.
+    if (error instanceof ApiError) socket.disconnect(true);
+    else socket.conn.close();
+  }
+}
+
 export function acceptConnections(socketServer: Server, context: Context, drain: Drain): void {
   socketServer.use((socket, next) => {
     admitSocket(context, socket).then(
@@ -46,6 +57,7 @@ export function acceptConnections(socketServer: Server, context: Context, drain:
   });
 
   socketServer.on('connection', (socket) => {
+    void closeIfRevoked(context, socket);
     for (const event of clientEvents) {
       socket.on(event.name, async (...args: unknown[]) => {
         const finishOperation = drain.startOperation();

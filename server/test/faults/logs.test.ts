@@ -3,12 +3,16 @@ import { TEST_PASSWORD } from '../../dev/factories.ts';
 import { SAMPLE_PASSWORD } from '../../dev/samples/accounts.ts';
 import { createValidCall } from '../../dev/samples/index.ts';
 import { SAMPLE_MESSAGE_TEXT } from '../../dev/samples/messages.ts';
+import { SAMPLE_POSITION } from '../../dev/samples/network.ts';
 import { createScene } from '../../dev/samples/scene.ts';
+import { snapToGrid } from '../../src/lib/geography.ts';
 import { operations, performOperation } from '../support/operations.ts';
 import { createTestDatabase, startTestProcess } from '../support/processes.ts';
 
-// The prefixes match the sample position both before and after it is snapped to the grid.
-const COORDINATE_PREFIXES = ['52.52', '13.40', '13.41'];
+// Three decimals, because the job queue logs its durations with two.
+const COORDINATE_PREFIXES = [SAMPLE_POSITION, snapToGrid(SAMPLE_POSITION)]
+  .flatMap(({ lat, lng }) => [lat, lng])
+  .map((degrees) => String(degrees).slice(0, '00.000'.length));
 const PRIVATE_TEXTS = [
   TEST_PASSWORD,
   SAMPLE_PASSWORD,

@@ -41,7 +41,7 @@ describe('SIGTERM', () => {
     const { pool, context, server } = await startServer();
     const [sender, recipient] = [await createCompany(context), await createCompany(context)];
     const socket = await server.connectSocket(sender.admin);
-    const lock = await lockTable(pool, 'sessions');
+    const lock = await lockTable(pool, 'messages');
     const acknowledgement = socket.emitWithAck('message:send', {
       conversationId: getConversationId(sender.id, recipient.id),
       clientId: randomUUID(),

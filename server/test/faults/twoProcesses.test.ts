@@ -74,13 +74,9 @@ test('signing out through one process closes the socket on the other', async () 
 test('failed sign-ins on one process count on the other', async () => {
   const { context, first, second } = await startTwoProcesses();
   const { email, password } = await createUser(context);
-  await Promise.all(
-    range(10).map(() =>
-      first.createClient().post('/auth/login').send({ email, password: 'wrong' }),
-    ),
-  );
+  await Promise.all(range(10).map(() => first.signIn({ email, password: 'wrong' })));
 
-  const response = await second.createClient().post('/auth/login').send({ email, password });
+  const response = await second.signIn({ email, password });
 
   expect(response.status).toBe(429);
 });

@@ -85,3 +85,19 @@ export async function listNotificationTypes(pool, user) {
   ]);
   return rows.map(({ type }) => type);
 }
+
+/** Returns the notification helpers for a server from `startTestServer`. */
+export function createNotificationHelpers({ context, createClient, listItems }) {
+  return {
+    listNotifications: (user) => listItems(user, '/notifications'),
+
+    countUnread: async (user) =>
+      (await createClient(user).get('/notifications/unread-count')).body.unreadCount,
+
+    async createLinkRequestNotification() {
+      const pair = await createSenderAndRecipient(context);
+      await notifyLinkRequest(context, pair, { note: 'We met in Hall 3.' });
+      return { pair, admin: pair.recipient.admin };
+    },
+  };
+}

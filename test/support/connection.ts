@@ -4,6 +4,7 @@ const { fetch: nodeFetch, WebSocket: NodeWebSocket } = globalThis.nodeNetworking
 const openSockets = new Set();
 // Node stops forwarding `abort` to the signal of a request that was garbage-collected.
 const interceptedRequests = [];
+const rejectCallbacks = [];
 let isConnected = true;
 let interceptor = null;
 
@@ -23,7 +24,13 @@ export async function appFetch(input, init) {
   const request = new Request(input, init);
   if (!interceptor) return nodeFetch(request);
   interceptedRequests.push(request);
-  return interceptor(request, () => nodeFetch(request));
+  const failure = new Promise((_resolve, reject) => rejectCallbacks.push(reject));
+  return Promise.race([interceptor(request, () => nodeFetch(request)), failure]);
+}
+
+/** Fails the requests that an interceptor still holds, whose timeouts would keep the worker alive. */
+export function failHeldRequests() {
+  for (const reject of rejectCallbacks) reject(new TypeError('Network request failed'));
 }
 
 export class AppWebSocket extends NodeWebSocket {

@@ -4,13 +4,10 @@ import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 import { queryClient } from '@/api/queryClient';
 import { setOffline } from '@/store/network';
 import { hideSnackbar } from '@/store/snackbar';
-import { appFetch, interceptRequests, setConnected } from './connection';
+import { appFetch, failHeldRequests, interceptRequests, setConnected } from './connection';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
-jest.mock('react-native-keyboard-controller', () =>
-  jest.requireActual('react-native-keyboard-controller/jest'),
 );
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('expo-crypto', () => ({
@@ -58,3 +55,5 @@ afterEach(async () => {
   setOffline(false);
   hideSnackbar();
 });
+
+afterAll(failHeldRequests);

@@ -44,6 +44,7 @@ function OpenSheet({ title, onClose, layout = 'content', children }: SheetProps)
       onRequestClose={onClose}
     >
       <KeyboardAvoidingArea
+        coverableHeight={isDialog ? 0 : insets.bottom}
         style={[
           styles.overlay,
           isDialog && styles.centered,
@@ -79,7 +80,7 @@ function OpenSheet({ title, onClose, layout = 'content', children }: SheetProps)
 }
 
 const useStyles = createStyles((colors) => ({
-  overlay: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  overlay: { justifyContent: 'flex-end', backgroundColor: colors.scrim },
   centered: { justifyContent: 'center', alignItems: 'center' },
   sheet: {
     flexShrink: 1,

@@ -4,7 +4,6 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 import { queryClient } from '@/api/queryClient';
 import { RouteTracker } from '@/components/navigation/redirects';
-import { KeyboardProvider } from '@/components/ui/keyboard';
 import { SnackbarHost } from '@/components/ui/SnackbarHost';
 import { ThemeProvider } from '@/components/ui/ThemeProvider';
 import { useAreFontsSettled } from '@/hooks/useAppFonts';
@@ -33,12 +32,10 @@ export function RootLayout(): ReactNode {
     <QueryClientProvider client={queryClient}>
       <RouteTracker />
       {isReady && (
-        <KeyboardProvider>
-          <ThemeProvider>
-            <Stack screenOptions={{ headerShown: false, animation: 'fade' }} />
-            <SnackbarHost bottomOffset={SNACKBAR_OFFSET} />
-          </ThemeProvider>
-        </KeyboardProvider>
+        <ThemeProvider>
+          <Stack screenOptions={{ headerShown: false, animation: 'fade' }} />
+          <SnackbarHost bottomOffset={SNACKBAR_OFFSET} />
+        </ThemeProvider>
       )}
     </QueryClientProvider>
   );

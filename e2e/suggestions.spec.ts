@@ -35,3 +35,14 @@ test('Undo brings back a dismissed suggestion', async ({ openAs }) => {
 
   await expect(getDismissButton(page, customer)).toBeVisible();
 });
+
+test('F6 moves the focus to Undo', async ({ openAs }) => {
+  const { page, customer } = await openSuggestions(openAs);
+  await pressByKeyboard(getDismissButton(page, customer));
+  const undoButton = page.getByRole('button', { name: 'Undo' });
+  await undoButton.waitFor();
+
+  await page.keyboard.press('F6');
+
+  await expect(undoButton).toBeFocused();
+});

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { RADII, SPACING } from '@/constants/theme';
 import { createStyles } from '@/hooks/useTheme';
@@ -6,7 +6,10 @@ import { Button } from './Button';
 import type { SnackbarProps } from './Snackbar';
 import { Text } from './Text';
 
-/** Stays while the pointer is over it. Paper's snackbar needs the native animation driver. */
+/** Moves the focus to the action, which follows the whole screen in the tab order. */
+const FOCUS_KEY = 'F6';
+
+/** Stays while it has the pointer or the focus. Paper's snackbar needs the native animation driver. */
 export function Snackbar({
   message,
   action,
@@ -16,13 +19,26 @@ export function Snackbar({
 }: SnackbarProps): ReactNode {
   const styles = useStyles();
   const [isHovered, setIsHovered] = useState(false);
+  const [isFocused, setIsFocused] = useState(false);
+  const actionRef = useRef<View>(null);
   const dismiss = useEffectEvent(onDismiss);
 
   useEffect(() => {
-    if (isHovered) return undefined;
+    if (isHovered || isFocused) return undefined;
     const timer = setTimeout(dismiss, durationMs);
     return () => clearTimeout(timer);
-  }, [durationMs, isHovered]);
+  }, [durationMs, isHovered, isFocused]);
+
+  useEffect(() => {
+    function handleKeyDown(event: KeyboardEvent): void {
+      if (event.key !== FOCUS_KEY || !actionRef.current) return;
+      event.preventDefault();
+      actionRef.current.focus();
+    }
+    // Text inputs stop the propagation of their key events, so this listens in the capture phase.
+    document.addEventListener('keydown', handleKeyDown, true);
+    return () => document.removeEventListener('keydown', handleKeyDown, true);
+  }, []);
 
   function runAction(): void {
     action?.onPress();
@@ -39,7 +55,17 @@ export function Snackbar({
       <Text variant="small" style={styles.message}>
         {message}
       </Text>
-      {action && <Button label={action.label} variant="ghost" onPress={runAction} />}
+      {action && (
+        <Button
+          ref={actionRef}
+          label={action.label}
+          variant="ghost"
+          aria-keyshortcuts={FOCUS_KEY}
+          onPress={runAction}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+        />
+      )}
     </View>
   );
 }

@@ -1,8 +1,15 @@
 import { Link } from 'expo-router';
-import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
+  ref?: Ref<View>;
   /** Makes it a link to a route of the app. */
   href?: string;
   style?: StyleProp<ViewStyle>;

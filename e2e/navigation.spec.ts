@@ -26,6 +26,31 @@ test('the browser’s Back retraces tabs and other screens in order', async ({ o
   }
 });
 
+test.describe('after 15 links', () => {
+  const NAMES = Array(5).fill(['Leads', 'Settings', 'Network']).flat();
+
+  async function followLinks(openAs) {
+    const page = await openAs((await createCompany()).admin);
+    for (const name of NAMES) await openFromSidebar(page, name);
+    return page;
+  }
+
+  test('at most 10 screens stay in the page', async ({ openAs }) => {
+    const page = await followLinks(openAs);
+
+    await expect.poll(() => page.locator('main').count()).toBeLessThanOrEqual(10);
+  });
+
+  test('Back still shows every earlier screen', async ({ openAs }) => {
+    const page = await followLinks(openAs);
+
+    for (const name of ['Home', ...NAMES].reverse().slice(1)) {
+      await page.goBack();
+      await expect(page.getByRole('heading', { name, level: 1 })).toBeVisible();
+    }
+  });
+});
+
 test('signing out in one tab signs out the others', async ({ openAs }) => {
   const page = await openAs((await createCompany()).admin);
   await page.getByRole('heading', { name: 'Home' }).waitFor();

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { useMemo, useState, type ReactNode } from 'react';
+import { use, useMemo, useState, type ReactNode } from 'react';
 import { useWindowDimensions, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZES, SPACING } from '@/constants/theme';
@@ -10,7 +10,12 @@ import { IconButton } from './IconButton';
 import { KeyboardScrollView } from './keyboard';
 import { OfflineBanner } from './OfflineBanner';
 import { PageTitle } from './PageTitle';
-import { ScreenContext, useContentStyle } from './ScreenContext';
+import {
+  MAX_STACK_DEPTH,
+  ScreenContext,
+  StackDepthContext,
+  useContentStyle,
+} from './ScreenContext';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
@@ -71,6 +76,8 @@ export function Screen({
   const bottomInset = hasTabBar ? 0 : insets.bottom;
   const metrics = useMemo(() => ({ gutter, bottomInset }), [gutter, bottomInset]);
   const hasBack = backHref !== undefined && !(isInSidebar && hasSidebar);
+
+  if (use(StackDepthContext) === MAX_STACK_DEPTH) return null;
 
   return (
     <View

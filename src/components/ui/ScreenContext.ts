@@ -27,3 +27,9 @@ export function useContentStyle(): {
     paddingBottom: SPACING.xxl + bottomInset,
   };
 }
+
+/** The number of screens that cover this one, up to `MAX_STACK_DEPTH`. */
+export const StackDepthContext = createContext(0);
+
+/** At this depth a screen unmounts its content. On the web the stack grows with every link. */
+export const MAX_STACK_DEPTH = 10;

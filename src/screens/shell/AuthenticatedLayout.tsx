@@ -1,5 +1,6 @@
-import { Redirect, Stack } from 'expo-router';
+import { Redirect } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
+import { AppStack } from '@/components/navigation/AppStack';
 import { RedirectAndRemember } from '@/components/navigation/redirects';
 import { Column, Row } from '@/components/ui/Stack';
 import {
@@ -63,7 +64,7 @@ function AccountShell({ account }: { account: Account }): ReactNode {
         <Row align="stretch" isFlexible>
           {member && hasSidebar && <Sidebar />}
           <Column isFlexible>
-            <Stack screenOptions={{ headerShown: false }} />
+            <AppStack />
           </Column>
         </Row>
       </MemberContext>

@@ -1,6 +1,7 @@
-import { Redirect, Stack } from 'expo-router';
+import { Redirect } from 'expo-router';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { use, useState, type ReactNode } from 'react';
+import { AppStack } from '@/components/navigation/AppStack';
 import { RedirectAndRemember } from '@/components/navigation/redirects';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
@@ -31,5 +32,5 @@ export function MemberLayout(): ReactNode {
     return wasMember ? <Redirect href="/setup" /> : <RedirectAndRemember href="/setup" />;
   if (member.company.status === 'suspended')
     return <SuspendedCompanyScreen companyName={member.company.name} />;
-  return <Stack key={member.membership.id} screenOptions={{ headerShown: false }} />;
+  return <AppStack key={member.membership.id} />;
 }

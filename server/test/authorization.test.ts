@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { createCompany, createMember, createUser } from '../dev/factories.ts';
 import { createSampleInput } from '../dev/samples/index.ts';
-import { createScene } from '../dev/samples/scene.ts';
+import { createFixture } from '../dev/samples/fixture.ts';
 import { authorizationTable } from './support/authorizationTable.ts';
 import { operations, performOperation } from './support/operations.ts';
 import { startTestServer } from './support/testServer.ts';
@@ -20,9 +20,9 @@ const callerFactories = {
 
 /** Each call gets its own companies, so that one caller's write cannot affect the next. */
 async function getResultCode(operationId, callerKind) {
-  const scene = await createScene(url, context);
-  const caller = await callerFactories[callerKind](scene.own);
-  const input = await createSampleInput(operationId, { ...scene, caller });
+  const fixture = await createFixture(url, context);
+  const caller = await callerFactories[callerKind](fixture.own);
+  const input = await createSampleInput(operationId, { ...fixture, caller });
   const token = callerKind === 'anonymous' ? undefined : caller.token;
   return (await performOperation(url, operationId, token, input)).code;
 }

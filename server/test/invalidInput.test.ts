@@ -2,7 +2,7 @@ import { set } from 'es-toolkit/compat';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { createValidCall } from '../dev/samples/index.ts';
-import { createScene } from '../dev/samples/scene.ts';
+import { createFixture } from '../dev/samples/fixture.ts';
 import { createReplacementArbitrary, listFields } from './support/invalidInput.ts';
 import { operations, performOperation } from './support/operations.ts';
 import { startTestServer } from './support/testServer.ts';
@@ -18,7 +18,7 @@ context.rateLimiter.consume = async () => undefined;
 function createSender(operationId) {
   let call;
   return async (path, value) => {
-    call ??= await createValidCall(operationId, await createScene(url, context));
+    call ??= await createValidCall(operationId, await createFixture(url, context));
     const input = set(structuredClone(call.input), path, value);
     const result = await performOperation(url, operationId, call.token, input);
     // A successful write can use up its resource, so the next input gets a new one.

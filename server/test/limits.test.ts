@@ -4,21 +4,21 @@ import { describe, expect, test } from 'vitest';
 import { createCompany } from '../dev/factories.ts';
 import { createPng } from '../dev/sampleImage.ts';
 import { createValidCall } from '../dev/samples/index.ts';
-import { createScene } from '../dev/samples/scene.ts';
+import { createFixture } from '../dev/samples/fixture.ts';
 import { performOperation } from './support/operations.ts';
 import { startTestServer } from './support/testServer.ts';
 
 const { url, context, pool, createClient } = await startTestServer();
 
-async function performSample(operationId, scene, changeInput = (input) => input) {
-  const { token, input } = await createValidCall(operationId, scene);
+async function performSample(operationId, fixture, changeInput = (input) => input) {
+  const { token, input } = await createValidCall(operationId, fixture);
   return performOperation(url, operationId, token, changeInput(input));
 }
 
 async function getCodeWithValue(operationId, path, value) {
-  const scene = await createScene(url, context);
+  const fixture = await createFixture(url, context);
   return (
-    await performSample(operationId, scene, (input) => set(structuredClone(input), path, value))
+    await performSample(operationId, fixture, (input) => set(structuredClone(input), path, value))
   ).code;
 }
 
@@ -91,16 +91,16 @@ test.each([
   ['listNearbyCompanies', 'discovery', 120],
   ['listNearbyPeople', 'discovery', 120],
 ])('%s is refused after the %s counter reaches %i', async (operationId, counterName, maxCount) => {
-  const scene = await createScene(url, context);
-  await performSample(operationId, scene);
+  const fixture = await createFixture(url, context);
+  await performSample(operationId, fixture);
   await pool.query('UPDATE rate_limits SET points = $1 WHERE starts_with(key, $2)', [
     maxCount - 1,
     counterName,
   ]);
 
   const results = [
-    await performSample(operationId, scene),
-    await performSample(operationId, scene),
+    await performSample(operationId, fixture),
+    await performSample(operationId, fixture),
   ];
 
   expect(results).toMatchObject([

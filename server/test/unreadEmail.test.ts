@@ -91,7 +91,7 @@ describe('timing', () => {
     ]);
   });
 
-  test('an email whose process died before sending is sent an hour later', async () => {
+  test('an email whose process crashed before sending is sent an hour later', async () => {
     const { admin } = await createUnreadMessage();
     clock.advance(15 * MINUTE_MS);
     // The send never settles, so the job stops between its record and the SMTP server.

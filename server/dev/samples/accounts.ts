@@ -5,12 +5,12 @@ import { generateToken, hashToken } from '../../src/lib/secrets.ts';
 import { addMilliseconds, HOUR_MS } from '../../src/lib/time.ts';
 import { createDevConfig } from '../devConfig.ts';
 import { createMember } from '../factories.ts';
-import { getEmptyInput, type Sample, type Scene } from './scene.ts';
+import { getEmptyInput, type Sample, type Fixture } from './fixture.ts';
 
 export const SAMPLE_PASSWORD = 'a new long passphrase';
 
 async function createAccountToken(
-  { context, caller }: Scene,
+  { context, caller }: Fixture,
   purpose: 'email_verification' | 'password_reset',
 ): Promise<string> {
   const token = generateToken();
@@ -34,13 +34,13 @@ export const accountSamples: Record<string, Sample> = {
     headers: { origin: createDevConfig({}).webUrl, cookie: `firmkin_session=${caller.token}` },
   }),
   signOut: getEmptyInput,
-  verifyEmail: async (scene) => ({
-    body: { token: await createAccountToken(scene, 'email_verification') },
+  verifyEmail: async (fixture) => ({
+    body: { token: await createAccountToken(fixture, 'email_verification') },
   }),
   resendVerificationEmail: getEmptyInput,
   requestPasswordReset: ({ caller }) => ({ body: { email: caller.email } }),
-  confirmPasswordReset: async (scene) => ({
-    body: { token: await createAccountToken(scene, 'password_reset'), password: SAMPLE_PASSWORD },
+  confirmPasswordReset: async (fixture) => ({
+    body: { token: await createAccountToken(fixture, 'password_reset'), password: SAMPLE_PASSWORD },
   }),
   changePassword: ({ caller }) => ({
     body: { currentPassword: caller.password, newPassword: SAMPLE_PASSWORD },

@@ -3,8 +3,8 @@ import {
   getEmptyInput,
   getOtherCompanyInput,
   type Sample,
-  type Scene,
-} from './scene.ts';
+  type Fixture,
+} from './fixture.ts';
 
 const articleFields = {
   title: 'Our new pump line',
@@ -12,25 +12,30 @@ const articleFields = {
 };
 const commentFields = { body: 'Congratulations on the launch.' };
 
-async function createDraft(scene: Scene, company: Scene['own']): Promise<Record<string, string>> {
+async function createDraft(
+  fixture: Fixture,
+  company: Fixture['own'],
+): Promise<Record<string, string>> {
   return {
-    articleId: await createResource(scene, company, 'createArticle', { body: articleFields }),
+    articleId: await createResource(fixture, company, 'createArticle', { body: articleFields }),
   };
 }
 
 async function createPublishedArticle(
-  scene: Scene,
-  company: Scene['own'],
+  fixture: Fixture,
+  company: Fixture['own'],
 ): Promise<Record<string, string>> {
-  const params = await createDraft(scene, company);
-  await createResource(scene, company, 'publishArticle', { params });
+  const params = await createDraft(fixture, company);
+  await createResource(fixture, company, 'publishArticle', { params });
   return params;
 }
 
-const getDraftInput: Sample = async (scene) => ({ params: await createDraft(scene, scene.own) });
+const getDraftInput: Sample = async (fixture) => ({
+  params: await createDraft(fixture, fixture.own),
+});
 
-const getOtherArticleInput: Sample = async (scene) => ({
-  params: await createPublishedArticle(scene, scene.other),
+const getOtherArticleInput: Sample = async (fixture) => ({
+  params: await createPublishedArticle(fixture, fixture.other),
 });
 
 export const articleSamples: Record<string, Sample> = {
@@ -39,8 +44,8 @@ export const articleSamples: Record<string, Sample> = {
   listOwnArticles: getEmptyInput,
   createArticle: () => ({ body: articleFields }),
   getArticle: getOtherArticleInput,
-  updateArticle: async (scene) => ({
-    ...(await getDraftInput(scene)),
+  updateArticle: async (fixture) => ({
+    ...(await getDraftInput(fixture)),
     body: { ...articleFields, version: 1 },
   }),
   deleteArticle: getDraftInput,
@@ -50,11 +55,17 @@ export const articleSamples: Record<string, Sample> = {
   unlikeArticle: getOtherArticleInput,
 
   listComments: getOtherArticleInput,
-  createComment: async (scene) => ({ ...(await getOtherArticleInput(scene)), body: commentFields }),
-  async deleteComment(scene) {
-    const input = { params: await createPublishedArticle(scene, scene.own), body: commentFields };
+  createComment: async (fixture) => ({
+    ...(await getOtherArticleInput(fixture)),
+    body: commentFields,
+  }),
+  async deleteComment(fixture) {
+    const input = {
+      params: await createPublishedArticle(fixture, fixture.own),
+      body: commentFields,
+    };
     return {
-      params: { commentId: await createResource(scene, scene.other, 'createComment', input) },
+      params: { commentId: await createResource(fixture, fixture.other, 'createComment', input) },
     };
   },
 

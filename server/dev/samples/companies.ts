@@ -9,8 +9,8 @@ import {
   getEmptyInput,
   getOtherCompanyInput,
   type Sample,
-  type Scene,
-} from './scene.ts';
+  type Fixture,
+} from './fixture.ts';
 
 const companyFields = {
   name: 'Nordwell Pumps',
@@ -28,7 +28,7 @@ async function insertInvitation({
   context,
   own,
   caller,
-}: Scene): Promise<{ id: string; token: string }> {
+}: Fixture): Promise<{ id: string; token: string }> {
   const sender = await createMember(context, own.id, { role: 'admin' });
   const [id, token, now] = [randomUUID(), generateToken(), context.clock.now()];
   await context.database.insert(invitations).values({
@@ -43,12 +43,12 @@ async function insertInvitation({
   return { id, token };
 }
 
-const getInvitationTokenInput: Sample = async (scene) => ({
-  body: { token: (await insertInvitation(scene)).token },
+const getInvitationTokenInput: Sample = async (fixture) => ({
+  body: { token: (await insertInvitation(fixture)).token },
 });
 
 async function createMembershipParams(
-  { context, own }: Scene,
+  { context, own }: Fixture,
   status: 'pending' | 'active',
 ): Promise<Record<string, string>> {
   const { membershipId } = await createMember(context, own.id, { status });
@@ -65,9 +65,9 @@ export const companySamples: Record<string, Sample> = {
   getNextSteps: getEmptyInput,
 
   uploadImage: async () => ({ file: await createPng() }),
-  getImage: async (scene) => ({
+  getImage: async (fixture) => ({
     params: {
-      imageId: await createResource(scene, scene.own, 'uploadImage', {
+      imageId: await createResource(fixture, fixture.own, 'uploadImage', {
         file: await createPng(96, 96),
       }),
     },
@@ -77,17 +77,19 @@ export const companySamples: Record<string, Sample> = {
   requestToJoin: getOtherCompanyInput,
   listCompanyMembers: getOtherCompanyInput,
   listMemberships: getEmptyInput,
-  approveJoinRequest: async (scene) => ({ params: await createMembershipParams(scene, 'pending') }),
-  updateMembership: async (scene) => ({
-    params: await createMembershipParams(scene, 'active'),
+  approveJoinRequest: async (fixture) => ({
+    params: await createMembershipParams(fixture, 'pending'),
+  }),
+  updateMembership: async (fixture) => ({
+    params: await createMembershipParams(fixture, 'active'),
     body: { role: 'admin', isDecisionMaker: true },
   }),
-  endMembership: async (scene) => ({ params: await createMembershipParams(scene, 'active') }),
+  endMembership: async (fixture) => ({ params: await createMembershipParams(fixture, 'active') }),
 
   createInvitation: ({ own }) => ({ body: { email: `${own.id}@example.com` } }),
   listInvitations: getEmptyInput,
-  revokeInvitation: async (scene) => ({
-    params: { invitationId: (await insertInvitation(scene)).id },
+  revokeInvitation: async (fixture) => ({
+    params: { invitationId: (await insertInvitation(fixture)).id },
   }),
   previewInvitation: getInvitationTokenInput,
   acceptInvitation: getInvitationTokenInput,

@@ -7,7 +7,7 @@ import { companySamples } from './companies.ts';
 import { leadSamples } from './leads.ts';
 import { messageSamples } from './messages.ts';
 import { networkSamples } from './network.ts';
-import type { Sample, Scene } from './scene.ts';
+import type { Sample, Fixture } from './fixture.ts';
 
 // One valid call of each operation and socket event. The authorization test, the invalid-input
 // test and the benchmark all start from these, so a new route needs a sample here.
@@ -29,20 +29,23 @@ export function isSocketEvent(operationId: string): boolean {
 
 export async function createSampleInput(
   operationId: string,
-  scene: Scene,
+  fixture: Fixture,
 ): Promise<OperationInput> {
   const sample = samples[operationId];
   if (!sample) throw new Error(`dev/samples has no sample for ${operationId}`);
-  return sample(scene);
+  return sample(fixture);
 }
 
 /** Returns an input, and the token of a caller for whom it succeeds. */
 export async function createValidCall(
   operationId: string,
-  scene: Scene,
+  fixture: Fixture,
 ): Promise<{ token: string; input: OperationInput }> {
   const caller = OPERATIONS_WITHOUT_COMPANY.includes(operationId)
-    ? await createUser(scene.context)
-    : scene.own.admin;
-  return { token: caller.token, input: await createSampleInput(operationId, { ...scene, caller }) };
+    ? await createUser(fixture.context)
+    : fixture.own.admin;
+  return {
+    token: caller.token,
+    input: await createSampleInput(operationId, { ...fixture, caller }),
+  };
 }

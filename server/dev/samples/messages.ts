@@ -2,33 +2,33 @@ import { randomUUID } from 'node:crypto';
 import { getConversationId } from '../../src/lib/conversationId.ts';
 import { addMilliseconds, DAY_MS } from '../../src/lib/time.ts';
 import { connectSocket, emitValidEvent } from '../socketClient.ts';
-import { getEmptyInput, type Sample, type Scene } from './scene.ts';
+import { getEmptyInput, type Sample, type Fixture } from './fixture.ts';
 
 export const SAMPLE_MESSAGE_TEXT = 'Could we talk about your valves?';
 
-function getConversationParams({ own, other }: Scene): { conversationId: string } {
+function getConversationParams({ own, other }: Fixture): { conversationId: string } {
   return { conversationId: getConversationId(own.id, other.id) };
 }
 
-function createMeetingProposal(scene: Scene): object {
+function createMeetingProposal(fixture: Fixture): object {
   return {
-    ...getConversationParams(scene),
+    ...getConversationParams(fixture),
     clientId: randomUUID(),
     text: SAMPLE_MESSAGE_TEXT,
-    meetingAt: addMilliseconds(scene.context.clock.now(), DAY_MS).toISOString(),
+    meetingAt: addMilliseconds(fixture.context.clock.now(), DAY_MS).toISOString(),
     meetingPlace: 'Hall 14, stand C32',
     meetingTimeZone: 'Europe/Berlin',
   };
 }
 
 /** Sends a meeting proposal from `sender`, and returns its id. */
-async function proposeMeeting(scene: Scene, sender: Scene['own']): Promise<string> {
-  const socket = await connectSocket(scene.serverUrl, sender.admin.token);
+async function proposeMeeting(fixture: Fixture, sender: Fixture['own']): Promise<string> {
+  const socket = await connectSocket(fixture.serverUrl, sender.admin.token);
   try {
     const { message } = await emitValidEvent<{ message: { id: string } }>(
       socket,
       'message:send',
-      createMeetingProposal(scene),
+      createMeetingProposal(fixture),
     );
     return message.id;
   } finally {
@@ -36,13 +36,13 @@ async function proposeMeeting(scene: Scene, sender: Scene['own']): Promise<strin
   }
 }
 
-const getConversationInput: Sample = async (scene) => {
-  await proposeMeeting(scene, scene.other);
-  return { params: getConversationParams(scene) };
+const getConversationInput: Sample = async (fixture) => {
+  await proposeMeeting(fixture, fixture.other);
+  return { params: getConversationParams(fixture) };
 };
 
-const getIncomingMeetingInput: Sample = async (scene) => ({
-  params: { meetingId: await proposeMeeting(scene, scene.other) },
+const getIncomingMeetingInput: Sample = async (fixture) => ({
+  params: { meetingId: await proposeMeeting(fixture, fixture.other) },
 });
 
 export const messageSamples: Record<string, Sample> = {
@@ -50,19 +50,19 @@ export const messageSamples: Record<string, Sample> = {
   countUnreadConversations: getEmptyInput,
   getConversation: getConversationInput,
   listMessages: getConversationInput,
-  markConversationRead: async (scene) => ({
-    ...(await getConversationInput(scene)),
+  markConversationRead: async (fixture) => ({
+    ...(await getConversationInput(fixture)),
     body: { sequence: 1 },
   }),
 
   listMeetings: getEmptyInput,
   acceptMeeting: getIncomingMeetingInput,
   declineMeeting: getIncomingMeetingInput,
-  cancelMeeting: async (scene) => ({
-    params: { meetingId: await proposeMeeting(scene, scene.own) },
+  cancelMeeting: async (fixture) => ({
+    params: { meetingId: await proposeMeeting(fixture, fixture.own) },
   }),
   getMeetingCalendarFile: getIncomingMeetingInput,
 
-  'thread:join': (scene) => ({ body: getConversationParams(scene) }),
-  'message:send': (scene) => ({ body: createMeetingProposal(scene) }),
+  'thread:join': (fixture) => ({ body: getConversationParams(fixture) }),
+  'message:send': (fixture) => ({ body: createMeetingProposal(fixture) }),
 };

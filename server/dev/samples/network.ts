@@ -4,8 +4,8 @@ import {
   getEmptyInput,
   getOtherCompanyInput,
   type Sample,
-  type Scene,
-} from './scene.ts';
+  type Fixture,
+} from './fixture.ts';
 
 export const SAMPLE_POSITION = { lat: 52.520817, lng: 13.409419 };
 
@@ -26,8 +26,8 @@ const getLinkInput: Sample = async ({ context, own, other }) => ({
 
 /** Links `own` and `other`, and returns a request for `introducer` to introduce a new company. */
 async function createIntroductionBody(
-  { context, own, other }: Scene,
-  introducer: Scene['own'],
+  { context, own, other }: Fixture,
+  introducer: Fixture['own'],
 ): Promise<object> {
   const target = await createCompany(context);
   await createLink(context, own.id, other.id);
@@ -40,13 +40,13 @@ async function createIntroductionBody(
 }
 
 async function createIntroduction(
-  scene: Scene,
-  requester: Scene['own'],
-  introducer: Scene['own'],
+  fixture: Fixture,
+  requester: Fixture['own'],
+  introducer: Fixture['own'],
 ): Promise<Record<string, string>> {
-  const body = await createIntroductionBody(scene, introducer);
+  const body = await createIntroductionBody(fixture, introducer);
   return {
-    introductionId: await createResource(scene, requester, 'requestIntroduction', { body }),
+    introductionId: await createResource(fixture, requester, 'requestIntroduction', { body }),
   };
 }
 
@@ -68,19 +68,19 @@ export const networkSamples: Record<string, Sample> = {
   dismissSuggestion: getOtherCompanyInput,
   restoreSuggestion: getOtherCompanyInput,
 
-  requestIntroduction: async (scene) => ({
-    body: await createIntroductionBody(scene, scene.other),
+  requestIntroduction: async (fixture) => ({
+    body: await createIntroductionBody(fixture, fixture.other),
   }),
   listIntroductions: getEmptyInput,
-  acceptIntroduction: async (scene) => ({
-    params: await createIntroduction(scene, scene.other, scene.own),
+  acceptIntroduction: async (fixture) => ({
+    params: await createIntroduction(fixture, fixture.other, fixture.own),
     body: { note: 'A reliable supplier.' },
   }),
-  declineIntroduction: async (scene) => ({
-    params: await createIntroduction(scene, scene.other, scene.own),
+  declineIntroduction: async (fixture) => ({
+    params: await createIntroduction(fixture, fixture.other, fixture.own),
   }),
-  cancelIntroduction: async (scene) => ({
-    params: await createIntroduction(scene, scene.own, scene.other),
+  cancelIntroduction: async (fixture) => ({
+    params: await createIntroduction(fixture, fixture.own, fixture.other),
   }),
 
   savePing: () => ({ body: SAMPLE_POSITION }),

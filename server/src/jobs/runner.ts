@@ -68,7 +68,7 @@ async function runJobs(
   await Promise.allSettled([runner.stop(), runner.promise]);
 }
 
-/** Graphile Worker does not outlive every database outage, so it is restarted after a failure. */
+/** Graphile Worker does not recover from every database outage, so it is restarted after a failure. */
 async function superviseJobs(context: Context, pool: pg.Pool, signal: AbortSignal): Promise<void> {
   let previousWorkerPoolIds: string[] = [];
   while (!signal.aborted) {

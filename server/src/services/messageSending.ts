@@ -29,7 +29,7 @@ export async function sendMessage(
   return runInTransaction(context, async (context) => {
     const storedMessage = await findStoredMessage(context, caller, request);
     if (storedMessage) {
-      // The process that stored it can have died before its broadcast. Clients drop a repeat.
+      // The process that stored it can have crashed before its broadcast. Clients drop a repeat.
       await broadcastMessage(context, caller, otherCompanyId, storedMessage);
       return storedMessage;
     }

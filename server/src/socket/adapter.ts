@@ -4,7 +4,7 @@ import type { Logger } from 'pino';
 
 /** Below the 8000-byte limit of a NOTIFY payload. Larger events go through a table. */
 const PAYLOAD_THRESHOLD_BYTES = 7900;
-/** A process hears its own heartbeats, so this bounds the delay of `handleMissedEvents`. */
+/** A process receives its own heartbeats, so this bounds the delay of `handleMissedEvents`. */
 const HEARTBEAT_INTERVAL_MS = 2000;
 
 /**

@@ -4,7 +4,7 @@ import { SAMPLE_PASSWORD } from '../../dev/samples/accounts.ts';
 import { createValidCall } from '../../dev/samples/index.ts';
 import { SAMPLE_MESSAGE_TEXT } from '../../dev/samples/messages.ts';
 import { SAMPLE_POSITION } from '../../dev/samples/network.ts';
-import { createScene } from '../../dev/samples/scene.ts';
+import { createFixture } from '../../dev/samples/fixture.ts';
 import { snapToGrid } from '../../src/lib/geography.ts';
 import { operations, performOperation } from '../support/operations.ts';
 import { createTestDatabase, startTestProcess } from '../support/processes.ts';
@@ -40,7 +40,7 @@ async function logEveryOperation(beforeCalls?) {
   for (const { operationId } of operations) {
     calls.push({
       operationId,
-      ...(await createValidCall(operationId, await createScene(server.url, context))),
+      ...(await createValidCall(operationId, await createFixture(server.url, context))),
     });
   }
 

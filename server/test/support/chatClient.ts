@@ -49,7 +49,7 @@ export function startChatClient(serverUrls, user, conversationId) {
     if (getThread().length < message.sequence) void retryUntilSuccess(fetchNextPage);
   }
 
-  function connect() {
+  function connectToNextServer() {
     if (isClosed) return;
     serverUrl = serverUrls[connectionCount++ % serverUrls.length];
     socket = io(serverUrl, {
@@ -60,10 +60,10 @@ export function startChatClient(serverUrls, user, conversationId) {
     });
     socket.on('connect', () => retryUntilSuccess(fetchNextPage));
     socket.on('message:new', receiveMessage);
-    socket.on('disconnect', connect);
+    socket.on('disconnect', connectToNextServer);
     socket.on('connect_error', () => {
       socket.close();
-      setTimeout(connect, RETRY_DELAY_MS);
+      setTimeout(connectToNextServer, RETRY_DELAY_MS);
     });
   }
 
@@ -76,7 +76,7 @@ export function startChatClient(serverUrls, user, conversationId) {
     });
   }
 
-  connect();
+  connectToNextServer();
   onTestFinished(() => {
     isClosed = true;
     socket.close();

@@ -94,7 +94,7 @@ export const unreadEmails = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     sentAt: instant().notNull(),
-    /** False until the SMTP server accepts the email, and for good if the process dies first. */
+    /** False until the SMTP server accepts the email; it stays false if the process crashes first. */
     isAccepted: boolean().notNull().default(false),
   },
   (table) => [index('unread_emails_user_index').on(table.userId, table.sentAt)],

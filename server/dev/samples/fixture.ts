@@ -2,21 +2,21 @@ import type { Context } from '../../src/services/context.ts';
 import { callOperation, type OperationInput } from '../apiClient.ts';
 import { createCompany, type TestCompany, type TestUser } from '../factories.ts';
 
-type SceneCompany = Pick<TestCompany, 'id'> & { admin: TestUser };
+type FixtureCompany = Pick<TestCompany, 'id'> & { admin: TestUser };
 
 /** What a sample builds on. The resources that it creates belong to `own`. */
-export interface Scene {
+export interface Fixture {
   serverUrl: string;
   context: Pick<Context, 'database' | 'clock'>;
-  own: SceneCompany;
+  own: FixtureCompany;
   /** A company with no relation to `own` yet. */
-  other: SceneCompany;
+  other: FixtureCompany;
   /** Who will send the sample. */
   caller: TestUser;
 }
 
 /** Creates the rows that one operation needs, and returns a valid input for it. */
-export type Sample = (scene: Scene) => OperationInput | Promise<OperationInput>;
+export type Sample = (fixture: Fixture) => OperationInput | Promise<OperationInput>;
 
 export const getEmptyInput: Sample = () => ({});
 
@@ -24,13 +24,13 @@ export const getOtherCompanyInput: Sample = ({ other }) => ({ params: { companyI
 
 /** Calls an operation as the admin of `company`, and returns the id in its response. */
 export async function createResource(
-  scene: Scene,
-  company: SceneCompany,
+  fixture: Fixture,
+  company: FixtureCompany,
   operationId: string,
   input: OperationInput,
 ): Promise<string> {
   const resource = await callOperation<{ id: string }>(
-    scene.serverUrl,
+    fixture.serverUrl,
     operationId,
     company.admin.token,
     input,
@@ -38,7 +38,10 @@ export async function createResource(
   return resource.id;
 }
 
-export async function createScene(serverUrl: string, context: Scene['context']): Promise<Scene> {
+export async function createFixture(
+  serverUrl: string,
+  context: Fixture['context'],
+): Promise<Fixture> {
   const [own, other] = await Promise.all([createCompany(context), createCompany(context)]);
   return { serverUrl, context, own, other, caller: own.admin };
 }

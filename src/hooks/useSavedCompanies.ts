@@ -1,4 +1,5 @@
 import { callApi } from '@/api/client';
+import { getQueryKey, queryClient } from '@/api/queryClient';
 import type { Schemas } from '@/api/types';
 import { useApiMutation, type ApiMutation } from './useApiMutation';
 import { useApiQuery } from './useApiQuery';
@@ -30,5 +31,8 @@ export function useCreateLead(): ApiMutation<Schemas['CreateLeadRequest'], Schem
   return useApiMutation({
     mutationFn: (body: Schemas['CreateLeadRequest']) => callApi('post', '/leads', { body }),
     changes: ['leads'],
+    // The lead's page then opens without waiting for a response.
+    onSuccess: (lead) =>
+      queryClient.setQueryData(getQueryKey('/leads/{leadId}', { path: { leadId: lead.id } }), lead),
   });
 }

@@ -119,3 +119,13 @@ test('a blocked camera permission offers the system settings', async () => {
 
   expect(phone.camera.settingsOpenCount).toBe(1);
 });
+
+test('a user without the camera permission can show their own card', async () => {
+  const phone = createPhone();
+  phone.camera.permission = 'blocked';
+  const { getPathname } = await openScanner(phone);
+
+  await press('Show our card', 'link');
+
+  expect(getPathname()).toBe('/qr-card');
+});

@@ -7,6 +7,7 @@ import {
   runSql,
 } from '../../dev/testData';
 import { fillIn, press, renderApp, setAirplaneMode } from '../support/app';
+import { interceptRequests } from '../support/connection';
 import { createLead } from './support';
 
 async function openLeadList() {
@@ -95,6 +96,31 @@ test.each([
 
   await waitFor(() => expect(screen.queryByText('Elbe Foods')).not.toBeOnTheScreen());
   expect(screen.getByText('Café Nord')).toBeOnTheScreen();
+});
+
+test('a listed lead that was never opened takes a draft note offline', async () => {
+  const { phone } = await openLeadList();
+  setAirplaneMode(phone, true);
+
+  await press(/Elbe Foods/, 'link');
+  await press('Add note');
+
+  expect(await screen.findByText(/Your text stays here/)).toBeOnTheScreen();
+});
+
+test('a lead that was just added opens before its own request has a response', async () => {
+  await renderApp({ user: (await createCompany()).admin, path: '/leads' });
+  await press('Add lead');
+  await fillIn('Company name', 'Café Nord');
+  interceptRequests((request, sendRequest) =>
+    request.method === 'GET' && request.url.includes('/leads')
+      ? new Response(null, { status: 503 })
+      : sendRequest(),
+  );
+
+  await press(/Save as “Café Nord”/);
+
+  expect(await screen.findByRole('button', { name: 'Add note' })).toBeOnTheScreen();
 });
 
 test('Take over in the list makes the user the owner of an unassigned lead', async () => {

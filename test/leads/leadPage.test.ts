@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createCompany, createMember } from '../../dev/testData';
+import { createCompany, createMember, requestAs } from '../../dev/testData';
 import {
   fillIn,
   press,
@@ -83,6 +83,20 @@ test('a follow-up can be set for tomorrow', async () => {
   );
 });
 
+test('a follow-up can be cleared', async () => {
+  const { admin } = await createCompany();
+  const lead = await createLead(admin);
+  await requestAs(admin, 'PATCH', `/leads/${lead.id}`, {
+    followUp: { date: '2040-05-02', utcOffsetMinutes: 0 },
+  });
+  await renderApp({ user: admin, path: `/leads/${lead.id}` });
+  await press(/Follow-up/);
+
+  await press('Clear follow-up');
+
+  expect(await screen.findByText('Not set')).toBeOnTheScreen();
+});
+
 test('a lead can be handed to a colleague', async () => {
   const company = await createCompany();
   await createMember(company.id, { displayName: 'Jonas Berg' });
@@ -125,7 +139,7 @@ test('a note that failed offline keeps its text and is saved by Retry', async ()
   await fillIn('Note', 'Wants a quote');
   setAirplaneMode(phone, true);
   await press('Save note');
-  await screen.findByText(/You’re offline/);
+  await screen.findByText('You’re offline. Try again when you’re connected.');
   setAirplaneMode(phone, false);
 
   await press('Retry');

@@ -6,7 +6,10 @@ import { Sheet } from '@/components/ui/Sheet';
 import type { TextFieldProps } from '@/components/ui/TextField';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import type { TextLimits } from '@/lib/fieldValidation';
+import { useNetworkStore } from '@/store/network';
 import { getNoteDraftText, setNoteDraftText } from '@/store/noteDrafts';
+
+const OFFLINE_HINT = 'You’re offline. Your text stays here if you close this.';
 
 interface NoteField extends Pick<TextFieldProps, 'label' | 'placeholder' | 'hint' | 'autoFocus'> {
   /** The field of the request body, so that a validation error appears beside the input. */
@@ -36,6 +39,7 @@ export function NoteSheet({
   children,
 }: NoteSheetProps): ReactNode {
   const form = useForm({ defaultValues: { [field.name]: getNoteDraftText(draftKey) } });
+  const isOffline = useNetworkStore((state) => state.isOffline);
   const text = useWatch({ control: form.control, name: field.name });
   useEffect(() => setNoteDraftText(draftKey, text), [draftKey, text]);
 
@@ -48,7 +52,13 @@ export function NoteSheet({
   return (
     <Sheet title={title} isOpen onClose={onClose}>
       {children}
-      <FormTextField {...field} control={form.control} hasCounter multiline />
+      <FormTextField
+        {...field}
+        hint={isOffline ? OFFLINE_HINT : field.hint}
+        control={form.control}
+        hasCounter
+        multiline
+      />
       <Button label={submitLabel} size="large" isLoading={isSubmitting} onPress={submit} />
     </Sheet>
   );

@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import Radar from 'lucide-react-native/icons/radar';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -33,7 +34,14 @@ export function NearbyNotice({ position, query }: NearbyStateProps): ReactNode {
 
   if (isOffline || query.error) {
     const message = `This is who was here at ${formatTime(new Date(query.dataUpdatedAt))}.`;
-    return <Notice tone="warning" icon={WifiOff} title={REFRESH_FAILURE_TITLE} message={message} />;
+    return (
+      <Notice
+        tone="warning"
+        icon={isOffline ? WifiOff : CircleAlert}
+        title={REFRESH_FAILURE_TITLE}
+        message={message}
+      />
+    );
   }
   if (position.isError) {
     const message = `Distances are from where you were at ${formatTime(new Date(position.dataUpdatedAt))}.`;
@@ -76,7 +84,7 @@ export function NearbyPlaceholder({ position, query }: NearbyStateProps): ReactN
     if (!query.error && !isOffline) return <RowSkeletons rowCount={3} />;
     return (
       <EmptyState
-        icon={WifiOff}
+        icon={isOffline ? WifiOff : CircleAlert}
         title={REFRESH_FAILURE_TITLE}
         message={describeError(query.error ?? createOfflineError())}
         action={{ label: 'Try again', variant: 'secondary', onPress: () => query.refetch() }}

@@ -9,6 +9,7 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import { useMember } from '@/hooks/useAccount';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { NearbyPage } from '@/hooks/useNearby';
 import { createStyles } from '@/hooks/useTheme';
 import { formatCount, formatNumber } from '@/lib/text';
@@ -98,10 +99,11 @@ export function RangeCard(props: RangeCardProps): ReactNode {
   const styles = useStyles();
   const { company } = useMember();
   const { isVisible, radiusKm } = usePresenceStore();
+  const isNarrow = useIsNarrow();
   return (
     <Card isPadded={false}>
-      <Row style={styles.summary}>
-        <View style={styles.rings}>
+      <Row style={[styles.summary, isNarrow && styles.narrowSummary]}>
+        <View style={[styles.rings, isNarrow && styles.narrowRings]}>
           <RangeRings radiusKm={radiusKm} isPulsing={isVisible || props.isSearching}>
             <CompanyLogo company={company} size={44} />
           </RangeRings>
@@ -123,6 +125,8 @@ const useStyles = createStyles(() => ({
     padding: SPACING.lg,
   },
   rings: { width: 136, marginLeft: SPACING.sm },
+  narrowSummary: { minHeight: 132, paddingVertical: SPACING.md },
+  narrowRings: { width: 88, transform: [{ scale: 0.68 }] },
   countRow: { columnGap: 6 },
   logos: { marginTop: SPACING.md },
   count: { fontSize: 44, lineHeight: 48, letterSpacing: -1 },

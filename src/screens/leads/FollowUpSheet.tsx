@@ -1,9 +1,9 @@
 import { addDays } from 'date-fns/addDays';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfToday } from 'date-fns/startOfToday';
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import type { Schemas } from '@/api/types';
-import { Button } from '@/components/ui/Button';
 import { ChipButton } from '@/components/ui/Chip';
 import { DateField } from '@/components/ui/DateField';
 import { Sheet } from '@/components/ui/Sheet';
@@ -31,6 +31,9 @@ export function FollowUpSheet({ lead, onPick, onClose }: FollowUpSheetProps): Re
         {PRESETS.map(({ label, dayCount }) => (
           <ChipButton key={label} label={label} onPress={() => onPick(addDays(today, dayCount))} />
         ))}
+        {lead.followUpOn !== null && (
+          <ChipButton label="Clear follow-up" icon={X} onPress={() => onPick(null)} />
+        )}
       </Row>
       <DateField
         label="Follow-up date"
@@ -40,9 +43,6 @@ export function FollowUpSheet({ lead, onPick, onClose }: FollowUpSheetProps): Re
         minDate={today}
         onChange={onPick}
       />
-      {lead.followUpOn !== null && (
-        <Button label="Clear follow-up" variant="secondary" onPress={() => onPick(null)} />
-      )}
     </Sheet>
   );
 }

@@ -131,7 +131,7 @@ export function LeadBoard({ filter }: { filter: LeadFilterState }): ReactNode {
 
   return (
     <Column gap="lg" isFlexible style={contentStyle}>
-      <LeadFilterBar filter={filter} isSearching={firstColumn.query.isPlaceholderData} />
+      <LeadFilterBar filter={filter} list={firstColumn} />
       <QueryView query={firstColumn.query} skeleton={columns}>
         {() => (countLeads(firstColumn) === 0 ? <NoLeadsState filter={filter} /> : columns)}
       </QueryView>

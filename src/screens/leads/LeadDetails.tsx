@@ -1,7 +1,7 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import UserRound from 'lucide-react-native/icons/user-round';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import type { Schemas } from '@/api/types';
 import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Stack';
@@ -9,11 +9,15 @@ import { UNASSIGNED_LABEL } from '@/constants/leads';
 import { describeFollowUp } from '@/lib/followUps';
 import { formatCount } from '@/lib/text';
 
-/** The follow-up date, note count and owner on a lead's card. */
-export function LeadDetails({ lead }: { lead: Schemas['Lead'] }): ReactNode {
+/** The follow-up date, note count and owner on a lead's card, after `children`. */
+export function LeadDetails({
+  lead,
+  children,
+}: PropsWithChildren<{ lead: Schemas['Lead'] }>): ReactNode {
   const { followUpOn, noteCount, owner } = lead;
   return (
     <Row wraps style={{ gap: 6 }}>
+      {children}
       <Chip
         icon={UserRound}
         label={owner?.displayName ?? UNASSIGNED_LABEL}

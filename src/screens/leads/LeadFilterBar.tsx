@@ -6,16 +6,21 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Row } from '@/components/ui/Stack';
 import { MAX_QUERY_LENGTH } from '@/constants/search';
 import { useLayout } from '@/hooks/useLayout';
+import { countLeads, type LeadList } from '@/hooks/useLeads';
 import { OWNER_OPTIONS, type LeadFilterState } from './useLeadFilter';
 
 interface LeadFilterBarProps {
   filter: LeadFilterState;
-  isSearching: boolean;
+  /** The leads that pass `filter`, of any stage. */
+  list: LeadList;
 }
 
-/** The search field and the owner filter, on one line. */
-export function LeadFilterBar({ filter, isSearching }: LeadFilterBarProps): ReactNode {
+/** The search field and the owner filter, on one line. Renders nothing without any lead. */
+export function LeadFilterBar({ filter, list }: LeadFilterBarProps): ReactNode {
   const { hasSidebar } = useLayout();
+  const isFiltering = filter.owner !== 'anyone' || filter.searchText !== '' || filter.query !== '';
+  if (!isFiltering && countLeads(list) === 0) return null;
+
   const ownerProps = {
     label: 'Owner',
     options: OWNER_OPTIONS,
@@ -30,7 +35,7 @@ export function LeadFilterBar({ filter, isSearching }: LeadFilterBarProps): Reac
           placeholder="Name or city"
           maxLength={MAX_QUERY_LENGTH}
           value={filter.searchText}
-          isLoading={isSearching}
+          isLoading={list.query.isPlaceholderData}
           onChangeText={filter.setSearchText}
         />
       </View>

@@ -12,6 +12,7 @@ import { Row } from '@/components/ui/Stack';
 import { Touchable } from '@/components/ui/Touchable';
 import { LEAD_STAGES } from '@/constants/leads';
 import { SPACING } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { countLeads, useLeads, useLeadsWithOfflineFilter } from '@/hooks/useLeads';
 import { joinDetails } from '@/lib/text';
 import { LeadDetails } from './LeadDetails';
@@ -23,6 +24,8 @@ import { TakeOverButton } from './TakeOverButton';
 import type { LeadFilterState } from './useLeadFilter';
 
 function LeadCard({ lead }: { lead: Schemas['Lead'] }): ReactNode {
+  const isNarrow = useIsNarrow();
+  const stageLabel = <StageLabel stage={lead.stage} />;
   return (
     <Card isPadded={false}>
       <Touchable href={`/leads/${lead.id}`} style={styles.cardLink} activeStyle={styles.activeCard}>
@@ -30,9 +33,9 @@ function LeadCard({ lead }: { lead: Schemas['Lead'] }): ReactNode {
           <Row style={styles.identity}>
             <LeadIdentity lead={lead} />
           </Row>
-          <StageLabel stage={lead.stage} />
+          {!isNarrow && stageLabel}
         </Row>
-        <LeadDetails lead={lead} />
+        <LeadDetails lead={lead}>{isNarrow && stageLabel}</LeadDetails>
       </Touchable>
       <TakeOverButton key={lead.id} lead={lead} style={styles.takeOver} />
     </Card>
@@ -80,7 +83,7 @@ export function LeadList({ filter }: { filter: LeadFilterState }): ReactNode {
       keyboardDismissMode="on-drag"
       header={
         <>
-          <LeadFilterBar filter={filter} isSearching={list.query.isPlaceholderData} />
+          <LeadFilterBar filter={filter} list={list} />
           {countLeads(allLeads) !== 0 && stageFilter}
         </>
       }

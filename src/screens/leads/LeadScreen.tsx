@@ -10,7 +10,7 @@ import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import { useMember } from '@/hooks/useAccount';
-import { useDeleteLeadNote, useLead, useLeadTimeline } from '@/hooks/useLeads';
+import { findListedLead, useDeleteLeadNote, useLead, useLeadTimeline } from '@/hooks/useLeads';
 import { AddNoteButton } from './AddNoteButton';
 import { DeleteLeadButton } from './DeleteLeadButton';
 import { LeadSummary } from './LeadSummary';
@@ -71,7 +71,7 @@ function LeadContent({ lead }: { lead: Schemas['Lead'] }): ReactNode {
 export function LeadScreen(): ReactNode {
   const { leadId } = useLocalSearchParams<{ leadId: string }>();
   const query = useLead(leadId);
-  const lead = isRefusal(query.error) ? undefined : query.data;
+  const lead = isRefusal(query.error) ? undefined : (query.data ?? findListedLead(leadId));
   return (
     <Screen
       title={lead?.companyName ?? 'Lead'}

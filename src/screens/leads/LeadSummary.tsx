@@ -8,7 +8,8 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow, RowGroup } from '@/components/ui/RowGroup';
-import { Row } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Stack';
+import { SPACING } from '@/constants/theme';
 import { useMember } from '@/hooks/useAccount';
 import { useUpdateLead } from '@/hooks/useLeads';
 import { getThreadHref } from '@/lib/conversationId';
@@ -28,24 +29,26 @@ export function LeadSummary({ lead }: { lead: Schemas['Lead'] }): ReactNode {
 
   return (
     <>
-      <Card gap="md">
-        {lead.company ? (
-          <Row gap="sm">
-            <CompanyLink company={lead.company} />
-            <IconButton
-              icon={MessageSquare}
-              label="Message"
-              variant="secondary"
-              href={getThreadHref(ownCompanyId, lead.company.id)}
-            />
-          </Row>
-        ) : (
-          <Row>
-            <LeadIdentity lead={lead} />
-          </Row>
-        )}
+      <Card isPadded={false}>
+        <Column gap="md" style={{ padding: SPACING.lg }}>
+          {lead.company ? (
+            <Row gap="sm">
+              <CompanyLink company={lead.company} />
+              <IconButton
+                icon={MessageSquare}
+                label="Message"
+                variant="secondary"
+                href={getThreadHref(ownCompanyId, lead.company.id)}
+              />
+            </Row>
+          ) : (
+            <Row>
+              <LeadIdentity lead={lead} />
+            </Row>
+          )}
+          <TakeOverButton lead={lead} />
+        </Column>
         <StagePicker lead={lead} />
-        <TakeOverButton lead={lead} />
       </Card>
       <RowGroup>
         <OwnerRow lead={lead} />

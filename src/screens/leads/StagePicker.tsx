@@ -6,11 +6,11 @@ import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { LEAD_STAGES } from '@/constants/leads';
-import { RADII, SIZES, SPACING } from '@/constants/theme';
+import { SIZES, SPACING } from '@/constants/theme';
 import { useUpdateLead } from '@/hooks/useLeads';
 import { createStyles, useColors } from '@/hooks/useTheme';
 
-/** The stages as a progress bar whose segments can be pressed. */
+/** The stages as a progress bar whose segments can be pressed. It spans the bottom of a card. */
 export function StagePicker({ lead }: { lead: Schemas['Lead'] }): ReactNode {
   const styles = useStyles();
   const colors = useColors();
@@ -32,6 +32,7 @@ export function StagePicker({ lead }: { lead: Schemas['Lead'] }): ReactNode {
     <Row
       role="radiogroup"
       aria-label="Stage"
+      align="stretch"
       wraps
       style={[styles.options, updateLead.isPending && styles.busy]}
     >
@@ -54,6 +55,7 @@ export function StagePicker({ lead }: { lead: Schemas['Lead'] }): ReactNode {
               color={isSelected ? 'primaryText' : 'mutedText'}
               isCentered
               maxFontSizeMultiplier={1.3}
+              style={styles.label}
             >
               {LEAD_STAGES[stage].label}
             </Text>
@@ -70,10 +72,10 @@ const useStyles = createStyles((colors) => ({
     flexGrow: 1,
     minWidth: SIZES.touchTarget,
     minHeight: SIZES.touchTarget,
-    justifyContent: 'center',
-    gap: SPACING.sm,
+    outlineOffset: -2,
   },
-  bar: { height: 6, borderRadius: RADII.pill, backgroundColor: colors.border },
+  bar: { height: 4, backgroundColor: colors.border },
+  label: { paddingHorizontal: 6, paddingVertical: SPACING.md },
   active: { opacity: 0.8 },
   busy: { opacity: 0.6 },
 }));

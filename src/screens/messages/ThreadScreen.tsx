@@ -35,7 +35,7 @@ function ThreadTitle({
           {company.name}
         </Text>
         <Text variant="caption" color="mutedText" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-          {joinDetails(INDUSTRY_LABELS[company.industry], company.city, company.verifiedDomain)}
+          {joinDetails(company.verifiedDomain, INDUSTRY_LABELS[company.industry], company.city)}
         </Text>
       </Column>
     </Touchable>

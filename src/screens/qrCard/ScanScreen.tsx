@@ -17,6 +17,16 @@ import { Viewfinder } from './Viewfinder';
 
 const { menu, qrCard, scan } = NAVIGATION;
 
+/** Needs no camera, so it also shows without the permission. */
+function ScanFooter(): ReactNode {
+  return (
+    <>
+      <SavedScans />
+      <Button label="Show our card" icon={qrCard.icon} variant="secondary" href={qrCard.href} />
+    </>
+  );
+}
+
 function ScanContent(): ReactNode {
   const skeleton = (
     <Skeleton>
@@ -35,8 +45,7 @@ function ScanContent(): ReactNode {
           </Column>
         )}
       </QueryView>
-      <SavedScans />
-      <Button label="Show our card" icon={qrCard.icon} variant="secondary" href={qrCard.href} />
+      <ScanFooter />
     </ScreenScroll>
   );
 }
@@ -55,7 +64,7 @@ export function ScanScreen(): ReactNode {
               <Icon icon={scan.icon} size={88} color="accentText" />
             </Card>
           }
-          footer={<SavedScans />}
+          footer={<ScanFooter />}
         >
           <ScanContent />
         </PermissionGate>

@@ -68,6 +68,16 @@ describe.each(['/discovery', '/discovery/people'])('GET %s', (path) => {
     expect(await listDistances(admin)).toEqual([]);
   });
 
+  test("a suspended company's ping does not end the list early", async () => {
+    const { admin } = await createCompany(context);
+    await createNearbyCompany(0, { status: 'suspended' });
+    for (const distanceKm of [0.2, 0.4]) await createNearbyCompany(distanceKm);
+
+    const { body } = await searchNearby(admin, path, { limit: 1 });
+
+    expect(body).toMatchObject({ items: [{ distanceKm: 0.2 }], nextCursor: expect.any(String) });
+  });
+
   test('hides two companies from each other when one blocks the other', async () => {
     const [blocker, blocked] = [await createNearbyCompany(0), await createNearbyCompany(0)];
     await createCompanyBlock(context, blocker.id, blocked.id);

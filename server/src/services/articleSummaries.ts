@@ -1,6 +1,6 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { articles } from '../db/tables/articles.ts';
-import { isUserUnblocked } from './reachability.ts';
+import { isCompanyUnsuspended, isUserUnblocked } from './reachability.ts';
 import { companySummaryColumns, selectImageUrl, userSummaryColumns } from './summaries.ts';
 
 /** An index-only count for the `articles` row of the enclosing query. */
@@ -9,7 +9,7 @@ export const likeCount = sql<number>`(SELECT count(*)::int FROM likes WHERE arti
 /** True for the `comments` rows that are not deleted, of a suspended company or of a blocked person. */
 export function isCommentVisible(readerUserId: string | SQLWrapper): SQL {
   return sql`(NOT comments.deleted
-    AND comments.company_id NOT IN (SELECT id FROM companies WHERE status = 'suspended')
+    AND ${isCompanyUnsuspended(sql`comments.company_id`)}
     AND ${isUserUnblocked(readerUserId, sql`comments.user_id`)})`;
 }
 

@@ -11,7 +11,7 @@ import {
   getBoundingBox,
   type Position,
 } from '../lib/geography.ts';
-import { isCompanyUnblocked } from './reachability.ts';
+import { isCompanyUnblocked, isCompanyUnsuspended } from './reachability.ts';
 import { companySummaryColumns, userSummaryColumns } from './summaries.ts';
 
 /** Distances that exceed the radius by less than this are rounded down to it. */
@@ -66,11 +66,15 @@ export function bindCircle(origin: Position, radiusKm: number): Record<string, n
   };
 }
 
-/** Limits `selectRows` to the page after the cursor, so that only those rows are joined. */
+/**
+ * Limits `selectRows` to the page after the cursor, so that only those rows are joined. Suspension
+ * deletes a company's pings, but one that was in flight at that time must not shorten the page.
+ */
 function selectPage(selectRows: SQL, idColumn: SQL): SQL {
   return sql`(
     SELECT * FROM (${selectRows}) AS nearby
     WHERE ${isAfterCursor([sql`distance_km`, idColumn], CURSOR_PLACEHOLDERS)}
+      AND ${isCompanyUnsuspended(sql`company_id`)}
     ORDER BY distance_km, ${idColumn} LIMIT ${sql.placeholder('rowLimit')}
   ) AS page`;
 }
@@ -95,7 +99,6 @@ const memberCount = sql<number>`(
     AND ${cosine} > ${sql.placeholder('minMemberCosine')} AND ${isVisible}
 )`;
 
-/** Suspension and archiving delete pings. This covers a ping that was in flight at that time. */
 const isPageCompany = and(eq(companies.id, sql`page.company_id`), eq(companies.status, 'active'));
 
 export const getNearbyCountsQuery = definePreparedQuery((database) =>

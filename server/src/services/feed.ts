@@ -10,6 +10,7 @@ import type { PageQuery, TimeCursor } from '../schemas/pagination.ts';
 import type { Member } from './access.ts';
 import { articleSummaryColumns, selectReaderColumns } from './articleSummaries.ts';
 import type { Context } from './context.ts';
+import { isCompanyUnsuspended } from './reachability.ts';
 
 type PageLoader = (
   context: Context,
@@ -34,7 +35,7 @@ function definePageLoader(statementName: string, companyIds: SQL): PageLoader {
         AND ${isBeforeCursor([sql`published_at`, sql`id`], CURSOR_PLACEHOLDERS)}
       ORDER BY published_at DESC, id DESC LIMIT ${rowLimit}
     ) AS newest
-    WHERE sources.id NOT IN (SELECT id FROM companies WHERE status = 'suspended')
+    WHERE ${isCompanyUnsuspended(sql`sources.id`)}
     ORDER BY newest.published_at DESC, newest.id DESC LIMIT ${rowLimit}`;
 
   const getQuery = definePreparedQuery((database) =>

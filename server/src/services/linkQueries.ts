@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, notInArray, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { getOnlyRow } from '../db/client.ts';
 import { isBeforeCursor } from '../db/cursors.ts';
@@ -11,6 +11,7 @@ import type { Link, NetworkCounts, RequestListQuery } from '../schemas/links.ts'
 import type { Member } from './access.ts';
 import type { Context } from './context.ts';
 import { selectIncomingIntroductionCount } from './introductionQueries.ts';
+import { isCompanyUnsuspended } from './reachability.ts';
 import { companySummaryColumns, userSummaryColumns } from './summaries.ts';
 
 const introducers = alias(companies, 'introducers');
@@ -95,10 +96,6 @@ export async function listLinkRequests(
 export async function getNetworkCounts(context: Context, caller: Member): Promise<NetworkCounts> {
   const { database } = context;
   const rowCount = { count: sql<number>`count(*)::int` };
-  const suspendedCompanyIds = database
-    .select({ id: companies.id })
-    .from(companies)
-    .where(eq(companies.status, 'suspended'));
 
   function selectRequestCount(direction: RequestListQuery['direction']): SQL<number> {
     return sql`${database
@@ -120,7 +117,7 @@ export async function getNetworkCounts(context: Context, caller: Member): Promis
       .where(
         and(
           eq(connections.companyId, caller.companyId),
-          notInArray(connections.connectedCompanyId, suspendedCompanyIds),
+          isCompanyUnsuspended(connections.connectedCompanyId),
         ),
       ),
   );

@@ -26,6 +26,11 @@ export function isCompanyReachable(ownCompanyId: IdExpression): SQL<boolean> {
   return sql`(${companies.status} = 'active' AND ${isCompanyUnblocked(ownCompanyId, companies.id)})`;
 }
 
+/** Reads the short index of suspended companies once per statement, instead of a row per id. */
+export function isCompanyUnsuspended(companyId: SQLWrapper): SQL<boolean> {
+  return sql`${companyId} NOT IN (SELECT id FROM companies WHERE status = 'suspended')`;
+}
+
 /** True unless `userId` blocks `otherUserId`. A NULL `otherUserId` (a deleted user) is unblocked. */
 export function isUserUnblocked(userId: IdExpression, otherUserId: IdExpression): SQL<boolean> {
   return sql`NOT EXISTS (

@@ -27,10 +27,26 @@ async function listSeriousViolations(page, colorScheme) {
     );
 }
 
+/** Returns the enabled controls that Tab cannot reach, or that show no outline with the focus. */
+async function listFocusProblems(page) {
+  // After a key press, the browser treats a script's `focus()` as keyboard focus.
+  await page.keyboard.press('Shift');
+  return page.evaluate(() => {
+    const selector = 'a, button, [role=button], [role=checkbox], [role=radio], [role=tab]';
+    const root = [...document.querySelectorAll('[role=dialog]')].at(-1) ?? document;
+    return [...root.querySelectorAll(selector)]
+      .filter((control) => control.checkVisibility())
+      .filter((control) => !control.closest('[aria-hidden=true], [aria-disabled=true]'))
+      .filter((control) => {
+        control.focus({ preventScroll: true });
+        return control.tabIndex < 0 || getComputedStyle(control).outlineStyle === 'none';
+      })
+      .map((control) => `no visible focus: ${control.outerHTML.slice(0, 200)}`);
+  });
+}
+
 for (const scene of loadScenes().filter(({ onlyOn }) => onlyOn !== 'phone')) {
-  test(`${scene.name} has no serious accessibility violation or console warning`, async ({
-    page,
-  }) => {
+  test(`${scene.name} has no accessibility problem or console warning`, async ({ page }) => {
     const problems = [];
     page.on('pageerror', (error) => problems.push(error.message));
     page.on('console', (message) => {
@@ -44,6 +60,7 @@ for (const scene of loadScenes().filter(({ onlyOn }) => onlyOn !== 'phone')) {
     problems.push(
       ...(await listSeriousViolations(page, 'light')),
       ...(await listSeriousViolations(page, 'dark')),
+      ...(await listFocusProblems(page)),
     );
 
     expect(problems).toEqual([]);

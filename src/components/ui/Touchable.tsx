@@ -2,6 +2,7 @@ import { Link } from 'expo-router';
 import type { ReactNode, Ref } from 'react';
 import {
   Pressable,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type View,
@@ -20,6 +21,20 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 
 const PRESSED_STYLE: ViewStyle = { opacity: 0.7 };
 
+/** In a browser Space selects a control with one of these roles. `Pressable` does so only for buttons. */
+const SELECTABLE_ROLES = ['checkbox', 'radio', 'tab'];
+
+function getKeyboardProps({ role = 'button', disabled, onPress }: PressableProps): object {
+  if (disabled || !SELECTABLE_ROLES.includes(role)) return {};
+  return {
+    onKeyDown(event: GestureResponderEvent & { key?: string; repeat?: boolean }): void {
+      if (event.key !== ' ') return;
+      event.preventDefault();
+      if (!event.repeat) onPress?.(event);
+    },
+  };
+}
+
 /** `Link` merges a child's `style` as an object, so the style is passed under another name. */
 function StyledPressable({
   baseStyle,
@@ -32,6 +47,7 @@ function StyledPressable({
   return (
     <Pressable
       role="button"
+      {...getKeyboardProps(props)}
       {...props}
       style={({ pressed, hovered }) => [
         baseStyle,

@@ -18,6 +18,7 @@ import {
   useNavigationSections,
 } from '@/hooks/useNavigationEntries';
 import { createStyles } from '@/hooks/useTheme';
+import { SkipButton } from './SkipButton';
 
 const MAIN_ENTRIES: NavigationEntry[] = [
   NAVIGATION.home,
@@ -108,6 +109,7 @@ export function Sidebar(): ReactNode {
     <View role="navigation" aria-label="Main" style={styles.sidebar}>
       <View style={styles.brand}>
         <Wordmark />
+        <SkipButton />
       </View>
       <ScrollView contentContainerStyle={styles.links}>
         {areLinksVisible && <SidebarLinks />}

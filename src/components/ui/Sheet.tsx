@@ -1,10 +1,11 @@
 import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII, SPACING } from '@/constants/theme';
 import { createStyles } from '@/hooks/useTheme';
+import { hideSnackbar } from '@/store/snackbar';
 import { IconButton } from './IconButton';
 import { KeyboardAvoidingArea } from './keyboard';
 import { SnackbarHost } from './SnackbarHost';
@@ -33,6 +34,9 @@ function OpenSheet({ title, onClose, layout = 'content', children }: SheetProps)
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isDialog = useWindowDimensions().width >= DIALOG_BREAKPOINT;
+
+  // An earlier snackbar would move into the sheet and cover its main button.
+  useEffect(hideSnackbar, []);
 
   return (
     <Modal

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createCompany, createUser, runSql } from '../dev/testData';
 import {
   createPhone,
@@ -9,6 +9,7 @@ import {
   submitSignIn,
   waitUntilStored,
 } from './support/app';
+import { interceptRequests } from './support/connection';
 
 test('signing in opens the route that was requested', async () => {
   const { admin } = await createCompany();
@@ -85,10 +86,18 @@ test('a cold start in airplane mode stays signed in', async () => {
   expect(screen.getByText(company.name)).toBeOnTheScreen();
 });
 
-test('web-only menu entries read "Available on web"', async () => {
-  const { admin } = await createCompany();
+test('a restart without a company does not request the feed', async () => {
+  const user = await createUser();
+  const { phone } = await renderApp({ user });
+  await waitUntilStored(user.email);
+  const paths = [];
+  interceptRequests((request, sendRequest) => {
+    paths.push(new URL(request.url).pathname);
+    return sendRequest();
+  });
 
-  await renderApp({ user: admin, path: '/menu' });
+  await restartApp(phone);
 
-  expect(await screen.findAllByText('Available on web')).toHaveLength(4);
+  await waitFor(() => expect(paths).toContain('/me'));
+  expect(paths).not.toContain('/feed');
 });

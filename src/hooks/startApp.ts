@@ -1,6 +1,6 @@
 import { useSessionStore } from '@/store/session';
 import { restoreSession } from '@/store/sessionLifecycle';
-import { prefetchAccount } from './useAccount';
+import { getCachedAccount, prefetchAccount } from './useAccount';
 import { prefetchFonts } from './useAppFonts';
 import { prefetchFeed } from './useArticles';
 
@@ -10,5 +10,7 @@ export async function startApp(): Promise<void> {
   await restoreSession();
   if (!useSessionStore.getState().userId) return;
   prefetchAccount();
-  prefetchFeed();
+  // The server refuses the feed to a user without a company.
+  const account = getCachedAccount();
+  if (!account || account.membership?.status === 'active') prefetchFeed();
 }

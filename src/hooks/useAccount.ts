@@ -1,5 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { createContext, use, useMemo } from 'react';
+import { getQueryKey, queryClient } from '@/api/queryClient';
 import type { CompanySummary, Schemas } from '@/api/types';
 import { prefetchApiQuery, useApiQuery, type QueryOptions } from './useApiQuery';
 
@@ -26,6 +27,10 @@ export function useAccountQuery(): UseQueryResult<Account> {
 
 export function prefetchAccount(): void {
   prefetchApiQuery('/me', ACCOUNT_OPTIONS);
+}
+
+export function getCachedAccount(): Account | undefined {
+  return queryClient.getQueryData(getQueryKey('/me'));
 }
 
 /** Returns null unless `account` has an active membership. */

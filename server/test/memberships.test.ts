@@ -28,8 +28,8 @@ async function countAdmins(companyId) {
 }
 
 describe('listing', () => {
-  test('pages through each member once', async () => {
-    const { admin, member } = await createTeam();
+  test('pages through each member once, by name', async () => {
+    const { admin, member } = await createTeam({ displayName: 'Aaron Berg' });
     const client = createClient(admin);
 
     const { body: firstPage } = await client.get('/memberships').query({ limit: 1 });
@@ -38,8 +38,8 @@ describe('listing', () => {
       .query({ limit: 1, cursor: firstPage.nextCursor });
 
     expect([...firstPage.items, ...secondPage.items].map(({ id }) => id)).toEqual([
-      admin.membershipId,
       member.membershipId,
+      admin.membershipId,
     ]);
   });
 

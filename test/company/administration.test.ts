@@ -123,6 +123,15 @@ describe('members', () => {
   });
 });
 
+test("Menu lists Company Admin before the company's web-only entries", async () => {
+  const { admin } = await createCompany();
+
+  await renderApp({ user: admin, path: '/menu' });
+
+  const [firstEntry] = await screen.findAllByText(/^(Company Admin|Articles)$/);
+  expect(firstEntry).toHaveTextContent('Company Admin');
+});
+
 describe('Team', () => {
   test('marks an admin', async () => {
     const { member } = await createTeam();

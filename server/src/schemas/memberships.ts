@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { membershipRole, membershipStatus } from '../db/tables/memberships.ts';
 import { profileMemberSchema } from './companyProfiles.ts';
-import { createCursorSchema, limitSchema, timePageQuerySchema } from './pagination.ts';
+import { createCursorSchema, limitSchema } from './pagination.ts';
 import {
   createSingleLineSchema,
   idOutputSchema,
@@ -16,7 +16,9 @@ const searchQuerySchema = createSingleLineSchema(0, 80).default('');
 
 export const membershipParamsSchema = z.object({ membershipId: idSchema });
 
-export const membershipsQuerySchema = timePageQuerySchema.extend({
+export const membershipsQuerySchema = z.object({
+  limit: limitSchema,
+  cursor: createCursorSchema(z.tuple([storableStringSchema, idSchema])),
   status: z.enum(['pending', 'active']).default('active'),
   query: searchQuerySchema,
 });

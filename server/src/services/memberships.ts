@@ -35,7 +35,7 @@ export async function getMembership(context: Context, membershipId: string): Pro
 }
 
 /**
- * Lists the members or the join requests of the caller's company, oldest first. Each word of
+ * Lists the members or the join requests of the caller's company by name. Each word of
  * `query` must occur in the name, the title or the email address.
  */
 export async function listMemberships(
@@ -51,17 +51,17 @@ export async function listMemberships(
       and(
         eq(memberships.companyId, caller.companyId),
         eq(memberships.status, status),
-        isAfterCursor([memberships.createdAt, memberships.id], cursor),
+        isAfterCursor([users.displayName, memberships.id], cursor),
       ),
     )
-    .orderBy(memberships.createdAt, memberships.id);
+    .orderBy(users.displayName, memberships.id);
   // People have no normalized columns, so a search filters the company's rows after loading them.
   const rows = query
     ? (await selectMemberships).filter(({ user }) =>
         includesEveryWord([user.displayName, user.title, user.email], query),
       )
     : await selectMemberships.limit(limit + 1);
-  return createPage(rows, limit, ({ createdAt, id }) => [createdAt, id]);
+  return createPage(rows, limit, ({ user, id }) => [user.displayName, id]);
 }
 
 export async function updateMembership(

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Wordmark } from '@/components/ui/Brand';
 import { KeyboardScrollView } from '@/components/ui/keyboard';
@@ -10,6 +10,9 @@ import { SIZES, SPACING } from '@/constants/theme';
 import { useLayout } from '@/hooks/useLayout';
 import { createStyles } from '@/hooks/useTheme';
 import { NetworkGraphic } from './NetworkGraphic';
+
+/** On a shorter window the graphic would push the end of the form out of view. */
+const MIN_GRAPHIC_WINDOW_HEIGHT = 700;
 
 interface AuthScreenProps {
   title: string;
@@ -44,6 +47,7 @@ export function AuthScreen({ title, subtitle, hasGraphic, children }: AuthScreen
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { hasSidebar: isWide } = useLayout();
+  const isTall = useWindowDimensions().height >= MIN_GRAPHIC_WINDOW_HEIGHT;
 
   return (
     <Row role="main" align="stretch" isFlexible style={[styles.screen, { paddingTop: insets.top }]}>
@@ -57,7 +61,7 @@ export function AuthScreen({ title, subtitle, hasGraphic, children }: AuthScreen
           ]}
         >
           <View style={styles.form}>
-            {hasGraphic && !isWide && <NetworkGraphic />}
+            {hasGraphic && isTall && !isWide && <NetworkGraphic />}
             <Wordmark size={40} />
             <Column gap="xs">
               <Text variant="title" headingLevel={1}>

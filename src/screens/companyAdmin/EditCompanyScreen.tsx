@@ -9,6 +9,7 @@ import {
 import { FeatureGate } from '@/components/navigation/FeatureGate';
 import { QueryView } from '@/components/ui/QueryView';
 import { goBack, Screen, ScreenScroll } from '@/components/ui/Screen';
+import { Spinner } from '@/components/ui/Spinner';
 import { useMember } from '@/hooks/useAccount';
 import { useUpdateCompany } from '@/hooks/useCompanyEditing';
 import { useCompanyProfile, type CompanyProfile } from '@/hooks/useCompanyProfile';
@@ -47,7 +48,10 @@ export function EditCompanyScreen(): ReactNode {
     <FeatureGate title={TITLE} isAdminOnly>
       <Screen title={TITLE} backHref="/company-admin">
         <ScreenScroll>
-          <QueryView query={{ ...profile, data: isAwaitingRefetch ? undefined : profile.data }}>
+          <QueryView
+            query={{ ...profile, data: isAwaitingRefetch ? undefined : profile.data }}
+            skeleton={<Spinner />}
+          >
             {(company) => <EditCompanyForm company={company} />}
           </QueryView>
         </ScreenScroll>

@@ -14,8 +14,9 @@ interface PersonIdentityProps {
 /** A colleague's or applicant's avatar, name, title and address. Place it in a `Row`. */
 export function PersonIdentity({ user, chips }: PersonIdentityProps): ReactNode {
   const isOwn = useMember().user.id === user.id;
+  const lineCount = [user.displayName, user.title, user.email, chips].filter(Boolean).length;
   return (
-    <Row gap="md" align={chips ? 'flex-start' : 'center'} isFlexible>
+    <Row gap="md" align={lineCount > 2 ? 'flex-start' : 'center'} isFlexible>
       <UserAvatar user={user} size={44} />
       <Column isFlexible>
         <Text variant="strong" numberOfLines={2}>

@@ -1,41 +1,43 @@
 import { useState, type ReactNode } from 'react';
-import { LeaveCompanySheet } from '@/components/companies/LeaveCompanySheet';
-import { Button } from '@/components/ui/Button';
+import { LeaveCompanyRow } from '@/components/companies/LeaveCompanyRow';
 import { Card } from '@/components/ui/Card';
 import { PagedList } from '@/components/ui/PagedList';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
-import { Row } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/theme';
 import { useMember } from '@/hooks/useAccount';
 import { useCompanyMembers } from '@/hooks/useCompanyMembers';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { MemberIdentity } from './MemberIdentity';
 import { MemberSearchField, NoMatchingMembersState } from './MemberSearch';
 
+function TeamFooter(): ReactNode {
+  return (
+    <Column gap="xl" style={{ paddingTop: SPACING.md }}>
+      <Text variant="small" color="mutedText">
+        Admins invite colleagues and set roles.
+      </Text>
+      <RowGroup>
+        <LeaveCompanyRow />
+      </RowGroup>
+    </Column>
+  );
+}
+
 /** What a member without the admin role sees in place of Company Admin. */
 export function TeamScreen(): ReactNode {
   const { company } = useMember();
   const [searchText, setSearchText] = useState('');
   const members = useCompanyMembers(company.id, useDebouncedValue(searchText.trim()));
-  const [isLeaving, setIsLeaving] = useState(false);
+  const isWholeTeamListed = searchText === '' && !members.query.hasNextPage;
 
   return (
-    <Screen
-      title="Team"
-      backHref="/menu"
-      isInSidebar
-      actions={<Button label="Leave company" variant="ghost" onPress={() => setIsLeaving(true)} />}
-    >
+    <Screen title="Team" backHref="/menu" isInSidebar>
       <PagedList
         list={members}
-        header={
-          <>
-            <MemberSearchField value={searchText} onChangeText={setSearchText} />
-            <Text variant="small" color="mutedText">
-              Admins invite colleagues and set roles.
-            </Text>
-          </>
-        }
+        header={<MemberSearchField value={searchText} onChangeText={setSearchText} />}
         keyExtractor={({ id }) => id}
         renderItem={(member) => (
           <Card>
@@ -45,8 +47,8 @@ export function TeamScreen(): ReactNode {
           </Card>
         )}
         emptyState={<NoMatchingMembersState onClear={() => setSearchText('')} />}
+        {...(isWholeTeamListed && { ListFooterComponent: TeamFooter })}
       />
-      {isLeaving && <LeaveCompanySheet onClose={() => setIsLeaving(false)} />}
     </Screen>
   );
 }

@@ -12,6 +12,13 @@ import { useMember } from '@/hooks/useAccount';
 import { getAvailabilityLabel, useNavigationSections } from '@/hooks/useNavigationEntries';
 import { joinDetails } from '@/lib/text';
 
+function sortAvailableFirst(entries: NavigationEntry[]): NavigationEntry[] {
+  return [
+    ...entries.filter((entry) => !getAvailabilityLabel(entry)),
+    ...entries.filter((entry) => getAvailabilityLabel(entry)),
+  ];
+}
+
 function MenuRow({ entry }: { entry: NavigationEntry }): ReactNode {
   const availabilityLabel = getAvailabilityLabel(entry);
   return (
@@ -47,7 +54,7 @@ export function MenuScreen(): ReactNode {
         </RowGroup>
         {sections.map(({ title, entries }) => (
           <RowGroup key={title} title={title}>
-            {entries.map((entry) => (
+            {sortAvailableFirst(entries).map((entry) => (
               <MenuRow key={entry.label} entry={entry} />
             ))}
           </RowGroup>

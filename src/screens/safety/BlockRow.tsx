@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Stack';
@@ -23,16 +24,18 @@ export function BlockRow({
 }: BlockRowProps): ReactNode {
   return (
     <Card style={{ padding: SPACING.md }}>
-      <Row gap="md">
-        {avatar}
-        <Column isFlexible>
-          <Text variant="strong" numberOfLines={2}>
-            {name}
-          </Text>
-          <Text variant="small" color="mutedText">
-            Blocked {formatDate(createdAt)}
-          </Text>
-        </Column>
+      <Row gap="md" justify="flex-end" wraps>
+        <Row gap="md" style={styles.identity}>
+          {avatar}
+          <Column isFlexible>
+            <Text variant="strong" numberOfLines={2}>
+              {name}
+            </Text>
+            <Text variant="small" color="mutedText">
+              Blocked {formatDate(createdAt)}
+            </Text>
+          </Column>
+        </Row>
         <Button
           label="Unblock"
           aria-label={`Unblock ${name}`}
@@ -44,3 +47,6 @@ export function BlockRow({
     </Card>
   );
 }
+
+// The button wraps below the name when the two do not fit side by side.
+const styles = StyleSheet.create({ identity: { flexGrow: 1, flexShrink: 1, flexBasis: 200 } });

@@ -11,6 +11,7 @@ import { Notice } from '@/components/ui/Notice';
 import { QueryView } from '@/components/ui/QueryView';
 import { ListRow, RowGroup } from '@/components/ui/RowGroup';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
+import { Spinner } from '@/components/ui/Spinner';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/hooks/useAccount';
@@ -91,7 +92,7 @@ export function DeleteAccountScreen(): ReactNode {
   return (
     <Screen title="Delete account" backHref="/settings" width="form">
       <ScreenScroll>
-        <Text color="secondaryText">Your account is deleted at once. This can’t be undone.</Text>
+        <Text color="secondaryText">Deleting your account is immediate and can’t be undone.</Text>
         <RowGroup>
           <ListRow
             icon={Trash}
@@ -104,7 +105,9 @@ export function DeleteAccountScreen(): ReactNode {
             description="Links, articles and leads. Your messages and comments show “Deleted user”."
           />
         </RowGroup>
-        <QueryView query={preview}>{(data) => <DeletionForm {...data} />}</QueryView>
+        <QueryView query={preview} skeleton={<Spinner />}>
+          {(data) => <DeletionForm {...data} />}
+        </QueryView>
       </ScreenScroll>
     </Screen>
   );

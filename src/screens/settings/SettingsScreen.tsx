@@ -56,7 +56,7 @@ function CompanyRows({ member }: { member: CurrentMember }): ReactNode {
       <ListRow
         leading={<CompanyLogo company={company} size={20} />}
         label={company.name}
-        value={isAdmin ? 'Admin' : 'Member'}
+        description={isAdmin ? 'Admin' : 'Member'}
         href="/company-admin"
       />
       <ListRow

@@ -9,12 +9,13 @@ import { Button } from '@/components/ui/Button';
 import { TouchableCard } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
-import { Notice } from '@/components/ui/Notice';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { INDUSTRY_LABELS } from '@/constants/labels';
+import { SPACING } from '@/constants/theme';
 import { useCompanySearch } from '@/hooks/useCompanySearch';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { joinDetails } from '@/lib/text';
@@ -30,6 +31,7 @@ export function JoinCompanyScreen(): ReactNode {
   const [selectedCompany, setSelectedCompany] = useState<CompanySummary | null>(null);
   const query = useDebouncedValue(text.trim());
   const results = useCompanySearch({ query, scope: 'name' });
+  const isApproximate = results.items[0]?.isApproximate ?? false;
   const createAction = {
     label: 'Create a company',
     href: `/setup/create?name=${encodeURIComponent(query)}`,
@@ -61,10 +63,10 @@ export function JoinCompanyScreen(): ReactNode {
         <PagedList
           list={results}
           header={
-            results.items[0]?.isApproximate && (
-              <Notice message="No company has that name. These names are similar.">
-                <Button {...createAction} variant="secondary" />
-              </Notice>
+            isApproximate && (
+              <Text variant="small" color="mutedText">
+                No company has that name. These names are similar.
+              </Text>
             )
           }
           keyExtractor={(company) => company.id}
@@ -76,6 +78,11 @@ export function JoinCompanyScreen(): ReactNode {
               </Row>
             </TouchableCard>
           )}
+          {...(isApproximate && {
+            ListFooterComponent: (
+              <Button {...createAction} variant="ghost" style={{ marginTop: SPACING.md }} />
+            ),
+          })}
           emptyState={
             <EmptyState
               icon={SearchX}

@@ -55,6 +55,16 @@ test('Ctrl+B makes the selection bold', async ({ openAs }) => {
   await expect(getField(page, 'Body')).toHaveValue('**Samples**');
 });
 
+test('Undo reverts a format from the toolbar', async ({ openAs }) => {
+  const { page } = await openNewArticle(openAs, 'Samples');
+  await clickButton(page, 'Heading');
+  await expect(getField(page, 'Body')).toHaveValue('## Samples');
+
+  await page.keyboard.press('ControlOrMeta+z');
+
+  await expect(getField(page, 'Body')).toHaveValue('Samples');
+});
+
 test('a toolbar button shows its name on hover', async ({ openAs }) => {
   const { page } = await openNewArticle(openAs);
 

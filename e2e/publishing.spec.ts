@@ -94,7 +94,7 @@ test('Article Stats counts a new view on the next visit', async ({ openAs }) => 
 
   await page.goBack();
 
-  await expect(page.getByRole('group', { name: 'Views: 1' })).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Total views: 1' })).toBeVisible();
 });
 
 test('a profile viewer can be saved as a lead', async ({ openAs }) => {
@@ -167,6 +167,18 @@ test('an article can be opened and commented on with the keyboard alone', async 
   await pressByKeyboard(page.getByRole('button', { name: 'Post comment' }));
 
   await expect(page.getByRole('heading', { name: '1 comment' })).toBeVisible();
+});
+
+test('an article that is deleted while it is read can no longer be edited', async ({ openAs }) => {
+  const { admin } = await createCompany();
+  const { id } = await publishArticle(admin);
+  const page = await openAs(admin, `/articles/${id}`);
+  await expect(page.getByRole('link', { name: 'Edit' })).toBeVisible();
+
+  await requestAs(admin, 'DELETE', `/articles/${id}`);
+
+  await expect(page.getByText('Not available')).toBeVisible();
+  await expect(page.getByRole('link', { name: 'Edit' })).toBeHidden();
 });
 
 test.describe('Markdown', () => {

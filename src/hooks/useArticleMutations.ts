@@ -15,10 +15,12 @@ async function saveDraft({ id, version, ...content }: ArticleDraft): Promise<Art
   });
 }
 
+/** Stored as stale: a new article has no query yet, so a later change could not invalidate it. */
 function cacheArticle(article: Article): void {
   queryClient.setQueryData(
     getQueryKey('/articles/{articleId}', { path: { articleId: article.id } }),
     article,
+    { updatedAt: 0 },
   );
 }
 

@@ -85,3 +85,21 @@ export function insertBlock({ text, selection }: TextState, block: string): Text
     selection: { start: head.length, end: head.length },
   };
 }
+
+/** Returns the shortest range of `oldText` whose replacement gives `newText`. */
+export function findChange(oldText: string, newText: string): Selection & { replacement: string } {
+  const maxSharedLength = Math.min(oldText.length, newText.length);
+  let start = 0;
+  while (start < maxSharedLength && oldText[start] === newText[start]) start++;
+  let suffixLength = 0;
+  while (
+    start + suffixLength < maxSharedLength &&
+    oldText.at(-1 - suffixLength) === newText.at(-1 - suffixLength)
+  )
+    suffixLength++;
+  return {
+    start,
+    end: oldText.length - suffixLength,
+    replacement: newText.slice(start, newText.length - suffixLength),
+  };
+}

@@ -1,4 +1,5 @@
 import {
+  findChange,
   insertBlock,
   insertLink,
   toggleInlineMarker,
@@ -42,4 +43,12 @@ test.each([
   ['One‹›\nTwo', 'One\n\nBlock\n\n‹›Two'],
 ])('insertBlock turns %j into %j', (input, expected) => {
   expect(applyFormat(input, insertBlock, 'Block')).toBe(expected);
+});
+
+test.each([
+  ['a pump seal', 'a **pump** seal', { start: 2, end: 6, replacement: '**pump**' }],
+  ['## Title', 'Title', { start: 0, end: 3, replacement: '' }],
+  ['**', '****', { start: 2, end: 2, replacement: '**' }],
+])('findChange from %j to %j', (oldText, newText, expected) => {
+  expect(findChange(oldText, newText)).toEqual(expected);
 });

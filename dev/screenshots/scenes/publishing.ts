@@ -104,6 +104,19 @@ export const scenes: Scene[] = [
       await page.getByRole('button', { name: 'Save changes' }).click();
     },
   },
+  {
+    name: 'publishing-editor-narrow',
+    onlyOn: 'web',
+    prepare: (page) => page.setViewportSize({ width: 390, height: 844 }),
+    path: '/articles/new',
+    interact: (page) => page.getByRole('textbox', { name: 'Title' }).fill('Why pump seals fail'),
+  },
+  {
+    name: 'publishing-list-narrow',
+    onlyOn: 'web',
+    prepare: (page) => page.setViewportSize({ width: 390, height: 844 }),
+    path: '/articles',
+  },
   { name: 'publishing-stats', onlyOn: 'web', path: '/statistics' },
   {
     name: 'publishing-stats-tooltip',

@@ -14,6 +14,11 @@ import { ArticleCover, COVER_ASPECT_RATIO } from './ArticleCover';
 
 const NARROW_WINDOW_WIDTH = 480;
 
+/** Keeps a count and its noun on one line. */
+function formatUnbrokenCount(count: number, noun: string): string {
+  return formatCount(count, noun).replace(' ', '\u00a0');
+}
+
 function describeArticle({
   publishedAt,
   updatedAt,
@@ -23,8 +28,8 @@ function describeArticle({
   if (!publishedAt) return `Saved ${formatDate(updatedAt)}`;
   return joinDetails(
     formatDate(publishedAt),
-    likeCount > 0 && formatCount(likeCount, 'like'),
-    commentCount > 0 && formatCount(commentCount, 'comment'),
+    likeCount > 0 && formatUnbrokenCount(likeCount, 'like'),
+    commentCount > 0 && formatUnbrokenCount(commentCount, 'comment'),
   );
 }
 

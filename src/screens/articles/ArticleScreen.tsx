@@ -1,10 +1,11 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { Suspense, type ReactNode } from 'react';
+import { isRefusal } from '@/api/errors';
 import { ArticleByline } from '@/components/articles/ArticleByline';
 import { SafetyMenu } from '@/components/safety/SafetyMenu';
 import { Button } from '@/components/ui/Button';
+import { ErrorState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
-import { QueryView } from '@/components/ui/QueryView';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -63,30 +64,36 @@ export function ArticleScreen({
   startsAtComments: boolean;
 }): ReactNode {
   const query = useArticle(articleId);
+  // A cached article that the server now refuses has been deleted.
+  const article = isRefusal(query.error) ? undefined : query.data;
 
   return (
     <Screen
-      title={query.data?.title ?? 'Article'}
+      title={article?.title ?? 'Article'}
       titleContent={
         <Text variant="heading" headingLevel={1} maxFontSizeMultiplier={1.4}>
           Article
         </Text>
       }
       backHref="/"
-      actions={query.data && <HeaderActions article={query.data} />}
+      actions={article && <HeaderActions article={article} />}
     >
-      <QueryView query={query} skeleton={<ArticleSkeleton />}>
-        {(article) => (
-          <Suspense fallback={<ArticleSkeleton />}>
-            <ArticleContent
-              key={article.id}
-              article={article}
-              startsAtComments={startsAtComments}
-              refetchArticle={query.refetch}
-            />
-          </Suspense>
-        )}
-      </QueryView>
+      {article && (
+        <Suspense fallback={<ArticleSkeleton />}>
+          <ArticleContent
+            key={article.id}
+            article={article}
+            startsAtComments={startsAtComments}
+            refetchArticle={query.refetch}
+          />
+        </Suspense>
+      )}
+      {!article && query.error && (
+        <ScreenScroll>
+          <ErrorState error={query.error} onRetry={query.refetch} />
+        </ScreenScroll>
+      )}
+      {query.isPending && <ArticleSkeleton />}
     </Screen>
   );
 }

@@ -12,7 +12,6 @@ import { DELETED_USER_LABEL } from '@/constants/labels';
 import { SIZES, SPACING } from '@/constants/theme';
 import type { Comment } from '@/hooks/useComments';
 import { formatAge } from '@/lib/dates';
-import { joinDetails } from '@/lib/text';
 
 interface CommentRowProps {
   comment: Comment;
@@ -45,9 +44,14 @@ export const CommentRow = memo(function CommentRow({
             <Text variant="label" color={user ? 'primaryText' : 'mutedText'} numberOfLines={1}>
               {user?.displayName ?? DELETED_USER_LABEL}
             </Text>
-            <Text variant="caption" color="mutedText" numberOfLines={2}>
-              {joinDetails(company.name, formatAge(comment.createdAt))}
-            </Text>
+            <Row gap="xs">
+              <Text variant="caption" color="mutedText" numberOfLines={1} style={styles.company}>
+                {company.name}
+              </Text>
+              <Text variant="caption" color="mutedText" style={styles.age}>
+                · {formatAge(comment.createdAt)}
+              </Text>
+            </Row>
           </Column>
         </Touchable>
         <SafetyMenu
@@ -67,6 +71,8 @@ export const CommentRow = memo(function CommentRow({
 const styles = StyleSheet.create({
   card: { paddingTop: SPACING.md },
   header: { marginRight: -SPACING.sm },
+  company: { flexShrink: 1 },
+  age: { flexShrink: 0 },
   author: {
     flex: 1,
     minHeight: SIZES.touchTarget,

@@ -45,11 +45,13 @@ function OwnArticleRow({
     <Card style={{ padding: SPACING.md }}>
       <Row gap="sm" justify="flex-end" wraps>
         <ArticleHeadline article={article} href={isDraft ? editHref : `/articles/${article.id}`} />
-        {hasUnsavedChanges && <Chip label="Unsaved changes" tone="warning" />}
-        <Chip label={isDraft ? 'Draft' : 'Published'} tone={isDraft ? 'neutral' : 'success'} />
-        <Row>
-          <IconButton icon={Pencil} label={`Edit ${article.title}`} href={editHref} />
-          <IconButton icon={Trash2} label={`Delete ${article.title}`} onPress={onDelete} />
+        <Row gap="sm" justify="flex-end" wraps style={{ flexShrink: 1 }}>
+          {hasUnsavedChanges && <Chip label="Unsaved changes" tone="warning" />}
+          <Chip label={isDraft ? 'Draft' : 'Published'} tone={isDraft ? 'neutral' : 'success'} />
+          <Row>
+            <IconButton icon={Pencil} label={`Edit ${article.title}`} href={editHref} />
+            <IconButton icon={Trash2} label={`Delete ${article.title}`} onPress={onDelete} />
+          </Row>
         </Row>
       </Row>
     </Card>

@@ -1,18 +1,15 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
-import { FIELD_LIMITS } from '@/api/generated/constants';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
+import { MAX_QUERY_LENGTH } from '@/constants/search';
 import { useCompanyMembers } from '@/hooks/useCompanyMembers';
 import { useCompanyProfile } from '@/hooks/useCompanyProfile';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { MemberRow } from './MemberRow';
-
-/** The length of the longest name. The server refuses a longer query. */
-const MAX_QUERY_LENGTH = FIELD_LIMITS.SignUpRequest.displayName.maxLength;
 
 export function CompanyPeopleScreen({ companyId }: { companyId: string }): ReactNode {
   const [searchText, setSearchText] = useState('');
@@ -28,6 +25,7 @@ export function CompanyPeopleScreen({ companyId }: { companyId: string }): React
           label="Search people"
           placeholder="Name or job title"
           maxLength={MAX_QUERY_LENGTH}
+          isLoading={members.query.isPlaceholderData}
           value={searchText}
           onChangeText={setSearchText}
         />

@@ -1,9 +1,7 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import type { ReactNode } from 'react';
 import type { Schemas } from '@/api/types';
-import { ChipButton } from '@/components/ui/Chip';
-import { SelectSheet, type SelectOption } from '@/components/ui/SelectSheet';
+import { FilterChip } from '@/components/ui/FilterChip';
+import type { SelectOption } from '@/components/ui/SelectSheet';
 import { Row } from '@/components/ui/Stack';
 import { COUNTRY_OPTIONS, INDUSTRY_OPTIONS } from '@/constants/companyOptions';
 import type { CompanySearch } from '@/hooks/useCompanySearch';
@@ -39,45 +37,6 @@ export function parseFilters(params: Partial<Record<keyof Filters, string>>): Fi
   };
 }
 
-interface FilterChipProps {
-  definition: FilterDefinition;
-  value: string | undefined;
-  onChange(value: string | undefined): void;
-}
-
-function FilterChip({ definition, value, onChange }: FilterChipProps): ReactNode {
-  const { label, anyLabel, options } = definition;
-  const [isOpen, setIsOpen] = useState(false);
-  const selectedLabel = options.find((option) => option.value === value)?.label;
-
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
-  return (
-    <>
-      <ChipButton
-        role="button"
-        aria-checked={undefined}
-        aria-label={`${label}: ${selectedLabel ?? anyLabel}`}
-        label={selectedLabel ?? label}
-        trailingIcon={ChevronDown}
-        isSelected={selectedLabel !== undefined}
-        onPress={openSheet}
-      />
-      <SelectSheet
-        title={label}
-        options={[{ value: '', label: anyLabel }, ...options]}
-        value={value ?? ''}
-        onChange={(selectedValue) => onChange(selectedValue || undefined)}
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-      />
-    </>
-  );
-}
-
 interface SearchFiltersProps {
   filters: Filters;
   onChange(name: keyof Filters, value: string | undefined): void;
@@ -86,12 +45,13 @@ interface SearchFiltersProps {
 export function SearchFilters({ filters, onChange }: SearchFiltersProps): ReactNode {
   return (
     <Row wraps style={{ columnGap: 6 }}>
-      {FILTER_DEFINITIONS.map((definition) => (
+      {FILTER_DEFINITIONS.map(({ name, label, anyLabel, options }) => (
         <FilterChip
-          key={definition.name}
-          definition={definition}
-          value={filters[definition.name]}
-          onChange={(value) => onChange(definition.name, value)}
+          key={name}
+          label={label}
+          options={[{ value: '', label: anyLabel }, ...options]}
+          value={filters[name] ?? ''}
+          onChange={(value) => onChange(name, value || undefined)}
         />
       ))}
     </Row>

@@ -2,7 +2,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
-import { FIELD_LIMITS } from '@/api/generated/constants';
 import type { Schemas } from '@/api/types';
 import { CompanyIdentity } from '@/components/companies/CompanyIdentity';
 import { MatchingTags } from '@/components/matching/MatchingTags';
@@ -13,13 +12,12 @@ import { Screen, ScreenScroll } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { MAX_QUERY_LENGTH } from '@/constants/search';
 import { SPACING } from '@/constants/theme';
+import type { ApiList } from '@/hooks/useApiQuery';
 import { hasSearchCriteria, useCompanySearch, type CompanySearch } from '@/hooks/useCompanySearch';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { parseFilters, SearchFilters, type Filters } from './SearchFilters';
-
-/** The length of the longest company name. The server refuses a longer query. */
-const MAX_QUERY_LENGTH = FIELD_LIMITS.CreateCompanyRequest.name.maxLength;
 
 const EMPTY_FILTERS: Filters = { scope: undefined, industry: undefined, country: undefined };
 
@@ -34,9 +32,12 @@ function ResultCard({ company }: { company: Schemas['CompanySearchResult'] }): R
   );
 }
 
-function SearchResults({ search }: { search: CompanySearch }): ReactNode {
-  const list = useCompanySearch(search);
-  const hasFilters = Boolean(search.scope ?? search.industry ?? search.country);
+interface SearchResultsProps {
+  list: ApiList<Schemas['CompanySearchResult']>;
+  hasFilters: boolean;
+}
+
+function SearchResults({ list, hasFilters }: SearchResultsProps): ReactNode {
   return (
     <PagedList
       list={list}
@@ -80,6 +81,7 @@ export function SearchScreen(): ReactNode {
   const [query, setQuery] = useState(String(params.query ?? ''));
   const filters = parseFilters(params);
   const search = { ...filters, query: useDebouncedValue(query) };
+  const list = useCompanySearch(search);
 
   function changeQuery(text: string): void {
     setQuery(text);
@@ -99,6 +101,7 @@ export function SearchScreen(): ReactNode {
             value={query}
             maxLength={MAX_QUERY_LENGTH}
             onChangeText={changeQuery}
+            isLoading={list.query.isPlaceholderData}
             autoFocus={!params.query}
           />
           <SearchFilters
@@ -109,7 +112,7 @@ export function SearchScreen(): ReactNode {
       }
     >
       {hasSearchCriteria(search) ? (
-        <SearchResults search={search} />
+        <SearchResults list={list} hasFilters={Object.values(filters).some(Boolean)} />
       ) : (
         <ScreenScroll>
           <EmptyState

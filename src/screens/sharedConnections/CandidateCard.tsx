@@ -83,6 +83,7 @@ const useStyles = createStyles((colors) => ({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.sm,
     borderRadius: RADII.control,
+    outlineOffset: -2,
   },
   active: { backgroundColor: colors.surfaceRaised },
   name: { flexShrink: 1 },

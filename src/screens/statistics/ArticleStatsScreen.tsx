@@ -20,17 +20,32 @@ import { StatsTable } from './StatsTable';
 import { StatTile } from './StatTile';
 
 const TITLE = 'Article Stats';
-/** The heights of the tiles, the chart and the table. */
-const SKELETON_HEIGHTS = [100, 300, 260];
+const TILE_COUNT = 4;
 
 function TotalTiles({ totals }: { totals: Schemas['ArticleStatsTotals'] }): ReactNode {
   return (
     <Row gap="lg" align="stretch" wraps>
-      <StatTile icon={Eye} label="Views" value={totals.viewCount} />
-      <StatTile icon={Heart} label="Likes" value={totals.likeCount} />
-      <StatTile icon={MessageCircle} label="Comments" value={totals.commentCount} />
-      <StatTile icon={Newspaper} label="Articles" value={totals.articleCount} />
+      <StatTile icon={Eye} label="Total views" value={totals.viewCount} />
+      <StatTile icon={Heart} label="Total likes" value={totals.likeCount} />
+      <StatTile icon={MessageCircle} label="Total comments" value={totals.commentCount} />
+      <StatTile icon={Newspaper} label="Articles published" value={totals.articleCount} />
     </Row>
+  );
+}
+
+function StatsSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <Row gap="lg">
+        {Array.from({ length: TILE_COUNT }, (_, index) => (
+          <Column key={index} isFlexible>
+            <SkeletonBlock height={100} borderRadius={RADII.card} />
+          </Column>
+        ))}
+      </Row>
+      <SkeletonBlock height={300} borderRadius={RADII.card} />
+      <SkeletonBlock height={260} borderRadius={RADII.card} />
+    </Skeleton>
   );
 }
 
@@ -39,16 +54,7 @@ function ArticleStats(): ReactNode {
   const { items, query } = useArticleStats(statsOrder);
 
   return (
-    <QueryView
-      query={query}
-      skeleton={
-        <Skeleton>
-          {SKELETON_HEIGHTS.map((height) => (
-            <SkeletonBlock key={height} height={height} borderRadius={RADII.card} />
-          ))}
-        </Skeleton>
-      }
-    >
+    <QueryView query={query} skeleton={<StatsSkeleton />}>
       {({ pages: [firstPage] }) =>
         firstPage?.totals.articleCount ? (
           <Column gap="lg">

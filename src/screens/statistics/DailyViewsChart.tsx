@@ -20,7 +20,7 @@ export function DailyViewsChart(): ReactNode {
   const query = useDailyViews(period);
 
   return (
-    <Card gap="xl">
+    <Card gap="lg">
       <Row gap="md" justify="space-between" wraps>
         <Column>
           <Text variant="heading" headingLevel={2}>
@@ -36,7 +36,7 @@ export function DailyViewsChart(): ReactNode {
         query={query}
         skeleton={
           <Skeleton>
-            <SkeletonBlock height={PLOT_HEIGHT + SPACING.xl} />
+            <SkeletonBlock height={PLOT_HEIGHT + SPACING.xxl} />
           </Skeleton>
         }
       >

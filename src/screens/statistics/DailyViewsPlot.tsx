@@ -107,7 +107,12 @@ export function DailyViewsPlot({ days }: { days: DailyViews[] }): ReactNode {
 }
 
 const useStyles = createStyles((colors) => ({
-  chart: { paddingLeft: AXIS_WIDTH, borderRadius: 4, outlineOffset: SPACING.sm },
+  chart: {
+    paddingTop: SPACING.sm,
+    paddingLeft: AXIS_WIDTH,
+    borderRadius: 4,
+    outlineOffset: SPACING.sm,
+  },
   plot: { height: PLOT_HEIGHT },
   gridLine: { position: 'absolute', left: 0, right: 0, height: 1, backgroundColor: colors.border },
   tickLabel: {

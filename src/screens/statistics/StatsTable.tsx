@@ -18,7 +18,7 @@ import { formatNumber } from '@/lib/text';
 
 type ArticleStats = Schemas['ArticleStats'];
 
-const MIN_TABLE_WIDTH = 680;
+const MIN_TABLE_WIDTH = 580;
 const COUNT_KEYS = ['viewCount', 'likeCount', 'commentCount'] as const;
 const COLUMN_LABELS: Record<StatsOrder['sort'], string> = {
   publishedAt: 'Published',
@@ -143,7 +143,7 @@ const useStyles = createStyles((colors) => ({
   totalRow: { backgroundColor: colors.surfaceRaised },
   firstCell: { flex: 1 },
   title: { flexShrink: 1, paddingVertical: SPACING.md },
-  valueCell: { width: 108 },
+  valueCell: { width: 96 },
   number: { textAlign: 'right', fontVariant: ['tabular-nums'] },
   sortButton: {
     minHeight: SIZES.touchTarget,

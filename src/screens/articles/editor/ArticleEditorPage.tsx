@@ -4,6 +4,7 @@ import { isRefusal } from '@/api/errors';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
+import { Column, Row } from '@/components/ui/Stack';
 import { RADII } from '@/constants/theme';
 import { useMember } from '@/hooks/useAccount';
 import { useArticleEditor } from '@/hooks/useArticleEditor';
@@ -46,12 +47,21 @@ function Editor({ article }: { article: Article | null }): ReactNode {
   );
 }
 
-function FormSkeleton(): ReactNode {
+function EditorSkeleton({ isSplit }: { isSplit: boolean }): ReactNode {
   return (
     <Skeleton>
-      <SkeletonBlock height={48} borderRadius={RADII.control} />
-      <SkeletonBlock width={160} height={44} borderRadius={RADII.control} />
-      <SkeletonBlock height={320} borderRadius={RADII.control} />
+      <Row gap="xl" align="stretch">
+        <Column gap="lg" isFlexible>
+          <SkeletonBlock height={48} borderRadius={RADII.control} />
+          <SkeletonBlock width={160} height={44} borderRadius={RADII.control} />
+          <SkeletonBlock height={400} borderRadius={RADII.control} />
+        </Column>
+        {isSplit && (
+          <Column isFlexible>
+            <SkeletonBlock height="100%" borderRadius={RADII.card} />
+          </Column>
+        )}
+      </Row>
     </Skeleton>
   );
 }
@@ -59,15 +69,16 @@ function FormSkeleton(): ReactNode {
 function SavedArticleEditor({ articleId }: { articleId: string }): ReactNode {
   const query = useArticle(articleId);
   const { company } = useMember();
+  const { hasRightPanel: isSplit } = useLayout();
   const hasDraft = useArticleDraftStore(({ drafts }) => Boolean(drafts[articleId]));
   // Unsaved changes keep the editor of a deleted article open, so that they can still be saved.
   const isAvailable = hasDraft || !isRefusal(query.error);
   if (isAvailable && query.data?.company.id === company.id)
     return <Editor key={articleId} article={query.data} />;
   return (
-    <Screen title="Edit article" backHref="/articles">
+    <Screen title="Edit article" backHref="/articles" width={isSplit ? 'wide' : 'content'}>
       <ScreenScroll>
-        <QueryView query={query} skeleton={<FormSkeleton />}>
+        <QueryView query={query} skeleton={<EditorSkeleton isSplit={isSplit} />}>
           {() => <Redirect href={`/articles/${articleId}`} />}
         </QueryView>
       </ScreenScroll>

@@ -1,11 +1,6 @@
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { useRef, useState, type ReactNode } from 'react';
-import {
-  useWindowDimensions,
-  type TextInput,
-  type TextInputKeyPressEvent,
-  type TextInputScrollEvent,
-} from 'react-native';
+import { useWindowDimensions, type TextInput, type TextInputKeyPressEvent } from 'react-native';
 import { Field } from '@/components/ui/Field';
 import { LengthCounter } from '@/components/ui/FormTextField';
 import { Row } from '@/components/ui/Stack';
@@ -17,6 +12,7 @@ import { useImageUpload } from '@/hooks/useImageUpload';
 import { createStyles } from '@/hooks/useTheme';
 import { insertBlock, type Selection } from '@/lib/markdownEditing';
 import { FORMATTING_TOOLS, type Format } from './formattingTools';
+import { getScrollRatio, insertUndoableText } from './textArea';
 import { ToolbarButton } from './ToolbarButton';
 
 const MIN_INPUT_HEIGHT = 280;
@@ -28,12 +24,6 @@ interface KeyEvent {
   key: string;
   ctrlKey?: boolean;
   metaKey?: boolean;
-}
-
-/** In a browser, the scroll event of a text input has no `contentOffset`, only its element. */
-function getScrollRatio({ target }: TextInputScrollEvent): number {
-  const { scrollTop, scrollHeight, clientHeight } = target as unknown as HTMLTextAreaElement;
-  return scrollTop / Math.max(1, scrollHeight - clientHeight);
 }
 
 export interface BodyFieldProps {
@@ -65,7 +55,9 @@ export function BodyField({ editor, onPositionChange }: BodyFieldProps): ReactNo
       selection: currentSelection.current,
     });
     inputRef.current?.focus();
-    changeBody(text);
+    insertUndoableText(inputRef.current, text);
+    // The input takes no text while it is read-only or hidden, as it can be when an upload ends.
+    editor.changeContent({ bodyMd: text });
     currentSelection.current = selection;
     setRequestedSelection(selection);
   }

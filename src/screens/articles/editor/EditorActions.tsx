@@ -19,7 +19,7 @@ export function EditorActions({
   return (
     <Row gap="sm" justify="flex-end" wraps>
       {hasUnsavedChanges ? (
-        <>
+        <Row gap="sm">
           <Chip label="Unsaved changes" tone="warning" />
           <Button
             label="Discard"
@@ -27,25 +27,27 @@ export function EditorActions({
             disabled={pendingAction !== null}
             onPress={editor.discardChanges}
           />
-        </>
+        </Row>
       ) : (
         article && <Chip label="All changes saved" tone="success" />
       )}
-      <Button
-        label={isPublished ? 'Save changes' : 'Save draft'}
-        variant={isPublished ? 'primary' : 'secondary'}
-        disabled={pendingAction === 'publish'}
-        isLoading={pendingAction === 'save'}
-        onPress={() => editor.submit('save')}
-      />
-      {!isPublished && (
+      <Row gap="sm">
         <Button
-          label="Publish"
-          disabled={pendingAction === 'save'}
-          isLoading={pendingAction === 'publish'}
-          onPress={() => editor.submit('publish')}
+          label={isPublished ? 'Save changes' : 'Save draft'}
+          variant={isPublished ? 'primary' : 'secondary'}
+          disabled={pendingAction === 'publish'}
+          isLoading={pendingAction === 'save'}
+          onPress={() => editor.submit('save')}
         />
-      )}
+        {!isPublished && (
+          <Button
+            label="Publish"
+            disabled={pendingAction === 'save'}
+            isLoading={pendingAction === 'publish'}
+            onPress={() => editor.submit('publish')}
+          />
+        )}
+      </Row>
     </Row>
   );
 }

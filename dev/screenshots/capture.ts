@@ -40,6 +40,15 @@ async function interceptReads(page: Page, state: string): Promise<void> {
   });
 }
 
+/** A scene of a running action keeps its spinner, and is captured after the timeout. */
+async function waitUntilLoaded(page: Page): Promise<void> {
+  await page
+    .getByRole('progressbar')
+    .first()
+    .waitFor({ state: 'hidden' })
+    .catch(() => undefined);
+}
+
 async function captureScene(
   browser: Browser,
   scene: Scene,
@@ -60,6 +69,7 @@ async function captureScene(
   try {
     if (state !== 'filled') await interceptReads(page, state);
     await openScene(page, scene, build, state === 'loading' ? 'load' : 'networkidle');
+    if (state !== 'loading') await waitUntilLoaded(page);
     await page.waitForTimeout(SETTLE_TIME_MS);
     if (hasLargeText) await doubleTextSize(page);
   } catch (error) {

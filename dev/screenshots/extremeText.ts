@@ -23,7 +23,9 @@ export async function lengthenStoredText(): Promise<void> {
 /** Approximates a font scale of 200%. Unlike a phone, it also scales text that limits its scaling. */
 export async function doubleTextSize(page: Page): Promise<void> {
   await page.evaluate(() => {
-    const sizes = Array.from(document.querySelectorAll<HTMLElement>('[dir="auto"]'))
+    const sizes = Array.from(
+      document.querySelectorAll<HTMLElement>('[dir="auto"], [dir="auto"] span'),
+    )
       .filter((element) => !element.closest('[aria-hidden="true"], [role="tablist"]'))
       .map((element) => ({
         element,

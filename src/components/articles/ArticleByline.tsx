@@ -7,6 +7,7 @@ import { joinDetails } from '@/lib/text';
 /** The company, author and time of an article. Place it in a `Row`. */
 export function ArticleByline({ article }: { article: ArticleSummary }): ReactNode {
   const { company, author, publishedAt } = article;
-  const subtitle = joinDetails(author?.displayName, publishedAt ? formatAge(publishedAt) : 'Draft');
+  // The time comes first, so that a long name is what gets cut off.
+  const subtitle = joinDetails(publishedAt ? formatAge(publishedAt) : 'Draft', author?.displayName);
   return <CompanyLink company={company} subtitle={subtitle} logoSize={42} />;
 }

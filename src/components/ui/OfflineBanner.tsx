@@ -24,7 +24,7 @@ export function OfflineBanner(): ReactNode {
         Offline
       </Text>
       <Text variant="small" color="secondaryText">
-        Showing what was saved
+        Only saved content is shown
       </Text>
     </Row>
   );

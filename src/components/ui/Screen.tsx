@@ -112,9 +112,11 @@ export function Screen({
             </Text>
           )}
         </Column>
-        <Row gap={hasSidebar ? 'sm' : undefined} style={!hasSidebar && styles.actions}>
-          {actions}
-        </Row>
+        {Boolean(actions) && (
+          <Row gap={hasSidebar ? 'sm' : undefined} style={!hasSidebar && styles.actions}>
+            {actions}
+          </Row>
+        )}
       </Row>
       <OfflineBanner />
       {Boolean(toolbar) && (

@@ -3,6 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/theme';
+import { useLayout } from '@/hooks/useLayout';
 import { filterOptions, type SearchOption } from '@/lib/searchText';
 import { Icon } from './Icon';
 import { ListRow } from './RowGroup';
@@ -51,6 +52,7 @@ function OptionList<Value extends string>({
   onChange,
 }: OptionListProps<Value>): ReactNode {
   const [query, setQuery] = useState('');
+  const { hasSidebar } = useLayout();
 
   function renderOption(option: SelectOption<Value>): ReactElement {
     return (
@@ -76,6 +78,8 @@ function OptionList<Value extends string>({
     <>
       <SearchField
         label="Search the list"
+        // On a phone the keyboard would cover most of the list.
+        autoFocus={hasSidebar}
         value={query}
         onChangeText={setQuery}
         onSubmitEditing={() => query !== '' && matches[0] && onChange(matches[0].value)}

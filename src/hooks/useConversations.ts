@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { findCachedCompany } from '@/api/cachedContacts';
+import { findCachedCompany } from '@/api/cachedItems';
 import type { CompanySummary, Schemas } from '@/api/types';
 import { useMember } from './useAccount';
 import { useApiList, useApiQuery, type ApiList } from './useApiQuery';

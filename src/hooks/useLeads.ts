@@ -1,7 +1,6 @@
-import type { InfiniteData, UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { callApi, type ApiResult } from '@/api/client';
-import { getQueryKey, queryClient } from '@/api/queryClient';
 import type { Schemas } from '@/api/types';
 import { containsEveryWord } from '@/lib/searchText';
 import { getPlatform } from '@/platform/services';
@@ -61,14 +60,6 @@ export function useLead(leadId: string): UseQueryResult<Schemas['Lead']> {
     dependsOn: ['leads', 'memberships'],
     isPersisted: true,
   });
-}
-
-/** Returns the lead as a list has it, to show while its own request has no response. */
-export function findListedLead(leadId: string): Schemas['Lead'] | undefined {
-  return queryClient
-    .getQueriesData<InfiniteData<ApiResult<'get', '/leads'>>>({ queryKey: getQueryKey('/leads') })
-    .flatMap(([, list]) => list?.pages.flatMap(({ items }) => items) ?? [])
-    .find(({ id }) => id === leadId);
 }
 
 export function useLeadTimeline(leadId: string): ApiList<Schemas['LeadTimelineEntry']> {

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { probeServer } from '@/api/connectivity';
 import { startMessageSender } from '@/api/messageSender';
 import { invalidateResources } from '@/api/queryClient';
 import { getSocket } from '@/api/socket';
@@ -10,6 +11,14 @@ import { useMember } from './useAccount';
 function receiveMessage(message: Schemas['Message']): void {
   addToThread(message);
   void invalidateResources(['conversations']);
+}
+
+/**
+ * `forced close` follows an acknowledgement timeout. The probe shows the Offline banner, and
+ * probing then reconnects the socket as soon as the server answers.
+ */
+function probeAfterTimeout(reason: string): void {
+  if (reason === 'forced close' || reason === 'ping timeout') void probeServer();
 }
 
 /** Sends queued messages and receives new ones, whichever screen is open. */
@@ -26,6 +35,10 @@ export function useMessageSync(): void {
   useEffect(() => {
     const socket = getSocket();
     socket.on('message:new', receiveMessage);
-    return () => void socket.off('message:new', receiveMessage);
+    socket.on('disconnect', probeAfterTimeout);
+    return () => {
+      socket.off('message:new', receiveMessage);
+      socket.off('disconnect', probeAfterTimeout);
+    };
   }, []);
 }

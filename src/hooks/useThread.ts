@@ -1,8 +1,14 @@
-import { focusManager, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  focusManager,
+  useQuery,
+  type FetchQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { callApi } from '@/api/client';
 import { isRefusal } from '@/api/errors';
+import { queryClient } from '@/api/queryClient';
 import { CACHE_MAX_AGE_MS } from '@/api/queryPersistence';
 import { getSocket } from '@/api/socket';
 import { emitEvent } from '@/api/socketEvents';
@@ -13,6 +19,20 @@ import { useNetworkStore } from '@/store/network';
 import { useApiMutation, type ApiMutation } from './useApiMutation';
 
 const CATCH_UP_RETRY_DELAY_MS = 3000;
+
+function getThreadOptions(conversationId: string): FetchQueryOptions<Schemas['Message'][]> {
+  return {
+    queryKey: getThreadKey(conversationId),
+    queryFn: () => fetchThread(conversationId),
+    meta: { dependsOn: ['meetings', 'blocks'], isPersisted: true },
+    gcTime: CACHE_MAX_AGE_MS,
+  };
+}
+
+/** Stores a thread for use offline, without marking it read. Socket events then extend it. */
+export function prefetchThread(conversationId: string): void {
+  void queryClient.prefetchQuery({ ...getThreadOptions(conversationId), staleTime: Infinity });
+}
 
 /** Joins the thread after each connect, and returns the last sequence that the server reported. */
 function useJoinedSequence(conversationId: string): number {
@@ -60,10 +80,7 @@ export interface ThreadState {
 /** Keeps an open thread complete and read. Remount the caller when `conversationId` changes. */
 export function useThread(conversationId: string): ThreadState {
   const query = useQuery({
-    queryKey: getThreadKey(conversationId),
-    queryFn: () => fetchThread(conversationId),
-    meta: { dependsOn: ['meetings', 'blocks'], isPersisted: true },
-    gcTime: CACHE_MAX_AGE_MS,
+    ...getThreadOptions(conversationId),
     // A socket event updates the query's age without proving that it is complete.
     staleTime: 0,
   });

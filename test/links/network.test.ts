@@ -90,6 +90,18 @@ describe('requests and connections', () => {
     expect(screen.getByText('Jäger Getriebe')).toBeOnTheScreen();
   });
 
+  test('names the company of a thread that is opened from the connections offline', async () => {
+    const [own, other] = await createCompanies();
+    await createLink(own.id, other.id);
+    const { phone } = await renderApp({ user: own.admin, path: '/network?tab=connections' });
+    await screen.findByText(other.name);
+    setAirplaneMode(phone, true);
+
+    await press(`Message ${other.name}`, 'link');
+
+    expect(await screen.findByRole('heading', { name: other.name })).toBeOnTheScreen();
+  });
+
   test('searches the stored connections offline', async () => {
     const [own, other] = await createCompanies();
     await createLink(own.id, other.id);

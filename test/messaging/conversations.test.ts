@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import * as messageBubbleModule from '@/screens/messages/MessageBubble';
 import { createLink, createMember, requestAs } from '../../dev/testData';
 import { createCompanyPair, sendMessageAs } from '../../dev/testMessages';
-import { fillIn, press, renderApp } from '../support/app';
+import { fillIn, press, renderApp, setAirplaneMode, waitUntilStored } from '../support/app';
 import { openThread, sendText } from './support';
 
 afterEach(() => jest.restoreAllMocks());
@@ -45,6 +45,19 @@ test('opening a thread clears the badge', async () => {
   await press('Back');
 
   expect(await screen.findByLabelText('Messages')).toBeOnTheScreen();
+});
+
+test('an unread thread that was only listed is readable offline', async () => {
+  const { ana, ben, benCompanyName } = await createCompanyPair();
+  await sendMessageAs(ben, ana, { text: 'We are at stand B12.' });
+  await sendMessageAs(ben, ana, { text: 'Come at two.' });
+  const { phone } = await renderApp({ user: ana, path: '/messages' });
+  await waitUntilStored('We are at stand B12.');
+  setAirplaneMode(phone, true);
+
+  await press(new RegExp(benCompanyName), 'link');
+
+  expect(await screen.findByText('We are at stand B12.')).toBeOnTheScreen();
 });
 
 test('a first message is addressed to the person in the link', async () => {

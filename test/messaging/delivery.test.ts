@@ -19,6 +19,7 @@ import {
   submitSignIn,
   waitUntilStored,
 } from '../support/app';
+import { interceptRequests } from '../support/connection';
 import { openThread, sendText } from './support';
 
 afterEach(() => jest.restoreAllMocks());
@@ -45,6 +46,19 @@ test('a message whose acknowledgement is lost is one row and one bubble', async 
   await waitFor(async () => expect(await readStorage()).not.toContain('queuedAt'));
   expect(await listStoredTexts(conversationId)).toEqual(['Hello', 'Only once']);
   expect(screen.getAllByText('Only once')).toHaveLength(1);
+});
+
+test('a socket that is closed after a timeout makes the app probe the server', async () => {
+  await openThread();
+  interceptRequests((request, sendRequest) =>
+    request.url.endsWith('/health')
+      ? Promise.reject(new TypeError('Network request failed'))
+      : sendRequest(),
+  );
+
+  getSocket().io.engine.close();
+
+  expect(await screen.findByText('Offline')).toBeOnTheScreen();
 });
 
 test('three first messages queued offline are sent in order after a restart', async () => {

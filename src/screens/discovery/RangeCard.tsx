@@ -31,7 +31,9 @@ function RangeCount({ firstPage, isSearching }: RangeCardProps): ReactNode {
   if (!firstPage) {
     return (
       <Column gap="xs" isFlexible>
-        <Text variant="title">{isSearching ? 'Searching…' : 'Nearby'}</Text>
+        <Text variant="title" maxFontSizeMultiplier={1.2}>
+          {isSearching ? 'Searching…' : 'Nearby'}
+        </Text>
         <Text variant="small" color="secondaryText">
           Within {radiusKm} km
         </Text>
@@ -53,7 +55,9 @@ function RangeCount({ firstPage, isSearching }: RangeCardProps): ReactNode {
         <Text variant="display" maxFontSizeMultiplier={1.2} style={styles.count}>
           {formatNumber(companyCount)}
         </Text>
-        <Text variant="heading">{noun}</Text>
+        <Text variant="heading" maxFontSizeMultiplier={1.4}>
+          {noun}
+        </Text>
       </Row>
       <Text variant="small" color="secondaryText">
         {details}

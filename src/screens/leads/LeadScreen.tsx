@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { findCachedLead } from '@/api/cachedItems';
 import { isRefusal } from '@/api/errors';
 import type { Schemas } from '@/api/types';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
@@ -10,7 +11,7 @@ import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import { useMember } from '@/hooks/useAccount';
-import { findListedLead, useDeleteLeadNote, useLead, useLeadTimeline } from '@/hooks/useLeads';
+import { useDeleteLeadNote, useLead, useLeadTimeline } from '@/hooks/useLeads';
 import { AddNoteButton } from './AddNoteButton';
 import { DeleteLeadButton } from './DeleteLeadButton';
 import { LeadSummary } from './LeadSummary';
@@ -71,7 +72,7 @@ function LeadContent({ lead }: { lead: Schemas['Lead'] }): ReactNode {
 export function LeadScreen(): ReactNode {
   const { leadId } = useLocalSearchParams<{ leadId: string }>();
   const query = useLead(leadId);
-  const lead = isRefusal(query.error) ? undefined : (query.data ?? findListedLead(leadId));
+  const lead = isRefusal(query.error) ? undefined : (query.data ?? findCachedLead(leadId));
   return (
     <Screen
       title={lead?.companyName ?? 'Lead'}

@@ -4,7 +4,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { findCachedMemberName } from '@/api/cachedContacts';
+import { findCachedMemberName } from '@/api/cachedItems';
 import { FIELD_LIMITS } from '@/api/generated/constants';
 import { MeetingProposalSheet } from '@/components/meetings/MeetingProposalSheet';
 import { ChipButton } from '@/components/ui/Chip';

@@ -1,12 +1,16 @@
 import MessageSquare from 'lucide-react-native/icons/message-square';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import type { Schemas } from '@/api/types';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { useScreenMetrics } from '@/components/ui/ScreenContext';
 import { SPACING } from '@/constants/theme';
 import { useConversation, useConversations } from '@/hooks/useConversations';
+import { prefetchThread } from '@/hooks/useThread';
 import { useSendQueueStore } from '@/store/sendQueue';
 import { ConversationRow, ConversationSkeletons } from './ConversationRow';
+
+const MAX_PREFETCHED_THREAD_COUNT = 5;
 
 interface ConversationListProps {
   /** The thread that is open beside the list. */
@@ -21,8 +25,19 @@ function QueuedConversationRow(props: {
   return <ConversationRow {...props} company={company} />;
 }
 
+/** Makes the most recent unread threads readable if the connection drops. */
+function usePrefetchedUnreadThreads(conversations: Schemas['Conversation'][]): void {
+  useEffect(() => {
+    conversations
+      .filter(({ unreadCount }) => unreadCount > 0)
+      .slice(0, MAX_PREFETCHED_THREAD_COUNT)
+      .forEach(({ id }) => prefetchThread(id));
+  }, [conversations]);
+}
+
 export function ConversationList({ openConversationId }: ConversationListProps): ReactNode {
   const conversations = useConversations();
+  usePrefetchedUnreadThreads(conversations.items);
   const { gutter } = useScreenMetrics();
   const queueEntries = useSendQueueStore((state) => state.entries);
   const unlistedIds = [

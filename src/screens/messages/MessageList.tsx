@@ -45,7 +45,7 @@ function EmptyThread({ query }: Pick<ThreadState, 'query'>): ReactNode {
       <EmptyState
         icon={WifiOff}
         title="You can write offline"
-        message="Your message is sent, and earlier ones appear, once you’re connected."
+        message="Once you’re connected, your message goes out and earlier ones appear."
       />
     );
   }

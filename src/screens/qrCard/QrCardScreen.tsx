@@ -35,11 +35,11 @@ function CompanyCard({ url }: { url: string }): ReactNode {
       <View style={styles.logo}>
         <CompanyLogo company={company} size={LOGO_SIZE} />
       </View>
-      <Column>
-        <Text variant="title" color="onAccent" headingLevel={2} isCentered>
+      <Column style={styles.names}>
+        <Text variant="title" color="onAccent" headingLevel={2} numberOfLines={3} isCentered>
           {company.name}
         </Text>
-        <Text variant="small" color="onAccent" isCentered>
+        <Text variant="small" color="onAccent" numberOfLines={2} isCentered>
           {joinDetails(INDUSTRY_LABELS[company.industry], company.city)}
         </Text>
       </Column>
@@ -103,6 +103,7 @@ const useStyles = createStyles((colors) => ({
     borderRadius: RADII.sheet,
     backgroundColor: colors.accentFill,
   },
+  names: { alignSelf: 'stretch' },
   logo: {
     marginTop: -LOGO_SIZE / 2 - LOGO_BORDER_WIDTH,
     padding: LOGO_BORDER_WIDTH,

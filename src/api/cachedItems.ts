@@ -1,11 +1,18 @@
-// A thread can open before its own request has a response, or offline. These functions find its
-// company and recipient in the lists from which the user opened it.
+// A thread or a lead can open before its own request has a response, or offline. These functions
+// find what it shows in the lists from which the user opened it.
 import type { InfiniteData } from '@tanstack/react-query';
 import type { ApiResult } from './client';
 import { getQueryKey, queryClient } from './queryClient';
 import type { CompanySummary, Schemas } from './types';
 
-const COMPANY_LIST_PATHS = ['/conversations', '/discovery', '/discovery/people'];
+const COMPANY_LIST_PATHS = [
+  '/conversations',
+  '/discovery',
+  '/discovery/people',
+  '/connections',
+  '/meetings',
+  '/leads',
+];
 const PROFILE_PATH = '/companies/{companyId}';
 
 function listCachedItems<Item>(path: string): Item[] {
@@ -19,9 +26,9 @@ function getCachedProfile(companyId: string): ApiResult<'get', typeof PROFILE_PA
 }
 
 export function findCachedCompany(companyId: string): CompanySummary | undefined {
-  const items = COMPANY_LIST_PATHS.flatMap(listCachedItems<{ company: CompanySummary }>);
+  const items = COMPANY_LIST_PATHS.flatMap(listCachedItems<{ company: CompanySummary | null }>);
   return (
-    items.find(({ company }) => company.id === companyId)?.company ?? getCachedProfile(companyId)
+    items.find(({ company }) => company?.id === companyId)?.company ?? getCachedProfile(companyId)
   );
 }
 
@@ -31,4 +38,8 @@ export function findCachedMemberName(companyId: string, userId: string): string 
     ...(getCachedProfile(companyId)?.members ?? []),
   ];
   return users.find(({ id }) => id === userId)?.displayName;
+}
+
+export function findCachedLead(leadId: string): Schemas['Lead'] | undefined {
+  return listCachedItems<Schemas['Lead']>('/leads').find(({ id }) => id === leadId);
 }

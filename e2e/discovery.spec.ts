@@ -41,6 +41,20 @@ test("a QR card's link leads through sign-up to the company's profile", async ({
   await expect(page.getByRole('heading', { name: company.name }).first()).toBeVisible();
 });
 
+test('Copy link puts the address of the card on the clipboard', async ({ openAs }) => {
+  const company = await createCompany();
+  const page = await openAs(company.admin, '/qr-card', {
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+
+  await page.getByRole('button', { name: 'Copy link' }).click();
+
+  await page.getByText('Link copied.').waitFor();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toContain(
+    `/companies/${company.id}`,
+  );
+});
+
 for (const path of ['/discovery', '/scan']) {
   test(`${path} reads "Available on mobile"`, async ({ openAs }) => {
     const { admin } = await createCompany();

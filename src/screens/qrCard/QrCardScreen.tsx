@@ -1,3 +1,4 @@
+import Copy from 'lucide-react-native/icons/copy';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { Share, View } from 'react-native';
@@ -16,6 +17,7 @@ import { useSupportLinks } from '@/hooks/useSupportLinks';
 import { createStyles } from '@/hooks/useTheme';
 import { getCardUrl } from '@/lib/cardUrl';
 import { joinDetails } from '@/lib/text';
+import { copyText } from '@/platform/clipboard';
 import { getPlatform } from '@/platform/services';
 import { showSnackbar } from '@/store/snackbar';
 import { QrCode } from './QrCode';
@@ -25,6 +27,13 @@ const LOGO_BORDER_WIDTH = 4;
 
 function shareUrl(url: string): void {
   Share.share({ message: url }).catch(() => showSnackbar('Couldn’t share the link.'));
+}
+
+function copyUrl(url: string): void {
+  copyText(url).then(
+    () => showSnackbar('Link copied.'),
+    () => showSnackbar('Couldn’t copy the link. Select it and copy it yourself.'),
+  );
 }
 
 function CompanyCard({ url }: { url: string }): ReactNode {
@@ -55,9 +64,12 @@ function CardActions({ url }: { url: string }): ReactNode {
   const { scan } = NAVIGATION;
   if (getPlatform().kind === 'web') {
     return (
-      <Text selectable variant="small" color="mutedText" isCentered>
-        {url}
-      </Text>
+      <Column gap="md">
+        <Button label="Copy link" icon={Copy} variant="secondary" onPress={() => copyUrl(url)} />
+        <Text selectable variant="small" color="mutedText" isCentered>
+          {url}
+        </Text>
+      </Column>
     );
   }
   return (

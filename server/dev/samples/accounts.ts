@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { accountTokens } from '../../src/db/tables/accounts.ts';
+import { eq } from 'drizzle-orm';
+import { accountTokens, users } from '../../src/db/tables/accounts.ts';
 import { notifications, unreadEmails } from '../../src/db/tables/notifications.ts';
 import { generateToken, hashToken } from '../../src/lib/secrets.ts';
 import { addMilliseconds, HOUR_MS } from '../../src/lib/time.ts';
 import { createDevConfig } from '../devConfig.ts';
 import { createMember } from '../factories.ts';
-import { getEmptyInput, type Sample, type Fixture } from './fixture.ts';
+import { getEmptyInput, type Fixture, type Sample } from './fixture.ts';
 
 export const SAMPLE_PASSWORD = 'a new long passphrase';
 
@@ -45,9 +46,14 @@ export const accountSamples: Record<string, Sample> = {
   changePassword: ({ caller }) => ({
     body: { currentPassword: caller.password, newPassword: SAMPLE_PASSWORD },
   }),
-  changeEmail: ({ caller }) => ({
-    body: { email: `${randomUUID()}@example.com`, password: caller.password },
-  }),
+  async changeEmail({ context, caller }) {
+    // Only an unverified address can change.
+    await context.database
+      .update(users)
+      .set({ emailVerifiedAt: null })
+      .where(eq(users.id, caller.userId));
+    return { body: { email: `${randomUUID()}@example.com`, password: caller.password } };
+  },
   getAccount: getEmptyInput,
   previewAccountDeletion: getEmptyInput,
   updateProfile: () => ({ body: { displayName: 'Ana Berg', title: 'Buyer' } }),

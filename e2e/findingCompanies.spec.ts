@@ -31,6 +31,17 @@ test('a link can be requested from Shared Connections', async ({ openAs }) => {
   await expect(page.getByRole('link', { name: 'Requested' })).toBeVisible();
 });
 
+test('Shared Connections marks a requested introduction', async ({ openAs }) => {
+  const { own } = await createChain();
+  const page = await openAs(own.admin, '/shared-connections');
+
+  await page.getByRole('button', { name: 'Ask for introduction' }).click();
+  await page.getByLabel('Your note').fill('We build the pumps that they need.');
+  await page.getByRole('button', { name: 'Send' }).click();
+
+  await expect(page.getByText('Introduction requested')).toBeVisible();
+});
+
 test('the right panel of Home shows a link request and the best suggestion', async ({ openAs }) => {
   const tag = createUniqueName('pumps');
   const own = await createCompany({ offerings: [tag] });

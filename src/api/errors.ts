@@ -20,7 +20,7 @@ export class ApiError extends Error {
 /** The sentence that users see for each code. A function receives the refusal, for its `retryAt`. */
 export type ErrorMessages = Partial<Record<ErrorCode, string | ((problem: Problem) => string)>>;
 
-const UNKNOWN_ERROR_MESSAGE = 'Something went wrong on our side.';
+const UNKNOWN_ERROR_MESSAGE = 'Something failed on our side.';
 
 const GENERAL_MESSAGES: ErrorMessages = {
   offline: 'You’re offline. Try again when you’re connected.',

@@ -7,7 +7,7 @@ import { Icon } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
 
-export function OfflineBanner(): ReactNode {
+export function OfflineBanner({ borderRadius }: { borderRadius?: number }): ReactNode {
   const colors = useColors();
   const isOffline = useNetworkStore((state) => state.isOffline);
   if (!isOffline) return null;
@@ -17,7 +17,7 @@ export function OfflineBanner(): ReactNode {
       gap="sm"
       justify="center"
       wraps
-      style={{ padding: SPACING.sm, backgroundColor: colors.warningTint }}
+      style={{ padding: SPACING.sm, borderRadius, backgroundColor: colors.warningTint }}
     >
       <Icon icon={WifiOff} size={16} color="warning" />
       <Text variant="label" color="warning">

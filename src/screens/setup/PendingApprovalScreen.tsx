@@ -11,6 +11,7 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { RADII } from '@/constants/theme';
 import { useEndMembership } from '@/hooks/useMemberships';
 import { useSupportLinks } from '@/hooks/useSupportLinks';
 import { formatMoment } from '@/lib/dates';
@@ -30,7 +31,7 @@ export function PendingApprovalScreen({
       title="Pending approval"
       subtitle="The company’s admins have your request. Firmkin opens by itself when one of them approves it."
     >
-      <OfflineBanner />
+      <OfflineBanner borderRadius={RADII.control} />
       <Card gap="md">
         <Row>
           <CompanyIdentity company={membership.company} logoSize={56} />

@@ -1,14 +1,18 @@
+import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import type { CompanySummary, Schemas } from '@/api/types';
 import { CompanyLink } from '@/components/companies/CompanyIdentity';
 import { AskIntroductionButton } from '@/components/introductions/AskIntroductionButton';
+import type { IntroductionParties } from '@/components/introductions/AskIntroductionSheet';
 import { RequestLinkButton } from '@/components/links/RequestLinkButton';
 import { CompanyLogo } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADII, SIZES, SPACING } from '@/constants/theme';
+import { useIntroductions } from '@/hooks/useIntroductions';
 import { createStyles } from '@/hooks/useTheme';
 import { formatCount, formatNumber } from '@/lib/text';
 
@@ -21,6 +25,21 @@ function SharedCompanyLink({ company }: { company: CompanySummary }): ReactNode 
         {company.name}
       </Text>
     </Touchable>
+  );
+}
+
+/** All cards read one list of requests. The company's profile offers to ask further introducers. */
+function IntroductionAction({ target, introducers }: IntroductionParties): ReactNode {
+  const styles = useStyles();
+  const isPending = useIntroductions('outgoing').items.some(
+    (introduction) => introduction.target.id === target.id && introduction.status === 'pending',
+  );
+  if (!isPending)
+    return <AskIntroductionButton target={target} introducers={introducers} variant="ghost" />;
+  return (
+    <Row style={styles.link}>
+      <Chip icon={Clock} label="Introduction requested" />
+    </Row>
   );
 }
 
@@ -57,7 +76,7 @@ export function CandidateCard({
           </Row>
         </Column>
         {linkState.linkStatus === 'none' && (
-          <AskIntroductionButton target={company} introducers={sharedCompanies} variant="ghost" />
+          <IntroductionAction target={company} introducers={sharedCompanies} />
         )}
       </Row>
     </Card>

@@ -24,7 +24,7 @@ function showPeople(page: Page): Promise<void> {
 async function scanCardOffline(page: Page): Promise<void> {
   const { webUrl } = await requestAs<{ webUrl: string }>({ token: '' }, 'GET', '/support-links');
   const [company] = await runSql<{ id: string }>(
-    "SELECT id FROM companies WHERE name = 'Valvetta'",
+    "SELECT id FROM companies WHERE name LIKE 'Valvetta%'",
   );
   await page.route(`${API_URL}/**`, (route) => route.abort());
   await page.evaluate(

@@ -3,7 +3,7 @@ import { createCompany, requestAs } from '../../testData';
 import { getProfilePath } from '../profilePath';
 import type { Scene, SceneUser } from '../scene';
 
-function pressButtons(...names: string[]): (page: Page) => Promise<void> {
+function pressButtons(...names: (string | RegExp)[]): (page: Page) => Promise<void> {
   return async (page) => {
     for (const name of names) await page.getByRole('button', { name, exact: true }).first().click();
   };
@@ -36,7 +36,7 @@ export const scenes: Scene[] = [
   {
     name: 'links-block-sheet',
     path: unlinkedProfile,
-    interact: pressButtons(COMPANY_OPTIONS, 'Block Valvetta'),
+    interact: pressButtons(COMPANY_OPTIONS, /^Block Valvetta/),
   },
   {
     name: 'links-ask-introduction-sheet',

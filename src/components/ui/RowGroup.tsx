@@ -86,7 +86,7 @@ export function ListRow({
         )}
       </Column>
       {Boolean(value) && (
-        <Text variant="small" color="mutedText" style={styles.value}>
+        <Text variant="small" color="mutedText" numberOfLines={2} style={styles.value}>
           {value}
         </Text>
       )}

@@ -7,7 +7,11 @@ const EXTENSIONS_BY_ENCODING = { br: '.br', gzip: '.gz' };
 /** Hosts each web build as the documented nginx configuration does, with its compressed copies. */
 export function createStaticApp(directoriesByHost: Record<string, string>): Express {
   return express().get('/{*path}', (request, response) => {
-    const root = directoriesByHost[request.hostname] ?? '';
+    const root = directoriesByHost[request.hostname];
+    if (!root) {
+      response.sendStatus(404);
+      return;
+    }
     const fileName = path.extname(request.path) ? decodeURIComponent(request.path) : 'index.html';
     response.type(path.extname(fileName));
 
